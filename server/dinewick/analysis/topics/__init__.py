@@ -1,0 +1,1 @@
+"""Rule-based extraction of opinions about restaurant topics from English text."""
