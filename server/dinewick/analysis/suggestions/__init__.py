@@ -1,0 +1,1 @@
+"""Suggested replies to reviews, composed from phrase files. See docs/suggestions.md."""

@@ -1,0 +1,27 @@
+"""Loading of the TOML files under `data/`."""
+
+import re
+import tomllib
+from collections.abc import Iterable
+from importlib.resources import files
+from typing import Any
+
+_DATA_DIRECTORY = files("dinewick.analysis.suggestions") / "data"
+
+
+def load_file(relative_path: str) -> dict[str, Any]:
+    return tomllib.loads((_DATA_DIRECTORY / relative_path).read_text(encoding="utf-8"))
+
+
+def load_directory(relative_path: str) -> dict[str, Any]:
+    """Merge the files of a directory. Each top-level key belongs to one file."""
+    tables: dict[str, Any] = {}
+    for name in sorted(entry.name for entry in (_DATA_DIRECTORY / relative_path).iterdir()):
+        if name.endswith(".toml"):
+            tables |= load_file(f"{relative_path}/{name}")
+    return tables
+
+
+def compile_alternatives(alternatives: Iterable[str]) -> re.Pattern[str]:
+    """Compile regular expressions into one that matches any of them at word boundaries."""
+    return re.compile(rf"\b(?:{'|'.join(alternatives)})\b")
