@@ -61,7 +61,9 @@ def _is_family_name_first(words: list[str], keys: list[str]) -> bool:
     if keys[0] in _FAMILY_NAMES_WRITTEN_FIRST:
         return True
     # "DUPONT Marie"
-    return words[0].isupper() and len(keys[0]) > 2 and words[1].istitle() and keys[1] in _GIVEN_NAMES
+    return (
+        words[0].isupper() and len(keys[0]) > 2 and words[1].istitle() and keys[1] in _GIVEN_NAMES
+    )
 
 
 def _resembles_full_name(words: list[str], keys: list[str]) -> bool:
