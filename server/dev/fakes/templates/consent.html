@@ -1,4 +1,6 @@
-{% extends "layout.html" %} {% block title %}Google consent{% endblock %} {% block body %}
+{% extends "layout.html" %}
+{% block title %}Google consent{% endblock %}
+{% block body %}
 <main class="narrow">
   <form class="card" method="post">
     <p class="muted">Fake Google</p>
