@@ -1,0 +1,27 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { createServices } from '../src/services/createServices';
+import { browserNetworkStatus } from './browserNetworkStatus';
+
+const API_PORT = 8000;
+const isBrowser = Platform.OS === 'web';
+
+function getDevelopmentApiUrl() {
+  const host = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+  return `http://${host}:${API_PORT}`;
+}
+
+/** Replacements for the services that a browser lacks. */
+const browserServices = {
+  networkStatus: browserNetworkStatus,
+};
+
+const services = {
+  ...createServices(process.env.EXPO_PUBLIC_API_URL || getDevelopmentApiUrl()),
+  ...(isBrowser && browserServices),
+};
+
+registerRootComponent(() => <App services={services} />);

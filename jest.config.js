@@ -1,0 +1,11 @@
+const projects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+}));
+
+// A file's first test also transforms the whole app when Jest's cache is empty.
+module.exports = { projects, testTimeout: 120_000 };

@@ -1,0 +1,44 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import PropTypes from 'prop-types';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmProvider, ToastHost } from './components';
+import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/Crash';
+import { ServicesContext } from './services/ServicesContext';
+import { SessionProvider } from './session';
+import { fontAssets, ThemeProvider } from './theme';
+
+// RootNavigator hides the splash screen once the session and the cache are restored.
+SplashScreen.preventAutoHideAsync();
+
+/** `services` holds everything that reaches outside the app; see `createServices`. */
+export function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  if (!areFontsLoaded && !fontError) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
+            <ServicesContext value={services}>
+              <SessionProvider>
+                <ConfirmProvider>
+                  <RootNavigator />
+                </ConfirmProvider>
+              </SessionProvider>
+            </ServicesContext>
+          </ErrorBoundary>
+          <ToastHost />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+App.propTypes = { services: PropTypes.object.isRequired };

@@ -1,0 +1,68 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { useServices } from '../services/ServicesContext';
+import { googleConnectionKeys } from './googleConnection';
+import { memberKeys } from './member';
+import { reviewKeys } from './reviews';
+
+/** For each `resource` of a `change` event, the query keys that it makes stale. */
+const STALE_KEYS_BY_RESOURCE = {
+  membership: () => [memberKeys.all],
+  google_connection: ({ locationId }) => [
+    googleConnectionKeys.detail(locationId),
+    reviewKeys.all(locationId),
+    memberKeys.counts,
+  ],
+  review: ({ locationId, id }) => [
+    reviewKeys.lists(locationId),
+    id ? reviewKeys.detail(locationId, id) : reviewKeys.all(locationId),
+    memberKeys.counts,
+  ],
+};
+
+/**
+ * Opens the session's socket and refetches what its events make stale. A change of `locationIds`
+ * reconnects, because the server assigns rooms on connection.
+ */
+export function useLiveUpdates(token, locationIds) {
+  const { createSocket } = useServices();
+  const queryClient = useQueryClient();
+  const socket = useMemo(() => createSocket(token), [createSocket, token]);
+  const roomsKey = locationIds.join();
+
+  useEffect(() => {
+    function handleChange(event) {
+      for (const queryKey of STALE_KEYS_BY_RESOURCE[event.resource]?.(event) ?? []) {
+        queryClient.invalidateQueries({ queryKey });
+      }
+    }
+
+    // Events sent before the connection are lost. A request in flight is left to finish.
+    const handleConnect = () => queryClient.invalidateQueries({}, { cancelRefetch: false });
+
+    function handleDisconnect(reason) {
+      // The request tells a stopped server, an ended session and a revoked role apart.
+      queryClient.invalidateQueries({ queryKey: memberKeys.profile });
+      // The only reason after which Socket.IO does not reconnect by itself.
+      if (reason === 'io server disconnect') {
+        socket.connect();
+      }
+    }
+
+    socket
+      .on('change', handleChange)
+      .on('connect', handleConnect)
+      .on('disconnect', handleDisconnect);
+    socket.connect();
+    return () => {
+      socket
+        .off('change', handleChange)
+        .off('connect', handleConnect)
+        .off('disconnect', handleDisconnect);
+      socket.disconnect();
+    };
+  }, [socket, queryClient, roomsKey]);
+
+  return socket;
+}

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useApi } from './ApiProvider';
+
+/** @typedef {import('./schema').components['schemas']['Member']} Member */
+/** @typedef {import('./schema').components['schemas']['LocationCountsList']} LocationCountsList */
+
+export const memberKeys = {
+  all: ['member'],
+  profile: ['member', 'profile'],
+  counts: ['member', 'counts'],
+};
+
+/** @returns {import('@tanstack/react-query').DefinedUseQueryResult<Member>} */
+export function useMemberQuery(initialMember) {
+  const api = useApi();
+  return useQuery({
+    queryKey: memberKeys.profile,
+    queryFn: ({ signal }) => api.get('/me', { signal }),
+    initialData: initialMember,
+    // Older than any persisted copy, which therefore replaces it.
+    initialDataUpdatedAt: 1,
+  });
+}
+
+/** @returns {LocationCountsList['items'][number] | undefined} */
+export function useLocationCounts(locationId) {
+  const api = useApi();
+  const { data } = useQuery({
+    queryKey: memberKeys.counts,
+    queryFn: ({ signal }) => api.get('/me/counts', { signal }),
+    select: ({ items }) => items.find((counts) => counts.locationId === locationId),
+  });
+  return data;
+}

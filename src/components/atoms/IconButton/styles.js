@@ -1,0 +1,10 @@
+import { createStyles, radii, sizes } from '../../../theme';
+
+export const useStyles = createStyles(() => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    margin: 0,
+    borderRadius: radii.control,
+  },
+}));

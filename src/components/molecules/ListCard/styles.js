@@ -1,0 +1,7 @@
+import { createStyles, spacing } from '../../../theme';
+
+export const useStyles = createStyles(() => ({
+  section: { gap: spacing.sm },
+  label: { marginTop: spacing.sm, marginLeft: spacing.xs },
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+}));

@@ -1,0 +1,91 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { useTheme } from '../../../theme';
+import { countCharacters, formatNumber } from '../../../utils/text';
+import { Icon } from '../../atoms/Icon/Icon';
+import { Text } from '../../atoms/Text/Text';
+import { IconButton } from '../../atoms/IconButton/IconButton';
+import { useStyles } from './styles';
+
+/**
+ * A labelled input; other props go to the TextInput. `characterLimit` shows a counter and never
+ * truncates `value`, so pasted text is not lost.
+ */
+export function TextField({
+  label,
+  value,
+  error,
+  hint,
+  icon,
+  characterLimit,
+  isPassword = false,
+  multiline = false,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const { dark } = useTheme();
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const characterCount = countCharacters(value);
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <Text variant="label">{label}</Text>
+        {characterLimit && (
+          <Text variant="caption" color={characterCount > characterLimit ? 'error' : undefined}>
+            {`${formatNumber(characterCount)} / ${formatNumber(characterLimit)}`}
+          </Text>
+        )}
+      </View>
+      <View style={styles.inputRow}>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          value={value}
+          error={Boolean(error)}
+          multiline={multiline}
+          secureTextEntry={isPassword && !isPasswordVisible}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          style={[styles.input, multiline && styles.multilineInput]}
+          outlineStyle={styles.outline}
+          contentStyle={[
+            icon && styles.contentAfterIcon,
+            isPassword && styles.contentBeforeButton,
+            multiline && styles.multilineContent,
+          ]}
+          {...inputProps}
+        />
+        {icon && <Icon name={icon} color="onSurfaceVariant" style={styles.icon} />}
+        {isPassword && (
+          <IconButton
+            variant="plain"
+            icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={isPasswordVisible ? 'Hide password' : 'Show password'}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {error && (
+        <Text variant="caption" color="error" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      )}
+      {!error && hint && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}
+
+TextField.propTypes = {
+  label: PropTypes.string.isRequired,
+  value: PropTypes.string.isRequired,
+  error: PropTypes.string,
+  hint: PropTypes.string,
+  icon: PropTypes.string,
+  characterLimit: PropTypes.number,
+  isPassword: PropTypes.bool,
+  multiline: PropTypes.bool,
+};

@@ -1,0 +1,22 @@
+import { createStyles, layout, radii, sizes, spacing, typography } from '../../../theme';
+
+export const useStyles = createStyles(({ colors }) => ({
+  field: { gap: 6 },
+  labelRow: { ...layout.row, flexWrap: 'wrap', justifyContent: 'space-between' },
+  inputRow: { justifyContent: 'center' },
+  input: { fontSize: typography.body.fontSize, backgroundColor: colors.surface },
+  multilineInput: { lineHeight: typography.body.lineHeight },
+  outline: { borderRadius: radii.control },
+  contentAfterIcon: { paddingLeft: 44 },
+  contentBeforeButton: { paddingRight: sizes.control },
+  // Past maxHeight the input scrolls, which keeps the caret above the keyboard.
+  multilineContent: {
+    minHeight: 180,
+    maxHeight: 240,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlign: 'auto',
+  },
+  icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+  button: { position: 'absolute', right: spacing.xs },
+}));

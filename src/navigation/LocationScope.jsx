@@ -1,0 +1,12 @@
+import PropTypes from 'prop-types';
+import { Fragment } from 'react';
+
+import { useCurrentLocation } from '../session';
+
+/** Remounts a screen when the location changes, so that none of its state carries over. */
+export function LocationScope({ children }) {
+  const location = useCurrentLocation();
+  return location && <Fragment key={location.id}>{children}</Fragment>;
+}
+
+LocationScope.propTypes = { children: PropTypes.node };

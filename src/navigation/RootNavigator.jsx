@@ -1,0 +1,56 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { ForgotPasswordScreen } from '../screens/ForgotPassword';
+import { NoLocationScreen } from '../screens/NoLocation';
+import { ReplyEditorScreen } from '../screens/ReplyEditor';
+import { ReviewDetailScreen } from '../screens/ReviewDetail';
+import { SettingsScreen } from '../screens/Settings';
+import { SignInScreen } from '../screens/SignIn';
+import { useCurrentLocation, useMember } from '../session';
+import { useTheme } from '../theme';
+import { LocationScope } from './LocationScope';
+import { navigationRef } from './navigationRef';
+import { TabNavigator } from './TabNavigator';
+import { useRevokedLocationNotice } from './useRevokedLocationNotice';
+
+const Stack = createNativeStackNavigator();
+
+const renderLocationScope = ({ children }) => <LocationScope>{children}</LocationScope>;
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const member = useMember();
+  const location = useCurrentLocation();
+  useRevokedLocationNotice();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme.navigation}
+      onReady={() => SplashScreen.hide()}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {!member && (
+            <Stack.Group>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+            </Stack.Group>
+          )}
+          {member && !location && <Stack.Screen name="NoLocation" component={NoLocationScreen} />}
+          {location && <Stack.Screen name="Tabs" component={TabNavigator} />}
+          {location && (
+            <Stack.Group screenLayout={renderLocationScope}>
+              <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
+              <Stack.Screen name="ReplyEditor" component={ReplyEditorScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+            </Stack.Group>
+          )}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { Button, FormField, Notice, OnlineButton, Screen, useConfirm } from '../../components';
+import { useCurrentLocation } from '../../session';
+import { setServerErrors } from '../../utils/forms';
+import { ReplyCard } from '../ReviewDetail/ReplyCard';
+import { ReviewCard } from '../ReviewDetail/ReviewCard';
+import { MAX_REPLY_LENGTH, REPLY_RULES } from './replyRules';
+import { useReplyDraft } from './useReplyDraft';
+import { OFFLINE_REASON, useSubmitReply } from './useSubmitReply';
+
+export const EDITOR_TITLE = 'Your reply';
+
+/** For each state, the review field that the editor starts from. */
+const INITIAL_TEXT_FIELDS = {
+  needs_reply: 'suggestion',
+  posting: 'pendingReply',
+  failed: 'pendingReply',
+  published: 'reply',
+};
+
+/** @param {{review: import('../../api/reviews').Review, updatedAt: number}} props */
+export function ReplyForm({ review, updatedAt }) {
+  const navigation = useNavigation();
+  const location = useCurrentLocation();
+  const confirm = useConfirm();
+  const { hasDraft, getDraft, saveDraft, clearDraft } = useReplyDraft(review.id);
+  const { submitReply, isSubmitting } = useSubmitReply(review);
+  const [initialText] = useState(review[INITIAL_TEXT_FIELDS[review.state]] ?? '');
+  // The version that the text was written for. A live update of `review` does not advance it.
+  const [initialVersion] = useState(getDraft()?.version ?? review.version);
+  const [hasConflict, setHasConflict] = useState(false);
+  const version = hasConflict ? review.version : initialVersion;
+
+  const form = useForm({
+    mode: 'onChange',
+    defaultValues: { text: getDraft()?.text ?? initialText },
+  });
+  const serverError = form.formState.errors.root?.server;
+
+  function handleTextChange({ target: { value: text } }) {
+    if (text === initialText || text.trim() === '') {
+      clearDraft();
+    } else {
+      saveDraft({ text, version });
+    }
+  }
+
+  function handleError(error) {
+    if (error.code === 'stale_version') {
+      Keyboard.dismiss();
+      setHasConflict(true);
+    } else {
+      setServerErrors(form, error);
+    }
+  }
+
+  const submitForm = form.handleSubmit(({ text }) =>
+    submitReply({ text: text.trim(), version }).catch(handleError),
+  );
+
+  async function handleDiscard() {
+    const isConfirmed = await confirm({
+      title: 'Discard this draft?',
+      message: 'What you wrote will be deleted.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      clearDraft();
+      navigation.goBack();
+    }
+  }
+
+  const reviewCard = <ReviewCard review={review} />;
+
+  return (
+    <Screen
+      title={EDITOR_TITLE}
+      updatedAt={updatedAt}
+      headerAccessory={
+        hasDraft && (
+          <Button variant="text" tone="error" label="Discard draft" onPress={handleDiscard} />
+        )
+      }
+      footer={
+        <>
+          {serverError && <Notice tone="error" message={serverError.message} />}
+          <OnlineButton
+            label="Post reply"
+            icon="send"
+            offlineReason={OFFLINE_REASON}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      {hasConflict && (
+        <>
+          <Notice
+            tone="warning"
+            title="This review has changed"
+            message="Nothing was posted, and your text is kept. Check that it still fits, then post again."
+          />
+          {reviewCard}
+          {review.reply && (
+            <ReplyCard
+              icon="checkmark-circle"
+              tone="success"
+              title="Now on Google"
+              text={review.reply}
+            />
+          )}
+        </>
+      )}
+      <FormField
+        control={form.control}
+        name="text"
+        rules={{ ...REPLY_RULES, onChange: handleTextChange }}
+        label="Reply"
+        hint={`Posted publicly as ${location.name}`}
+        characterLimit={MAX_REPLY_LENGTH}
+        multiline
+        autoFocus
+      />
+      {!hasConflict && reviewCard}
+    </Screen>
+  );
+}
+
+ReplyForm.propTypes = { review: PropTypes.object.isRequired, updatedAt: PropTypes.number };

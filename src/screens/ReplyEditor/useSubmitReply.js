@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { usePostReply } from '../../api/reviews';
+import { showToast } from '../../components';
+import { useReplyDraft } from './useReplyDraft';
+
+export const OFFLINE_REASON = 'You can post once you’re back online.';
+
+/** `submitReply({text, version})` posts, clears the draft and returns to the list, or rejects. */
+export function useSubmitReply(review) {
+  const navigation = useNavigation();
+  const postReply = usePostReply(review);
+  const { clearDraft } = useReplyDraft(review.id);
+
+  async function submitReply(input) {
+    await postReply.mutateAsync(input);
+    clearDraft();
+    showToast('Your reply is on its way');
+    // The user may have left the screen while the request was pending.
+    if (navigation.isFocused()) {
+      navigation.popToTop();
+    }
+  }
+
+  return { submitReply, isSubmitting: postReply.isPending };
+}

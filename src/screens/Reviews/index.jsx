@@ -1,0 +1,72 @@
+import { useCallback, useState } from 'react';
+
+import { useGoogleConnection } from '../../api/googleConnection';
+import { useLocationCounts } from '../../api/member';
+import { usePrefetchReviews, useReviews } from '../../api/reviews';
+import { FilterPills, PagedList, Screen } from '../../components';
+import { useCurrentLocation } from '../../session';
+import { GoogleConnectionNotice } from './GoogleConnectionNotice';
+import { ReviewRow } from './ReviewRow';
+
+const EMPTY_STATES = {
+  all: {
+    icon: 'star-outline',
+    title: 'No reviews yet',
+    message: 'New Google reviews show up here, each with a reply ready to send.',
+  },
+  needs_reply: {
+    icon: 'checkmark-done-outline',
+    tone: 'success',
+    title: 'You’re all caught up',
+    message: 'No review is waiting for a reply.',
+  },
+  published: {
+    icon: 'chatbubble-outline',
+    title: 'No published replies yet',
+    message: 'Reviews move here once your reply is live on Google.',
+  },
+};
+
+const IMPORTING_EMPTY_STATE = {
+  icon: 'cloud-download-outline',
+  title: 'Your reviews are on their way',
+  message: 'They’ll appear here in a moment.',
+};
+
+export function ReviewsScreen() {
+  const location = useCurrentLocation();
+  const [filter, setFilter] = useState('all');
+  const reviewsQuery = useReviews(location.id, { filter });
+  const counts = useLocationCounts(location.id);
+  const connectionStatus = useGoogleConnection(location.id).data?.status ?? 'connected';
+  usePrefetchReviews(location.id, reviewsQuery.data?.pages[0].items);
+
+  const renderItem = useCallback(
+    ({ item }) => <ReviewRow {...item} timezone={location.timezone} />,
+    [location.timezone],
+  );
+
+  const filterOptions = [
+    { value: 'all', label: 'All' },
+    { value: 'needs_reply', label: 'Needs reply', count: counts?.needsReplyCount },
+    { value: 'published', label: 'Published' },
+  ];
+
+  return (
+    <Screen
+      isScrollable={false}
+      updatedAt={reviewsQuery.dataUpdatedAt}
+      toolbar={<FilterPills options={filterOptions} value={filter} onChange={setFilter} />}
+    >
+      <PagedList
+        key={filter}
+        query={reviewsQuery}
+        renderItem={renderItem}
+        header={
+          connectionStatus !== 'connected' && <GoogleConnectionNotice status={connectionStatus} />
+        }
+        empty={connectionStatus === 'importing' ? IMPORTING_EMPTY_STATE : EMPTY_STATES[filter]}
+      />
+    </Screen>
+  );
+}

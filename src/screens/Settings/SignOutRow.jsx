@@ -1,0 +1,38 @@
+import { ActivityIndicator } from 'react-native-paper';
+
+import { ListRow, useConfirm } from '../../components';
+import { useDraftCount, useSignOut } from '../../session';
+import { formatCount } from '../../utils/text';
+
+export function SignOutRow() {
+  const confirm = useConfirm();
+  const signOut = useSignOut();
+  const draftCount = useDraftCount();
+
+  async function handlePress() {
+    const sentences = [
+      'Saved reviews and guest details will be removed from this phone.',
+      draftCount > 0 && `You’ll lose ${formatCount(draftCount, 'unsent draft')}.`,
+    ];
+    const isConfirmed = await confirm({
+      title: 'Sign out of Dinewick?',
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: 'Yes, sign out',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      signOut.mutate();
+    }
+  }
+
+  return (
+    <ListRow
+      icon="log-out-outline"
+      tone="error"
+      title="Sign out"
+      trailing={signOut.isPending && <ActivityIndicator size={20} aria-label="Signing out" />}
+      disabled={signOut.isPending}
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import Constants from 'expo-constants';
+
+import { Avatar, ListCard, ListRow, Screen, Text } from '../../components';
+import { useCurrentLocation, useMember } from '../../session';
+import { ROLE_LABELS } from '../../utils/roles';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsScreen() {
+  const member = useMember();
+  const location = useCurrentLocation();
+  return (
+    <Screen title="Settings">
+      <ListCard>
+        <ListRow
+          leading={<Avatar name={member.displayName} />}
+          title={member.displayName}
+          subtitle={member.email}
+        />
+      </ListCard>
+      <ListCard label="This location">
+        <ListRow
+          icon="storefront-outline"
+          title={location.name}
+          subtitle={ROLE_LABELS[location.role]}
+        />
+      </ListCard>
+      <ListCard label="Account">
+        <SignOutRow />
+      </ListCard>
+      <Text variant="caption" align="center">
+        {`Version ${Constants.expoConfig.version}`}
+      </Text>
+    </Screen>
+  );
+}

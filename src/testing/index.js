@@ -1,0 +1,3 @@
+export { buildMember, buildPage, buildReview, RIVERSIDE, UPTOWN } from './builders';
+export { createFakeServer, getRequestBodies } from './fakeServer';
+export { enterText, press, renderApp } from './renderApp';

@@ -1,0 +1,22 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import PropTypes from 'prop-types';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { darkTheme, lightTheme } from './themes';
+
+const paperSettings = {
+  icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} aria-hidden />,
+};
+
+/** Provides the light or dark theme, following the system's colour scheme. */
+export function ThemeProvider({ children }) {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return (
+    <PaperProvider theme={theme} settings={paperSettings}>
+      {children}
+    </PaperProvider>
+  );
+}
+
+ThemeProvider.propTypes = { children: PropTypes.node };

@@ -1,0 +1,30 @@
+const numberFormat = new Intl.NumberFormat('en');
+
+export function formatNumber(value) {
+  return numberFormat.format(value);
+}
+
+/** Returns "1 stamp" or "2 stamps". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatRating(rating) {
+  return `${Number(rating.toFixed(1))} out of 5 stars`;
+}
+
+/** Counts code points, as the server does; `text.length` counts an emoji twice. */
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
+
+export function countUtf8Bytes(text) {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Returns the first letters of the first and last word of `name`, or '' if it has no letter. */
+export function getInitials(name) {
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
+  return initials.join('').toUpperCase();
+}
