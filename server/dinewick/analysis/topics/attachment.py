@@ -1,0 +1,129 @@
+"""Attachment: which nouns an opinion is about."""
+
+from dataclasses import dataclass
+
+from dinewick.analysis.topics.clauses import Clause
+from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.terms import Term
+
+_DEGREES = frozenset({Role.INTENSIFIER, Role.DIMINISHER, Role.EXCESS, Role.NEGATOR, Role.QUOTE})
+_BEFORE_NOUN = frozenset(
+    {Role.OPINION, Role.MODIFIER, Role.INTENSIFIER, Role.CONJUNCTION, Role.COMMA, Role.QUOTE}
+)
+_BETWEEN_NOUNS = frozenset({Role.CONJUNCTION, Role.COMMA, Role.ALTERNATIVE, Role.DETERMINER})
+_CONTINUATIONS = _DEGREES | {
+    Role.ANAPHOR,
+    Role.COPULA,
+    Role.OPINION,
+    Role.VERB,
+    Role.COUNTERFACTUAL,
+    Role.HEDGE,
+}
+_AUXILIARIES = frozenset({"did", "do", "does", "has", "have", "will", "would", "all", "both"})
+_OBJECT_PREPOSITIONS = frozenset({"with", "by", "about", "of"})
+_MAX_DIRECT_UNKNOWN_WORDS = 2
+
+
+@dataclass(slots=True)
+class NounGroup:
+    """Coordinated nouns, which share their opinions: "the pizza and the pasta"."""
+
+    nouns: list[Term]
+    first_index: int
+    last_index: int
+    is_oblique: bool
+    """True after a preposition, where the group is not the subject of the clause."""
+
+
+@dataclass(slots=True)
+class Attachment:
+    nouns: list[Term]
+    is_direct: bool
+    """True if the syntax links the opinion to the nouns, False if they are only the nearest."""
+
+
+def find_noun_groups(clause: Clause) -> list[NounGroup]:
+    groups: list[NounGroup] = []
+    is_coordinated = is_oblique = False
+    for index, term in enumerate(clause.terms):
+        role = term.role
+        if role is Role.NOUN:
+            is_adjacent = bool(groups) and groups[-1].last_index == index - 1
+            if is_coordinated and not is_adjacent:
+                groups[-1].nouns.append(term)
+                groups[-1].last_index = index
+            else:
+                groups.append(NounGroup([term], index, index, is_oblique))
+            is_coordinated = True
+        elif role not in _BETWEEN_NOUNS:
+            is_coordinated = False
+            if role is not Role.MODIFIER and role is not Role.OPINION:
+                is_oblique = role is Role.PREPOSITION
+    return groups
+
+
+def find_antecedent(
+    clause: Clause, groups: list[NounGroup], previous_groups: list[NounGroup]
+) -> NounGroup | None:
+    """Find the subject of a clause that has none of its own: "but was cold", "it was cold"."""
+    first_term = clause.terms[0]
+    is_continuation = first_term.role in _CONTINUATIONS or first_term.phrase in _AUXILIARIES
+    if not previous_groups or not (
+        is_continuation or (Role.ANAPHOR in clause.roles and not groups)
+    ):
+        return None
+    if first_term.phrase in ("which", "it"):
+        things = [group for group in previous_groups if group.nouns[0].class_name != "staff"]
+        return _select_last_subject(things or previous_groups)
+    return previous_groups[0]
+
+
+def attach_opinion(
+    terms: list[Term], index: int, groups: list[NounGroup], antecedent: NounGroup | None
+) -> Attachment:
+    """Find the nouns that the opinion at `index` is about."""
+    preceding = [group for group in groups if group.last_index < index]
+    following = next((group for group in groups if group.first_index > index), None)
+    subject = _select_last_subject(preceding) if preceding else None
+    gap = terms[index + 1 : following.first_index] if following else []
+
+    if subject and _is_predicate(terms, subject, index):
+        return Attachment(subject.nouns, is_direct=True)
+    if following and _is_attribute_or_object(gap):
+        return Attachment(following.nouns, is_direct=True)
+    if following and len(gap) == 1 and gap[0].role is Role.NEUTRAL:
+        return Attachment(following.nouns, is_direct=True)
+    if subject:
+        between = terms[subject.last_index + 1 : index]
+        unknown_count = sum(term.role is Role.NEUTRAL for term in between)
+        return Attachment(subject.nouns, unknown_count <= _MAX_DIRECT_UNKNOWN_WORDS)
+    if following and any(term.role is Role.COPULA for term in gap):
+        return Attachment(following.nouns, is_direct=len(gap) <= 4)
+    if antecedent:
+        return Attachment(antecedent.nouns, is_direct=True)
+    return Attachment(following.nouns if following else [], is_direct=False)
+
+
+def _select_last_subject(groups: list[NounGroup]) -> NounGroup:
+    """Select "lamb" in "the lamb with rice", and "pizza" in "the pizza that night"."""
+    candidates = [group for group in groups if not group.is_oblique] or groups
+    return ([group for group in candidates if group.nouns[0].topic] or candidates)[-1]
+
+
+def _is_predicate(terms: list[Term], group: NounGroup, index: int) -> bool:
+    """Return whether the opinion at `index` directly follows `group`: "food (was) very good"."""
+    roles = {term.role for term in terms[group.last_index + 1 : index]} - _DEGREES
+    if roles:
+        return roles == {Role.COPULA} and group.nouns[0].topic is not None
+    # Without a copula, "terrible" in "great food terrible service" belongs to the next noun.
+    return group.first_index == 0 and group.nouns[0].topic is not None
+
+
+def _is_attribute_or_object(gap: list[Term]) -> bool:
+    """Return whether `gap` links an opinion to the next noun: "great ...", "happy with the ..."."""
+    return all(
+        term.role in _BEFORE_NOUN
+        or term.role is Role.DETERMINER
+        or term.phrase in _OBJECT_PREPOSITIONS
+        for term in gap
+    )

@@ -1,0 +1,114 @@
+"""Segmentation: terms to sentences and clauses."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+
+from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.terms import Term
+
+# Rules compare the terms of a clause pairwise, so this bound keeps the analysis linear.
+_MAX_CLAUSE_TERMS = 40
+_MAX_LOOKAHEAD_TERMS = 8
+
+_BOUNDARIES = frozenset({Role.CONTRAST, Role.CONCESSION, Role.SUBORDINATOR})
+_SEPARATORS = frozenset({Role.COMMA, Role.CONJUNCTION})
+_PREDICATES = frozenset({Role.COPULA, Role.OPINION, Role.VERDICT, Role.VERB, Role.NARRATION})
+_SUBJECT_STARTS = frozenset({Role.DETERMINER, Role.NOUN, Role.PRONOUN, Role.ANAPHOR})
+_NOUN_PHRASE = frozenset({Role.DETERMINER, Role.NOUN, Role.MODIFIER})
+_ADJECTIVE_PHRASE = frozenset({Role.OPINION, Role.INTENSIFIER, Role.DIMINISHER})
+_LIST_ENDS = frozenset({None, Role.PREPOSITION, Role.CONTRAST, Role.SUBORDINATOR})
+
+
+@dataclass(slots=True)
+class Clause:
+    opener: Role | None = None
+    """The role of the word that separates this clause from the previous one."""
+    terms: list[Term] = field(default_factory=list)
+    roles: set[Role] = field(default_factory=set)
+
+
+@dataclass(slots=True)
+class Sentence:
+    clauses: list[Clause]
+    is_question: bool
+
+
+def split_sentences(terms: list[Term]) -> Iterator[Sentence]:
+    start_index = 0
+    end_indexes = [index for index, term in enumerate(terms) if term.role is Role.TERMINATOR]
+    for end_index in [*end_indexes, len(terms)]:
+        if clauses := _split_clauses(terms[start_index:end_index]):
+            is_question = end_index < len(terms) and terms[end_index].phrase == "?"
+            yield Sentence(clauses, is_question)
+        start_index = end_index + 1
+
+
+def _split_clauses(terms: list[Term]) -> list[Clause]:
+    clause = Clause()
+    clauses = [clause]
+    for index, term in enumerate(terms):
+        role = term.role
+        if role in _BOUNDARIES or (role in _SEPARATORS and not _joins_list(clause, terms, index)):
+            if clause.terms:
+                clause = Clause(role)
+                clauses.append(clause)
+            elif role not in _SEPARATORS:
+                clause.opener = role
+            continue
+        if len(clause.terms) == _MAX_CLAUSE_TERMS or (
+            role in _SUBJECT_STARTS and _starts_clause(clause, terms, index)
+        ):
+            clause = Clause()
+            clauses.append(clause)
+        clause.terms.append(term)
+        clause.roles.add(role)
+    return [clause for clause in clauses if clause.terms]
+
+
+def _joins_list(clause: Clause, terms: list[Term], index: int) -> bool:
+    """Return whether the separator at `index` joins two nouns, or two adjectives of one noun."""
+    if not clause.terms or index + 1 == len(terms):
+        return False
+    previous_role = clause.terms[-1].role
+    if previous_role is Role.OPINION:
+        has_subject = Role.NOUN in clause.roles or Role.COPULA in clause.roles
+        return not has_subject and terms[index + 1].role in _ADJECTIVE_PHRASE
+    if previous_role is not Role.NOUN or terms[index + 1].role not in _NOUN_PHRASE:
+        return False
+    if clause.roles.isdisjoint(_PREDICATES):
+        return True
+    end_index = _skip_roles(terms, index + 1, _NOUN_PHRASE)
+    next_role = _get_role(terms, end_index)
+    return terms[end_index - 1].role is Role.NOUN and (
+        next_role in _LIST_ENDS or next_role in _SEPARATORS
+    )
+
+
+def _starts_clause(clause: Clause, terms: list[Term], index: int) -> bool:
+    """Return whether an unpunctuated clause starts at `index`: "food was great staff were rude"."""
+    if clause.roles.isdisjoint(_PREDICATES):
+        return False
+    previous_role = clause.terms[-1].role
+    if previous_role in (Role.PREPOSITION, Role.DETERMINER, Role.COPULA):
+        return False
+    if terms[index].role is Role.PRONOUN:
+        return previous_role is Role.OPINION and terms[index].phrase in ("i", "we")
+    if terms[index].role is Role.ANAPHOR:
+        is_complete = previous_role in (Role.NOUN, Role.OPINION)
+        return is_complete and _get_role(terms, index + 1) in (Role.COPULA, Role.VERB)
+    if previous_role is not Role.NOUN and Role.COPULA not in clause.roles:
+        return False
+    end_index = _skip_roles(terms, index, _NOUN_PHRASE)
+    return Role.OPINION in clause.roles and _get_role(terms, end_index) in (Role.COPULA, Role.VERB)
+
+
+def _skip_roles(terms: list[Term], index: int, roles: frozenset[Role]) -> int:
+    """Return the first index from `index` whose role is not in `roles`."""
+    limit = min(len(terms), index + _MAX_LOOKAHEAD_TERMS)
+    while index < limit and terms[index].role in roles:
+        index += 1
+    return index
+
+
+def _get_role(terms: list[Term], index: int) -> Role | None:
+    return terms[index].role if index < len(terms) else None

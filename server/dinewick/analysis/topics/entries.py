@@ -1,0 +1,72 @@
+"""The types of lexicon entries."""
+
+from dataclasses import dataclass, field
+from enum import Enum, auto
+
+from dinewick.analysis.mentions import Topic
+
+
+class Role(Enum):
+    """The function of a phrase. `data/grammar.toml` lists and explains the function words."""
+
+    NOUN = auto()
+    VERB = auto()
+    MODIFIER = auto()
+    OPINION = auto()
+    VERDICT = auto()
+    DETERMINER = auto()
+    ANAPHOR = auto()
+    PRONOUN = auto()
+    COPULA = auto()
+    PREPOSITION = auto()
+    CONJUNCTION = auto()
+    ALTERNATIVE = auto()
+    CONTRAST = auto()
+    CONCESSION = auto()
+    SUBORDINATOR = auto()
+    NARRATION = auto()
+    NEGATOR = auto()
+    INTENSIFIER = auto()
+    DIMINISHER = auto()
+    EXCESS = auto()
+    COUNTERFACTUAL = auto()
+    COMPARISON = auto()
+    HEDGE = auto()
+    IRONY = auto()
+    DISMISSAL = auto()
+    QUOTE = auto()
+    COMMA = auto()
+    TERMINATOR = auto()
+    NEUTRAL = auto()
+
+    # Members are singletons, and the identity hash is several times faster than Enum's own.
+    __hash__ = object.__hash__
+
+
+@dataclass(frozen=True, slots=True)
+class NounClass:
+    """Nouns that share a topic and take the same opinion words."""
+
+    name: str
+    topic: Topic | None
+    is_inferable: bool
+    """True if a noun without an opinion word can take its kind from the context."""
+
+
+@dataclass(frozen=True, slots=True)
+class Sense:
+    """One meaning of an opinion phrase. With `topic` None, the topic is that of the noun."""
+
+    topic: Topic | None
+    score: float
+
+
+@dataclass(frozen=True, slots=True)
+class Entry:
+    role: Role
+    noun_class: NounClass | None = None
+    spelling: str | None = None
+    """The form to use in a subject, or None if the phrase cannot be part of one."""
+    is_compounding: bool = False
+    senses: dict[str | None, Sense] = field(default_factory=dict)
+    """Keyed by noun class name. The key None holds the sense for all other nouns."""

@@ -1,0 +1,123 @@
+"""Loads the data files into a trie of phrases."""
+
+import re
+import tomllib
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+from functools import cache
+from importlib.resources import files
+from itertools import product
+from typing import Any
+
+from dinewick.analysis.mentions import Topic
+from dinewick.analysis.topics.entries import Entry, NounClass, Role, Sense
+from dinewick.analysis.topics.tokens import find_raw_tokens, normalise_token
+
+_FILE_NAMES = ("grammar.toml", "food.toml", "nouns.toml", "opinions.toml", "topic_opinions.toml")
+_SCORES = {
+    "strong_positive": 2.0,
+    "positive": 1.5,
+    "weak_positive": 0.6,
+    "neutral": 0.0,
+    "weak_negative": -0.7,
+    "negative": -1.75,
+    "strong_negative": -2.5,
+}
+_PUNCTUATION = {Role.COMMA: ",()", Role.TERMINATOR: ".!?\n"}
+
+
+@dataclass(slots=True)
+class TrieNode:
+    entry: Entry | None = None
+    children: dict[str, "TrieNode"] = field(default_factory=dict)
+
+
+class Lexicon:
+    """Every known phrase, keyed by its normalised words."""
+
+    def __init__(self, grammar: dict[str, Any]) -> None:
+        self.root = TrieNode()
+        self.vocabulary: set[str] = set()
+        self.spellings: dict[str, str] = grammar["spellings"]
+        self._macros: dict[str, str] = grammar["macros"]
+        self.often_mistyped = set(self.expand_phrases(grammar["typos"]["words"]))
+        self.comparatives = set(self.expand_phrases(grammar["comparatives"]["words"]))
+        self.cancellable_negators = set(self.expand_phrases(grammar["comparatives"]["negators"]))
+
+    def expand_phrases(self, phrase_list: str) -> Iterator[str]:
+        """Yield the phrases of a comma-separated list, with macros and "(a|b)" groups expanded."""
+        for pattern in phrase_list.split(","):
+            # A macro inside a group adds alternatives to it; elsewhere it is a group of its own.
+            grouped = re.sub(r"\{\w+\}(?![^(]*\))", r"(\g<0>)", pattern).format_map(self._macros)
+            for parts in product(*(part.split("|") for part in re.split(r"[()]", grouped))):
+                if phrase := " ".join("".join(parts).split()):
+                    yield phrase
+
+    def add_entry(self, phrase: str, entry: Entry) -> None:
+        """Add `phrase`, or raise ValueError if it already has another meaning."""
+        node = self.root
+        for token, _, _ in find_raw_tokens(phrase):
+            for word in normalise_token(token, self.spellings):
+                self.vocabulary.add(word)
+                node = node.children.setdefault(word, TrieNode())
+        known = node.entry = node.entry or entry
+        if (known.role, known.noun_class) != (entry.role, entry.noun_class):
+            raise ValueError(f"Phrase {phrase!r} is both {known.role} and {entry.role}")
+        for class_name, sense in entry.senses.items():
+            if known.senses.setdefault(class_name, sense) != sense:
+                raise ValueError(f"Phrase {phrase!r} has two senses for class {class_name!r}")
+
+
+@cache
+def load_lexicon() -> Lexicon:
+    directory = files(__package__) / "data"
+    documents = [tomllib.loads((directory / name).read_text("utf-8")) for name in _FILE_NAMES]
+    lexicon = Lexicon(documents[0])
+    for role, marks in _PUNCTUATION.items():
+        for mark in marks:
+            lexicon.add_entry(mark, Entry(role))
+    for document in documents:
+        for role_name, phrase_list in document.get("words", {}).items():
+            for phrase in lexicon.expand_phrases(phrase_list):
+                lexicon.add_entry(phrase, Entry(Role[role_name.upper()], spelling=phrase))
+        for table in document.get("nouns", []):
+            _add_nouns(lexicon, table)
+        for table in document.get("opinions", []):
+            _add_opinions(lexicon, table)
+    return lexicon
+
+
+def _add_nouns(lexicon: Lexicon, table: dict[str, Any]) -> None:
+    noun_class = NounClass(table["class"], _parse_topic(table), table.get("is_inferable", False))
+    for key in ("subjects", "compounding", "unnamed"):
+        for phrase in lexicon.expand_phrases(table.get(key, "")):
+            for form in _list_inflections(phrase):
+                spelling = None if key == "unnamed" else form
+                is_compounding = key == "compounding" and form == phrase
+                lexicon.add_entry(form, Entry(Role.NOUN, noun_class, spelling, is_compounding))
+    for phrase in lexicon.expand_phrases(table.get("verbs", "")):
+        lexicon.add_entry(phrase, Entry(Role.VERB, noun_class))
+
+
+def _add_opinions(lexicon: Lexicon, table: dict[str, Any]) -> None:
+    role = Role.VERDICT if table.get("is_verdict") else Role.OPINION
+    for key, score in _SCORES.items():
+        sense = Sense(_parse_topic(table), score)
+        for phrase in lexicon.expand_phrases(table.get(key, "")):
+            senses = dict.fromkeys(table.get("classes", [None]), sense)
+            lexicon.add_entry(phrase, Entry(role, senses=senses))
+
+
+def _parse_topic(table: dict[str, Any]) -> Topic | None:
+    return Topic(table["topic"]) if "topic" in table else None
+
+
+def _list_inflections(noun: str) -> list[str]:
+    """Return `noun` and its regular plural forms."""
+    if noun.endswith(("ss", "sh", "ch", "x")):
+        return [noun, f"{noun}es"]
+    if noun.endswith("s") or not noun[-1].isalpha():
+        return [noun]
+    if noun.endswith("o"):
+        return [noun, f"{noun}s", f"{noun}es"]
+    return [noun, re.sub(r"(?<=[^aeiou])y$", "ie", noun) + "s"]

@@ -1,0 +1,47 @@
+"""Word sense: what an opinion word means for its noun, and which topic that concerns."""
+
+from dinewick.analysis.mentions import Topic
+from dinewick.analysis.topics.clauses import Clause
+from dinewick.analysis.topics.entries import Role, Sense
+from dinewick.analysis.topics.terms import Term
+
+# (topic of the opinion, topic of the noun) pairs in which the noun decides the topic:
+# "delicious cocktails", "rude driver", "friendly atmosphere".
+_NOUN_DECIDES = frozenset(
+    {
+        (Topic.FOOD, Topic.DRINKS),
+        (Topic.FOOD, Topic.ATMOSPHERE),
+        (Topic.SERVICE, Topic.ATMOSPHERE),
+        (Topic.SERVICE, Topic.DELIVERY),
+        (Topic.SERVICE, Topic.BOOKING),
+        (Topic.WAIT_TIME, Topic.DELIVERY),
+        (Topic.WAIT_TIME, Topic.BOOKING),
+        (Topic.ATMOSPHERE, Topic.SERVICE),
+    }
+)
+
+
+def select_sense(
+    senses: dict[str | None, Sense], noun: Term | None, clause: Clause
+) -> tuple[Term | None, Sense | None]:
+    """Select the target and the sense. A verb can replace the noun: "the food took an hour"."""
+    if noun and noun.class_name in senses:
+        return noun, senses[noun.class_name]
+    for term in clause.terms:
+        if term.entry.noun_class is None:
+            continue
+        is_event = term.role is Role.VERB or term.class_name in ("wait", "delivery")
+        if is_event and term.class_name in senses:
+            return term, senses[term.class_name]
+        if term.role is Role.VERB and noun is None and term.class_name != "wait":
+            noun = term
+    return noun, senses.get(None)
+
+
+def select_topics(sense: Sense, target: Term | None) -> list[Topic]:
+    noun_topic = target.topic if target else None
+    if sense.topic is None or (sense.topic, noun_topic) in _NOUN_DECIDES:
+        return [noun_topic] if noun_topic else []
+    if sense.topic is Topic.WAIT_TIME and target and target.phrase == "service":
+        return [Topic.SERVICE, Topic.WAIT_TIME]
+    return [sense.topic]
