@@ -12,17 +12,17 @@ from dev.fakes.serving import LOOPBACK_HOST, serve_wsgi_app
 SAVE_INTERVAL_SECONDS = 0.5
 
 
-def parse_arguments() -> argparse.Namespace:
+def parse_arguments(argument_list: list[str] | None) -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev.fakes", description=__doc__)
     parser.add_argument("--port", type=int, required=True, help="HTTP port")
     parser.add_argument("--smtp-port", type=int, required=True, help="SMTP port, on loopback")
     parser.add_argument("--state-file", type=Path, help="JSON file that persists Google's state")
     parser.add_argument("--host", default=LOOPBACK_HOST, help="interface of the HTTP port")
-    return parser.parse_args()
+    return parser.parse_args(argument_list)
 
 
-def main() -> None:
-    arguments = parse_arguments()
+def main(argument_list: list[str] | None = None) -> None:
+    arguments = parse_arguments(argument_list)
     fakes = Fakes(google=FakeGoogle(arguments.state_file))
     stop_requested = threading.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):

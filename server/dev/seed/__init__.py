@@ -1,0 +1,1 @@
+"""The sample restaurants that `npm run dev` creates in an empty database."""

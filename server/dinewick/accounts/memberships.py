@@ -1,0 +1,110 @@
+"""Invitations and roles."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import contains_eager
+
+from dinewick.accounts.models import Member, MemberSession, Membership, Role
+from dinewick.accounts.password_links import create_password_link
+from dinewick.accounts.rooms import find_socket_ids
+from dinewick.core.database import db
+from dinewick.core.errors import ConflictError, NotFoundError
+from dinewick.core.live_updates import (
+    Resource,
+    announce_change,
+    enter_room_after_commit,
+    get_location_room,
+    leave_room_after_commit,
+)
+from dinewick.core.mail import queue_mail
+from dinewick.locations.models import Location
+
+INVITATION_LIFETIME = timedelta(days=7)
+
+
+def list_memberships(location_id: UUID) -> Sequence[Membership]:
+    return db.session.scalars(
+        select(Membership)
+        .join(Membership.member)
+        .options(contains_eager(Membership.member))
+        .where(Membership.location_id == location_id)
+        .order_by(Membership.role, Member.display_name)
+    ).all()
+
+
+def invite_member(location: Location, email: str, display_name: str, role: Role) -> Membership:
+    """Grant the role and mail the member. An existing member keeps their name and password."""
+    db.session.execute(
+        insert(Member).values(email=email, display_name=display_name).on_conflict_do_nothing()
+    )
+    member = db.session.scalars(select(Member).filter_by(email=email)).one()
+    membership = grant_role(location, member, role)
+    _send_invitation(location, member, role)
+    return membership
+
+
+def grant_role(location: Location, member: Member, role: Role) -> Membership:
+    membership = _lock_membership(location, member)
+    if membership is None:
+        membership = Membership(location=location, role=role)
+        member.memberships.append(membership)
+    elif role != Role.OWNER:
+        _refuse_last_owner(membership)
+    membership.role = role
+    db.session.flush()
+    for socket_id in find_socket_ids(MemberSession.member_id == member.id):
+        enter_room_after_commit(socket_id, get_location_room(location.id))
+    announce_change(location.id, Resource.MEMBERSHIP, member.id)
+    return membership
+
+
+def revoke_role(location: Location, member: Member) -> None:
+    membership = _lock_membership(location, member)
+    if membership is None:
+        raise NotFoundError("This person is not a member of this location")
+    _refuse_last_owner(membership)
+    member.memberships.remove(membership)
+    # Announced first, so that the member's own app receives it before leaving the room.
+    announce_change(location.id, Resource.MEMBERSHIP, member.id)
+    for socket_id in find_socket_ids(MemberSession.member_id == member.id):
+        leave_room_after_commit(socket_id, get_location_room(location.id))
+
+
+def _lock_membership(location: Location, member: Member) -> Membership | None:
+    """Serialise role changes at the location, so that two owners cannot remove each other."""
+    db.session.refresh(location, with_for_update={"key_share": True})
+    db.session.expire(member, ["memberships"])
+    return member.find_membership(location.id)
+
+
+def _refuse_last_owner(membership: Membership) -> None:
+    owner_ids = db.session.scalars(
+        select(Membership.member_id).filter_by(location_id=membership.location_id, role=Role.OWNER)
+    ).all()
+    if list(owner_ids) == [membership.member_id]:
+        raise ConflictError("last_owner", "A location needs at least one owner")
+
+
+def _send_invitation(location: Location, member: Member, role: Role) -> None:
+    subject = f"Join {location.name} on Dinewick"
+    role_label = "an owner" if role == Role.OWNER else "a staff member"
+    introduction = [
+        f"Hi {member.display_name},",
+        f"You’ve been added to {location.name} on Dinewick as {role_label}.",
+    ]
+    if member.password_hash:
+        instruction = "Open the app and tap the location’s name at the top to switch to it."
+        queue_mail(member.email, subject, paragraphs=[*introduction, instruction])
+        return
+    queue_mail(
+        member.email,
+        subject,
+        paragraphs=[*introduction, "Choose a password, then sign in to the app."],
+        action_label="Choose a password",
+        action_url=create_password_link(member, INVITATION_LIFETIME),
+        footnote=f"The link works once, for {INVITATION_LIFETIME.days} days.",
+    )

@@ -1,0 +1,1 @@
+"""Infrastructure that every domain package uses. It imports none of them."""

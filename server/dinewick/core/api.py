@@ -1,0 +1,39 @@
+"""The flask-smorest API object, which writes the OpenAPI file, and JSON body parsing."""
+
+from importlib.metadata import version
+
+import flask_smorest
+from flask import Flask, request
+from werkzeug.exceptions import BadRequest
+
+from dinewick.core.errors import RefusalError
+from dinewick.core.schemas import ErrorSchema
+
+MAX_BODY_BYTES = 64 * 1024
+
+
+class Api(flask_smorest.Api):  # type: ignore[misc]
+    ERROR_SCHEMA = ErrorSchema
+
+
+def create_api(app: Flask) -> Api:
+    app.config.update(
+        API_TITLE="Dinewick",
+        API_VERSION=version("dinewick"),
+        OPENAPI_VERSION="3.1.0",
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+    )
+    app.before_request(_parse_json_body)
+    api = Api(app, spec_kwargs={"security": [{"sessionToken": []}]})
+    api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
+    return api
+
+
+def _parse_json_body() -> None:
+    """Refuse bodies on which webargs raises: deep nesting and very long integers."""
+    if not request.is_json or not request.get_data():
+        return
+    try:
+        request.get_json()
+    except (BadRequest, RecursionError) as error:
+        raise RefusalError("malformed_json", "The request body is not valid JSON") from error

@@ -1,0 +1,18 @@
+"""Shared parts of the `flask` commands."""
+
+from typing import Any
+
+import click
+from flask.cli import AppGroup
+
+from dinewick.core.errors import RefusalError
+
+
+class CommandGroup(AppGroup):
+    """Prints a service's refusal as one line instead of a traceback."""
+
+    def invoke(self, ctx: click.Context) -> Any:
+        try:
+            return super().invoke(ctx)
+        except RefusalError as error:
+            raise click.ClickException(error.message) from error

@@ -1,0 +1,78 @@
+"""Socket.IO events. They name what changed and carry no content; the app refetches."""
+
+from enum import StrEnum
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO
+from socketio import RedisManager
+
+from dinewick.core.database import run_after_commit
+from dinewick.core.redis import REDIS_TIMEOUTS
+from dinewick.core.settings import Settings
+
+NAMESPACE = "/"
+
+socket_server = SocketIO()
+
+
+class Resource(StrEnum):
+    MEMBERSHIP = "membership"
+    GOOGLE_CONNECTION = "google_connection"
+    REVIEW = "review"
+
+
+def init_live_updates(app: Flask, settings: Settings) -> None:
+    channel = f"{settings.redis_key_prefix}:socket"
+    socket_server.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
+        app,
+        async_mode=settings.async_mode,
+        transports=["websocket"],
+        # The listener has no socket timeout, because with one it drops events.
+        client_manager=RedisManager(settings.redis_url, channel=channel),
+        # A socket authenticates with a token, not a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+        manage_session=False,
+    )
+    app.extensions["socket_emitter"] = RedisManager(
+        settings.redis_url, channel=channel, write_only=True, redis_options=REDIS_TIMEOUTS
+    )
+
+
+def get_location_room(location_id: UUID) -> str:
+    return f"location:{location_id}"
+
+
+def get_member_room(member_id: UUID) -> str:
+    return f"member:{member_id}"
+
+
+def emit_after_commit(event: str, payload: dict[str, str | None], room: str) -> None:
+    emitter = current_app.extensions["socket_emitter"]
+    run_after_commit(lambda: emitter.emit(event, payload, namespace=NAMESPACE, room=room))
+
+
+def announce_change(
+    location_id: UUID,
+    resource: Resource,
+    resource_id: UUID | None = None,
+    *,
+    room: str | None = None,
+) -> None:
+    """Tell the location's members, after commit. Without `resource_id`, any row may differ."""
+    payload = {
+        "locationId": str(location_id),
+        "resource": resource.value,
+        "id": str(resource_id) if resource_id else None,
+    }
+    emit_after_commit("change", payload, room or get_location_room(location_id))
+
+
+def enter_room_after_commit(socket_id: str, room: str) -> None:
+    emitter = current_app.extensions["socket_emitter"]
+    run_after_commit(lambda: emitter.enter_room(socket_id, NAMESPACE, room))
+
+
+def leave_room_after_commit(socket_id: str, room: str) -> None:
+    emitter = current_app.extensions["socket_emitter"]
+    run_after_commit(lambda: emitter.leave_room(socket_id, NAMESPACE, room))

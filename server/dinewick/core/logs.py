@@ -1,0 +1,54 @@
+"""Log format and the access log. Each line of a request has that request's id."""
+
+import logging
+import time
+import uuid
+from typing import Any
+
+from flask import Flask, Response, g, has_app_context, request
+
+logger = logging.getLogger("dinewick.access")
+
+
+class LoggingFlask(Flask):
+    def log_exception(self, exc_info: Any) -> None:
+        """Log the route's pattern instead of the path, which can hold a secret."""
+        self.logger.error("Exception on %s %s", request.method, request.url_rule, exc_info=exc_info)
+
+
+def configure_logging() -> None:
+    handler = logging.StreamHandler()
+    handler.addFilter(_add_request_id)
+    logging.basicConfig(
+        level=logging.INFO,
+        format="%(asctime)s %(levelname)s %(name)s [%(request_id)s] %(message)s",
+        handlers=[handler],
+    )
+    # At INFO, httpx and werkzeug log URLs, which hold device tokens and secret links; Celery logs
+    # every periodic task; flask-limiter logs its keys.
+    for name in ("httpx", "werkzeug", "celery", "flask-limiter"):
+        logging.getLogger(name).setLevel(logging.WARNING)
+
+
+def init_access_log(app: Flask) -> None:
+    app.before_request(_start_request)
+    app.after_request(_log_request)
+
+
+def _add_request_id(record: logging.LogRecord) -> bool:
+    record.request_id = g.get("request_id", "-") if has_app_context() else "-"
+    return True
+
+
+def _start_request() -> None:
+    g.request_id = uuid.uuid4().hex[:16]
+    g.request_start_time = time.perf_counter()
+
+
+def _log_request(response: Response) -> Response:
+    duration_ms = (time.perf_counter() - g.request_start_time) * 1000
+    # The route's pattern, because a path or query can hold a secret or a guest's name.
+    route = request.url_rule or "(no route)"
+    logger.info("%s %s %d %.1f ms", request.method, route, response.status_code, duration_ms)
+    response.headers["X-Request-Id"] = g.request_id
+    return response

@@ -1,0 +1,80 @@
+"""Settings from environment variables. `.env.example` describes each one."""
+
+from dataclasses import dataclass
+from typing import Literal
+
+from environs import Env
+from marshmallow.validate import Length, OneOf
+
+MIN_SECRET_LENGTH = 32
+
+
+@dataclass(frozen=True, kw_only=True, repr=False)
+class MailSettings:
+    host: str
+    port: int
+    security: str
+    username: str | None
+    password: str | None
+    sender_address: str
+
+
+@dataclass(frozen=True, kw_only=True, repr=False)
+class GoogleSettings:
+    client_id: str
+    client_secret: str
+    base_url: str | None
+    requests_per_minute: int
+    poll_interval_seconds: int
+
+
+@dataclass(frozen=True, kw_only=True, repr=False)
+class Settings:
+    database_url: str
+    redis_url: str
+    redis_key_prefix: str
+    secret_key: str
+    encryption_key: str
+    public_base_url: str
+    trusted_proxy_count: int
+    mail: MailSettings
+    google: GoogleSettings
+    async_mode: Literal["threading", "gevent"] = "threading"
+
+
+def load_settings() -> Settings:
+    """Read the environment. Raises one error that names every missing or invalid variable."""
+    env = Env(eager=False)
+    settings = Settings(
+        database_url=normalize_database_url(env.str("DATABASE_URL") or ""),
+        redis_url=env.str("REDIS_URL"),
+        redis_key_prefix=env.str("REDIS_KEY_PREFIX", "dinewick"),
+        secret_key=env.str("SECRET_KEY", validate=Length(min=MIN_SECRET_LENGTH)),
+        encryption_key=env.str("ENCRYPTION_KEY", validate=Length(min=MIN_SECRET_LENGTH)),
+        public_base_url=(env.str("PUBLIC_BASE_URL") or "").rstrip("/"),
+        trusted_proxy_count=env.int("TRUSTED_PROXY_COUNT", 0),
+        mail=MailSettings(
+            host=env.str("MAIL_HOST"),
+            port=env.int("MAIL_PORT", 587),
+            security=env.str(
+                "MAIL_SECURITY", "starttls", validate=OneOf(["starttls", "tls", "none"])
+            ),
+            username=env.str("MAIL_USERNAME", None),
+            password=env.str("MAIL_PASSWORD", None),
+            sender_address=env.str("MAIL_SENDER_ADDRESS"),
+        ),
+        google=GoogleSettings(
+            client_id=env.str("GOOGLE_CLIENT_ID"),
+            client_secret=env.str("GOOGLE_CLIENT_SECRET"),
+            base_url=env.str("GOOGLE_BASE_URL", None),
+            requests_per_minute=env.int("GOOGLE_REQUESTS_PER_MINUTE", 300),
+            poll_interval_seconds=env.int("GOOGLE_POLL_INTERVAL_SECONDS", 60),
+        ),
+    )
+    env.seal()
+    return settings
+
+
+def normalize_database_url(url: str) -> str:
+    """Accept the `postgres://` scheme, which hosting providers use and SQLAlchemy does not."""
+    return url.replace("postgres://", "postgresql://", 1)

@@ -1,0 +1,10 @@
+"""Gunicorn settings. Command-line options override them."""
+
+wsgi_app = "dinewick.wsgi:application"
+worker_class = "gevent"
+# Each open socket holds a connection, and at the limit HTTP requests wait.
+worker_connections = 2000
+# psycopg blocks the event loop if it is imported before gevent patches the process.
+preload_app = False
+# Open sockets delay a shutdown by this many seconds.
+graceful_timeout = 10

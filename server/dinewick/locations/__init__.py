@@ -1,0 +1,1 @@
+"""Restaurants. Every other record belongs to one location."""

@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from dinewick.core.database import db
+from dinewick.core.errors import NotFoundError
+from dinewick.locations.models import Location
+
+
+def get_location(location_id: UUID) -> Location:
+    """Load a location without a membership check, for commands, tasks and public pages."""
+    location = db.session.get(Location, location_id)
+    if location is None:
+        raise NotFoundError("This restaurant could not be found")
+    return location

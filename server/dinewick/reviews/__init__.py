@@ -1,0 +1,1 @@
+"""Google reviews, their suggested replies, and the Google connection that supplies them."""

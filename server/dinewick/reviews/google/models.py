@@ -1,0 +1,76 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from dinewick.core.clock import get_current_time
+from dinewick.core.database import CreationTime, Model, UuidPrimaryKey
+from dinewick.core.encryption import EncryptedText
+from dinewick.locations.models import Location
+
+
+class ConnectionStatus(StrEnum):
+    NOT_CONNECTED = "not_connected"
+    IMPORTING = "importing"
+    CONNECTED = "connected"
+    LOST = "lost"
+
+
+class GoogleConnection(Model):
+    """Deleting it deletes the location's reviews."""
+
+    __tablename__ = "google_connections"
+
+    id: Mapped[UuidPrimaryKey]
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Location.id, ondelete="CASCADE"), unique=True
+    )
+    listing_name: Mapped[str]
+    """Google's resource name: accounts/{account}/locations/{location}."""
+    new_review_url: Mapped[str | None]
+    refresh_token: Mapped[str] = mapped_column(EncryptedText)
+    access_token: Mapped[str | None] = mapped_column(EncryptedText)
+    access_token_expires_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+    imported_at: Mapped[datetime | None]
+    lost_at: Mapped[datetime | None]
+
+    average_rating: Mapped[float | None]
+    """Google's own figure, as is `total_review_count`."""
+    total_review_count: Mapped[int] = mapped_column(default=0)
+
+    last_synced_at: Mapped[datetime | None]
+    next_sync_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+    sync_failure_count: Mapped[int] = mapped_column(default=0)
+    newest_update_at: Mapped[datetime | None]
+    """The newest updateTime that a complete poll has seen. The next poll reads down to it."""
+
+    next_full_pass_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    full_pass_started_at: Mapped[datetime | None]
+    full_pass_page_token: Mapped[str | None]
+    """None while a started pass has listed every page and is confirming deletions."""
+
+    location: Mapped[Location] = relationship()
+
+    @property
+    def status(self) -> ConnectionStatus:
+        if self.lost_at:
+            return ConnectionStatus.LOST
+        return ConnectionStatus.CONNECTED if self.imported_at else ConnectionStatus.IMPORTING
+
+
+class GoogleAuthorization(Model):
+    """An OAuth flow in progress, from the link until a listing is chosen."""
+
+    __tablename__ = "google_authorizations"
+
+    id: Mapped[UuidPrimaryKey]
+    location_id: Mapped[UUID] = mapped_column(ForeignKey(Location.id, ondelete="CASCADE"))
+    state_hash: Mapped[str | None] = mapped_column(unique=True)
+    """None once the callback has used the state."""
+    refresh_token: Mapped[str | None] = mapped_column(EncryptedText)
+    expires_at: Mapped[datetime]
+
+    location: Mapped[Location] = relationship()

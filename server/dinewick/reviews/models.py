@@ -1,0 +1,161 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from dinewick.accounts.models import Member
+from dinewick.analysis import MentionKind, Tone, Topic
+from dinewick.core.database import CreationTime, Model, UuidPrimaryKey
+from dinewick.locations.models import Location
+from dinewick.reviews.google.models import GoogleConnection
+
+MAX_NEW_SUGGESTIONS = 5
+
+# Literal SQL, so that a prepared statement's condition matches a partial index's.
+IS_UNANSWERED = text("state <> 'published'")
+IS_PUBLISHED = text("state = 'published'")
+
+
+class ReviewState(StrEnum):
+    NEEDS_REPLY = "needs_reply"
+    POSTING = "posting"
+    PUBLISHED = "published"
+    FAILED = "failed"
+
+
+class Review(Model):
+    __tablename__ = "reviews"
+    __table_args__ = (
+        UniqueConstraint("location_id", "external_id"),
+        CheckConstraint("stars BETWEEN 1 AND 5", "stars"),
+        CheckConstraint(f"suggestion_count BETWEEN 0 AND {MAX_NEW_SUGGESTIONS}", "suggestions"),
+        CheckConstraint(
+            "(state IN ('posting', 'failed')) = (pending_reply IS NOT NULL)", "pending_reply"
+        ),
+        CheckConstraint("state <> 'published' OR reply IS NOT NULL", "reply"),
+        Index(None, "location_id", "created_at", "id"),
+        Index(None, "location_id", "suggested_at"),
+        Index(
+            "ix_reviews_unanswered",
+            "location_id",
+            "created_at",
+            "id",
+            postgresql_where=IS_UNANSWERED,
+        ),
+        Index(
+            "ix_reviews_published", "location_id", "created_at", "id", postgresql_where=IS_PUBLISHED
+        ),
+        Index("ix_reviews_arrived", "location_id", "arrived_at", postgresql_where=IS_UNANSWERED),
+        Index("ix_reviews_posting", "retry_at", postgresql_where=text("retry_at IS NOT NULL")),
+        Index(
+            "ix_reviews_in_moderation",
+            "location_id",
+            postgresql_where=text("is_reply_in_moderation"),
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey(GoogleConnection.location_id, ondelete="CASCADE")
+    )
+    external_id: Mapped[str]
+    reviewer_name: Mapped[str | None]
+    stars: Mapped[int]
+    text: Mapped[str | None]
+    translated_text: Mapped[str | None]
+    created_at: Mapped[datetime]
+    edited_at: Mapped[datetime | None]
+    arrived_at: Mapped[datetime | None]
+    """When the review last became news. None for a review of the first import."""
+    confirmed_at: Mapped[CreationTime]
+    """When a full pass or a direct request last found the review at Google."""
+    version: Mapped[int] = mapped_column(default=1)
+    """Changes with `stars`, `text` and `reply`."""
+
+    state: Mapped[ReviewState]
+    suggestion: Mapped[str]
+    suggestion_fingerprint: Mapped[str]
+    suggestion_count: Mapped[int] = mapped_column(default=0)
+    """How many new suggestions were requested. The first one is not counted."""
+    suggested_at: Mapped[datetime]
+
+    reply: Mapped[str | None]
+    """The reply that is live on Google."""
+    replied_at: Mapped[datetime | None]
+    is_reply_in_moderation: Mapped[bool] = mapped_column(default=False)
+    pending_reply: Mapped[str | None]
+    """The reply that is being posted, or that failed."""
+    error: Mapped[str | None]
+    posting_started_at: Mapped[datetime | None]
+    retry_at: Mapped[datetime | None]
+    """When to enqueue the publishing task again. Set only while posting."""
+    retry_count: Mapped[int] = mapped_column(default=0)
+
+    topics: Mapped[list["ReviewTopic"]] = relationship(
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        order_by="(ReviewTopic.kind.desc(), ReviewTopic.topic)",
+    )
+
+
+class ReviewTopic(Model):
+    __tablename__ = "review_topics"
+    __table_args__ = (
+        Index(
+            "ix_review_topics_filter",
+            "location_id",
+            "topic",
+            "kind",
+            "review_created_at",
+            "review_id",
+        ),
+    )
+
+    review_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Review.id, ondelete="CASCADE"), primary_key=True
+    )
+    topic: Mapped[Topic] = mapped_column(primary_key=True)
+    kind: Mapped[MentionKind] = mapped_column(primary_key=True)
+    quotation: Mapped[str]
+    # Copies of the review's columns, so that one index serves the topic filter.
+    location_id: Mapped[UUID]
+    review_created_at: Mapped[datetime]
+
+
+class ReviewRead(Model):
+    """The member has opened the review since it last arrived."""
+
+    __tablename__ = "review_reads"
+
+    review_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Review.id, ondelete="CASCADE"), primary_key=True
+    )
+    member_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Member.id, ondelete="CASCADE"), primary_key=True
+    )
+
+
+class ReplyApproval(Model):
+    """The record of consent that Google requires for a reply posted on an owner's behalf."""
+
+    __tablename__ = "reply_approvals"
+
+    id: Mapped[UuidPrimaryKey]
+    review_id: Mapped[UUID] = mapped_column(ForeignKey(Review.id, ondelete="CASCADE"), index=True)
+    member_id: Mapped[UUID] = mapped_column(ForeignKey(Member.id))
+    text: Mapped[str]
+    created_at: Mapped[CreationTime]
+
+
+class LocationReplyStyle(Model):
+    """A location without a row uses the default of `suggestions.get_reply_style`."""
+
+    __tablename__ = "reply_styles"
+
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Location.id, ondelete="CASCADE"), primary_key=True
+    )
+    tone: Mapped[Tone]
+    sign_off: Mapped[str]

@@ -1,0 +1,109 @@
+"""Stores the topics and suggested replies that `dinewick.analysis` computes."""
+
+from functools import cached_property
+
+from sqlalchemy import select, union
+
+from dinewick.analysis import (
+    ReplyStyle,
+    ReviewAnalysis,
+    ReviewContent,
+    Tone,
+    analyse_review,
+    suggest_reply,
+)
+from dinewick.core.clock import get_current_time
+from dinewick.core.database import db
+from dinewick.core.errors import ConflictError
+from dinewick.locations.models import Location
+from dinewick.reviews.models import (
+    MAX_NEW_SUGGESTIONS,
+    LocationReplyStyle,
+    Review,
+    ReviewState,
+    ReviewTopic,
+)
+
+RECENT_SUGGESTION_COUNT = 50
+
+
+def get_reply_style(location: Location) -> ReplyStyle:
+    stored_style = db.session.get(LocationReplyStyle, location.id)
+    return ReplyStyle(
+        business_name=location.name,
+        tone=stored_style.tone if stored_style else Tone.WARM,
+        sign_off=stored_style.sign_off if stored_style else location.name,
+        language=location.language,
+    )
+
+
+class ReviewAnalyser:
+    """Writes topics and suggestions for one location, avoiding its recent suggestions."""
+
+    def __init__(self, location: Location) -> None:
+        self._location = location
+
+    def analyse(self, review: Review) -> None:
+        """Replace the review's topics and suggestion."""
+        content = ReviewContent(
+            review.reviewer_name, review.stars, review.text, review.translated_text
+        )
+        analysis = analyse_review(content)
+        # A new review is incomplete until its suggestion is set.
+        with db.session.no_autoflush:
+            review.topics = _build_topics(review, analysis)
+            suggestion = suggest_reply(
+                content,
+                analysis,
+                self._style,
+                variant=review.suggestion_count,
+                seed=str(review.id),
+                recent_fingerprints=self._recent_fingerprints,
+            )
+        review.suggestion = suggestion.text
+        review.suggestion_fingerprint = suggestion.fingerprint
+        review.suggested_at = get_current_time()
+        self._recent_fingerprints.add(suggestion.fingerprint)
+
+    @cached_property
+    def _style(self) -> ReplyStyle:
+        return get_reply_style(self._location)
+
+    @cached_property
+    def _recent_fingerprints(self) -> set[str]:
+        """Those of the latest suggestions and of the newest reviews; an import reverses them."""
+        fingerprints = (
+            select(Review.suggestion_fingerprint)
+            .filter_by(location_id=self._location.id)
+            .limit(RECENT_SUGGESTION_COUNT)
+        )
+        statement = union(
+            fingerprints.order_by(Review.suggested_at.desc()),
+            fingerprints.order_by(Review.created_at.desc()),
+        )
+        return set(db.session.scalars(statement))
+
+
+def replace_suggestion(review: Review, location: Location) -> None:
+    if review.state != ReviewState.NEEDS_REPLY:
+        raise ConflictError("already_answered", "This review already has a reply")
+    if review.suggestion_count >= MAX_NEW_SUGGESTIONS:
+        message = f"All {MAX_NEW_SUGGESTIONS} new suggestions are used. Write your own."
+        raise ConflictError("suggestion_limit", message)
+    review.suggestion_count += 1
+    ReviewAnalyser(location).analyse(review)
+
+
+def _build_topics(review: Review, analysis: ReviewAnalysis) -> list[ReviewTopic]:
+    """One row per topic and kind, quoting the first mention."""
+    mentions = {(mention.topic, mention.kind): mention for mention in reversed(analysis.mentions)}
+    return [
+        ReviewTopic(
+            topic=mention.topic,
+            kind=mention.kind,
+            quotation=mention.quotation,
+            location_id=review.location_id,
+            review_created_at=review.created_at,
+        )
+        for mention in mentions.values()
+    ]

@@ -1,0 +1,21 @@
+"""The periodic tasks that Celery beat enqueues, and the tasks of the bulk queue."""
+
+from datetime import timedelta
+
+from dinewick.accounts import tasks as account_tasks
+from dinewick.core import mail
+from dinewick.core.tasks import AnyTask
+from dinewick.reviews import tasks as review_tasks
+
+SCHEDULE: dict[AnyTask, timedelta] = {
+    mail.enqueue_overdue_mails: timedelta(seconds=15),
+    account_tasks.delete_expired_credentials: timedelta(hours=1),
+    review_tasks.enqueue_due_syncs: timedelta(seconds=2),
+    review_tasks.enqueue_overdue_replies: timedelta(seconds=5),
+    review_tasks.delete_expired_authorizations: timedelta(minutes=15),
+}
+BULK_TASKS: list[AnyTask] = [
+    mail.send_mail,
+    account_tasks.delete_expired_credentials,
+    review_tasks.sync_location,
+]

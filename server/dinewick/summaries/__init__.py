@@ -1,0 +1,1 @@
+"""Figures that combine several domains: unread counts and the weekly summary."""

@@ -1,0 +1,30 @@
+"""The badge counts of all of a member's locations, in one statement."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import RowMapping, select
+
+from dinewick.accounts.models import Membership
+from dinewick.core.counting import select_badge_count
+from dinewick.core.database import db
+from dinewick.reviews.models import IS_UNANSWERED, Review
+from dinewick.reviews.queries import build_unread_condition, get_recent_period_start
+
+
+def count_by_location(member_id: UUID) -> Sequence[RowMapping]:
+    reviews = (
+        select(Review.id).where(Review.location_id == Membership.location_id).correlate(Membership)
+    )
+    unread_reviews = reviews.where(
+        build_unread_condition(Membership.member_id, Membership.created_at)
+    )
+    unanswered_reviews = reviews.where(
+        IS_UNANSWERED, Review.created_at >= get_recent_period_start()
+    )
+    statement = select(
+        Membership.location_id,
+        select_badge_count(unread_reviews).label("unread_count"),
+        select_badge_count(unanswered_reviews).label("needs_reply_count"),
+    ).where(Membership.member_id == member_id)
+    return db.session.execute(statement).mappings().all()

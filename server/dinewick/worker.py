@@ -1,0 +1,13 @@
+"""The production entry point for `celery -A dinewick.worker` and `flask -A dinewick.worker`."""
+
+from dinewick.app import create_app
+from dinewick.core.gateways import build_gateways
+from dinewick.core.logs import configure_logging
+from dinewick.core.settings import load_settings
+from dinewick.core.tasks import celery
+
+__all__ = ["app", "celery"]
+
+configure_logging()
+_settings = load_settings()
+app = create_app(_settings, build_gateways(_settings))

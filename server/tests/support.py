@@ -1,0 +1,62 @@
+"""Test utilities: an authenticated client, a task queue and concurrent requests."""
+
+import re
+import threading
+from collections import deque
+from concurrent.futures import ThreadPoolExecutor
+from urllib.parse import urlsplit
+
+from flask.testing import FlaskClient
+
+from dinewick.accounts.models import MemberSession
+from dinewick.core.tokens import generate_token, hash_token
+from tests.factories import rows_session
+
+
+class ApiClient(FlaskClient):
+    @classmethod
+    def create(cls, app, member):
+        client = cls(app, app.response_class, use_cookies=False)
+        client.member = member
+        client.token = generate_token()
+        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {client.token}"
+        rows_session.add(MemberSession(member_id=member.id, token_hash=hash_token(client.token)))
+        rows_session.commit()
+        return client
+
+
+class TaskQueue:
+    """Holds enqueued tasks until a test runs them."""
+
+    def __init__(self):
+        self._calls = deque()
+
+    def append(self, task, arguments):
+        self._calls.append((task, arguments))
+
+    def run_all(self):
+        """Run the enqueued tasks, and those that they enqueue."""
+        while self._calls:
+            task, arguments = self._calls.popleft()
+            task(*arguments)
+
+    def clear(self):
+        """Lose the enqueued tasks, as a Redis restart does."""
+        self._calls.clear()
+
+
+def run_concurrently(functions):
+    """Start the functions at the same moment, each in a thread, and return their results."""
+    barrier = threading.Barrier(len(functions))
+
+    def call_after_barrier(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(call_after_barrier, functions))
+
+
+def find_link_path(mail):
+    """Return the path of the first link in the mail's text."""
+    return urlsplit(re.search(r"http\S+", mail.text)[0]).path

@@ -1,0 +1,51 @@
+"""Walks every API route, so that a new one cannot omit authentication or location scoping."""
+
+import json
+import re
+import uuid
+from pathlib import Path
+
+import pytest
+
+OPENAPI = json.loads((Path(__file__).parent.parent / "openapi.json").read_text())
+OPERATIONS = {
+    (method.upper(), path): operation
+    for path, path_item in OPENAPI["paths"].items()
+    for method, operation in path_item.items()
+    if method != "parameters"
+}
+PUBLIC_OPERATIONS = {("POST", "/auth/login"), ("POST", "/auth/password-reset")}
+MEMBER_OPERATIONS = sorted(OPERATIONS.keys() - PUBLIC_OPERATIONS)
+SCOPED_OPERATIONS = [(method, path) for method, path in MEMBER_OPERATIONS if "{" in path]
+
+# A valid request for each operation that takes input, so that validation cannot hide a 404.
+REQUESTS = {
+    ("POST", "/reviews/{review_id}/reply"): {"json": {"text": "Thank you", "version": 1}},
+}
+# For each path parameter, the fixture that creates such a resource at `location`.
+RESOURCE_FIXTURES = {
+    "location_id": "location",
+    "review_id": "review",
+}
+
+
+@pytest.fixture
+def build_path(request):
+    def get_resource_id(match):
+        return str(request.getfixturevalue(RESOURCE_FIXTURES[match[1]]).id)
+
+    return lambda path: re.sub(r"\{(\w+)\}", get_resource_id, path)
+
+
+@pytest.mark.parametrize(("method", "path"), MEMBER_OPERATIONS)
+def test_request_without_token_is_unauthorized(client, method, path):
+    response = client.open(re.sub(r"\{\w+\}", str(uuid.uuid4()), path), method=method)
+
+    assert (response.status_code, response.json["code"]) == (401, "session_expired")
+
+
+@pytest.mark.parametrize(("method", "path"), SCOPED_OPERATIONS)
+def test_resource_of_another_location_is_not_found(other_owner, build_path, method, path):
+    response = other_owner.open(build_path(path), method=method, **REQUESTS.get((method, path), {}))
+
+    assert (response.status_code, response.json["code"]) == (404, "not_found")
