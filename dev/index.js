@@ -10,6 +10,8 @@ const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
 
 function getDevelopmentApiUrl() {
+  // The end-to-end tests run the API on a free port.
+  if (globalThis.DINEWICK_API_URL) return globalThis.DINEWICK_API_URL;
   const host = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
   return `http://${host}:${API_PORT}`;
 }
