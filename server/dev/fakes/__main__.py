@@ -7,7 +7,8 @@ from pathlib import Path
 
 from dev.fakes.app import Fakes, create_fakes_app
 from dev.fakes.google import FakeGoogle
-from dev.fakes.serving import LOOPBACK_HOST, serve_wsgi_app
+from dev.fakes.http2 import serve_http2_app
+from dev.fakes.serving import LOOPBACK_HOST
 
 SAVE_INTERVAL_SECONDS = 0.5
 
@@ -30,7 +31,7 @@ def main(argument_list: list[str] | None = None) -> None:
 
     with (
         fakes.mailbox.serve(port=arguments.smtp_port) as smtp_port,
-        serve_wsgi_app(create_fakes_app(fakes), arguments.host, arguments.port) as base_url,
+        serve_http2_app(create_fakes_app(fakes), arguments.host, arguments.port) as base_url,
     ):
         print(f"Fakes: {base_url}, SMTP port {smtp_port}", flush=True)
         while not stop_requested.wait(SAVE_INTERVAL_SECONDS):

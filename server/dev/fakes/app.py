@@ -8,8 +8,11 @@ from marshmallow import ValidationError
 
 from dev.fakes.control_json import serialize_record
 from dev.fakes.google import FakeGoogle, create_google_app
-from dev.fakes.google.control import create_control_blueprint
+from dev.fakes.google.control import create_google_control_blueprint
 from dev.fakes.mail import FakeMailbox
+from dev.fakes.push import FakeApns, FakeFcm, FakeWebPush
+from dev.fakes.push.control import create_push_control_blueprint
+from dev.fakes.push.service import FakePushService
 
 PAGE_ROW_LIMIT = 50
 
@@ -18,6 +21,13 @@ PAGE_ROW_LIMIT = 50
 class Fakes:
     google: FakeGoogle = field(default_factory=FakeGoogle)
     mailbox: FakeMailbox = field(default_factory=FakeMailbox)
+    apns: FakeApns = field(default_factory=FakeApns)
+    fcm: FakeFcm = field(default_factory=FakeFcm)
+    web_push: FakeWebPush = field(default_factory=FakeWebPush)
+
+    @property
+    def push_services(self) -> dict[str, FakePushService]:
+        return {"apns": self.apns, "fcm": self.fcm, "web-push": self.web_push}
 
     def reset(self) -> None:
         for fake in vars(self).values():
@@ -26,7 +36,10 @@ class Fakes:
 
 def create_fakes_app(fakes: Fakes) -> Flask:
     app = create_google_app(fakes.google)
-    app.register_blueprint(create_control_blueprint(fakes.google))
+    for service in fakes.push_services.values():
+        app.register_blueprint(service.create_blueprint())
+    app.register_blueprint(create_google_control_blueprint(fakes.google))
+    app.register_blueprint(create_push_control_blueprint(fakes.push_services, fakes.web_push))
     app.register_blueprint(create_general_control_blueprint(fakes))
     app.register_blueprint(create_page_blueprint(fakes))
 
@@ -82,5 +95,9 @@ def create_page_blueprint(fakes: Fakes) -> Blueprint:
     @blueprint.get("/mail")
     def show_mail() -> str:
         return render_template("mail.html", messages=fakes.mailbox.messages[-PAGE_ROW_LIMIT:])
+
+    @blueprint.get("/push")
+    def show_push() -> str:
+        return render_template("push.html", services=fakes.push_services, row_limit=PAGE_ROW_LIMIT)
 
     return blueprint

@@ -3,13 +3,8 @@ from email.message import EmailMessage
 
 import pytest
 
-from dev.fakes.app import Fakes, create_fakes_app
+from dev.fakes.app import create_fakes_app
 from dev.fakes.google import FakeGoogle
-
-
-@pytest.fixture
-def fakes(google):
-    return Fakes(google=google)
 
 
 @pytest.fixture

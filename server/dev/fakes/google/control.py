@@ -47,7 +47,7 @@ FAILURE_FIELDS: Fields = {
 }
 
 
-def create_control_blueprint(google: FakeGoogle) -> Blueprint:
+def create_google_control_blueprint(google: FakeGoogle) -> Blueprint:
     blueprint = Blueprint("google_control", __name__, url_prefix="/control/google")
 
     @blueprint.errorhandler(UnknownResourceError)

@@ -3,7 +3,7 @@
 <header>
   <strong>Dinewick fakes</strong>
   <nav>
-    {% for endpoint, label in [("page.show_reviews", "Google"), ("page.show_mail", "Mail")] %}
+    {% for endpoint, label in [("page.show_reviews", "Google"), ("page.show_mail", "Mail"), ("page.show_push", "Push")] %}
     <a href="{{ url_for(endpoint) }}" {% if request.endpoint == endpoint %}aria-current="page"{% endif %}>{{ label }}</a>
     {% endfor %}
   </nav>

@@ -15,6 +15,7 @@ from tenacity import (
 
 from dinewick.gateways.google import errors
 from dinewick.gateways.google.parsing import JsonObject
+from dinewick.gateways.json_body import read_json_body
 from dinewick.gateways.retry_after import parse_retry_after
 
 Result = TypeVar("Result")
@@ -77,12 +78,7 @@ class Transport:
 
 def classify_error(response: httpx.Response) -> errors.GoogleError:
     status = response.status_code
-    try:
-        body = response.json()
-    except ValueError:
-        body = None
-
-    match body:
+    match read_json_body(response):
         case {"error": str(reason)}:
             is_oauth_error = True
         case {"error": {"status": str(reason)}}:
