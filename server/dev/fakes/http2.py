@@ -18,6 +18,8 @@ from dev.fakes.serving import LOOPBACK_HOST
 # Each request that waits for a response delay occupies one thread.
 MAX_THREAD_COUNT = 128
 MAX_BODY_BYTES = 256 * 1024 * 1024
+# Longer than the idle timeouts of clients, so that a request never meets a closing connection.
+KEEP_ALIVE_SECONDS = 600
 
 
 def buffer_responses(app: WSGIApplication) -> WSGIApplication:
@@ -41,7 +43,8 @@ def serve_http2_app(
     base_url = f"http://{host}:{listener.getsockname()[1]}"
     config = Config.from_mapping(
         bind=[f"fd://{listener.detach()}"],
-        graceful_timeout=0,
+        graceful_timeout=1,
+        keep_alive_timeout=KEEP_ALIVE_SECONDS,
         keep_alive_max_requests=sys.maxsize,
         loglevel="WARNING",
         wsgi_max_body_size=MAX_BODY_BYTES,

@@ -52,6 +52,7 @@ class ApnsSender:
         # httpx logs each URL at INFO, and an APNs URL holds the device token.
         logging.getLogger("httpx").setLevel(logging.WARNING)
         self._credentials = credentials
+        self._signing_key = jwt.Key.load(credentials.private_key, "ES256")
         self._provider_tokens = CredentialCache(self._sign_provider_token)
         self._http = httpx.Client(
             base_url=base_url, http1=False, http2=True, timeout=REQUEST_TIMEOUT_SECONDS
@@ -107,7 +108,7 @@ class ApnsSender:
     def _sign_provider_token(self) -> Credential:
         token = jwt.encode(
             {"iss": self._credentials.team_id, "iat": int(time.time())},
-            self._credentials.private_key,
+            self._signing_key,
             algorithm="ES256",
             headers={"kid": self._credentials.key_id},
         )

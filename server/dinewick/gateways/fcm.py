@@ -59,6 +59,7 @@ class FcmSender:
 
     def __init__(self, account: ServiceAccount, base_url: str = FCM_PRODUCTION_URL) -> None:
         self._account = account
+        self._signing_key = jwt.Key.load(account.private_key, "RS256")
         self._send_url = f"{base_url}/v1/projects/{account.project_id}/messages:send"
         self._access_tokens = CredentialCache(self._request_access_token)
         self._http = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
@@ -95,7 +96,7 @@ class FcmSender:
             "exp": now + ASSERTION_LIFETIME_SECONDS,
         }
         assertion = jwt.encode(
-            claims, account.private_key, algorithm="RS256", headers={"kid": account.private_key_id}
+            claims, self._signing_key, algorithm="RS256", headers={"kid": account.private_key_id}
         )
         form = {"grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer", "assertion": assertion}
         response = self._http.post(account.token_uri, data=form)

@@ -53,7 +53,7 @@ def check_request(device_token: str) -> tuple[int, str] | None:
     try:
         decoded = jwt.decode_complete(
             provider_token,
-            APNS_KEY.public_key(),
+            jwt.Key.load(APNS_KEY.public_key(), "ES256"),
             algorithms=["ES256"],
             issuer=APNS_CREDENTIALS.team_id,
             options={"require": ["iat"]},

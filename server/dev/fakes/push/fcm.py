@@ -35,7 +35,7 @@ class FakeFcm(FakePushService):
         try:
             claims = jwt.decode(
                 assertion,
-                jwt.get_unverified_header(assertion)["kid"],
+                jwt.Key.load(jwt.get_unverified_header(assertion)["kid"], "RS256"),
                 algorithms=["RS256"],
                 audience=request.base_url,
                 options={"require": ["iss", "iat", "exp"]},

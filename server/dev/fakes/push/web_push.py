@@ -85,7 +85,7 @@ def is_vapid_valid() -> bool:
     try:
         claims = jwt.decode(
             match["token"],
-            decode_public_key(match["public_key"]),
+            jwt.Key.load(decode_public_key(match["public_key"]), "ES256"),
             algorithms=["ES256"],
             audience=request.host_url.rstrip("/"),
             options={"require": ["exp", "sub"]},
