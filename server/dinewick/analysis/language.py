@@ -25,7 +25,7 @@ _MARKER_WORDS = {
     "es": """el los las y muy pero todo bueno buena buen bien buenísimo buenísima rico rica
         riquísimo excelente comida servicio atención malo mala pésimo pésima caro genial delicioso
         deliciosa recomendable recomendado gracias lugar sitio trato mejor nunca perfecto
-        increíble terrible horrible""",
+        increíble nada terrible horrible""",
     "fr": """le les et très tres est pas avec nous trop bon bonne bons bien délicieux délicieuse
         accueil repas parfait mauvais déçu déçue cher sympa merci recommande génial nul était
         excellent excellente service horrible""",

@@ -1,20 +1,29 @@
-"""Composition of a suggested reply."""
+"""Composition of a suggested reply: outline, plan, wording, greeting and sign-off."""
 
-import hashlib
-import itertools
-import random
-from collections.abc import Container
+import re
+from collections.abc import Container, Sequence
 
+from dinewick.analysis.language import SUPPORTED_LANGUAGES
 from dinewick.analysis.suggestions.data_files import load_file
 from dinewick.analysis.suggestions.names import get_greeting_names
+from dinewick.analysis.suggestions.outline import Outline, Situation, build_outline
+from dinewick.analysis.suggestions.phrasebook import load_phrasebook
 from dinewick.analysis.suggestions.types import (
     ReplyStyle,
     ReviewAnalysis,
     ReviewContent,
     Suggestion,
+    Tone,
 )
+from dinewick.analysis.suggestions.writer import Writer, hash_to_integer
 
-_PHRASES = load_file("basic.toml")
+_PLANS = load_file("plans.toml")
+_VARIANT_COUNT = 6
+_DRAFTS_PER_PLAN = 25
+_CHEERFUL_SITUATIONS = (Situation.POSITIVE, Situation.POSITIVE_RATING)
+_FINAL_EXCLAMATION = re.compile(r"\s?!$")
+# A short sentence without inner punctuation or a final proper noun can take the name at its end.
+_SIMPLE_SENTENCE = re.compile(r"((?:[\w’-]+ ){1,7}[a-zà-ÿ]+)(\s?[.!])")
 
 
 def suggest_reply(
@@ -25,14 +34,64 @@ def suggest_reply(
     seed: str,
     recent_fingerprints: Container[str] = (),
 ) -> Suggestion:
-    """Return suggestion number `variant` for `review`."""
-    pools = _PHRASES["positive" if review.stars > 3 else "negative"]
-    bodies = [" ".join(sentences) for sentences in itertools.product(*pools)]
-    random.Random(seed).shuffle(bodies)
-    for body in bodies[variant:]:
-        fingerprint = hashlib.blake2s(body.encode(), digest_size=8).hexdigest()
+    """Return suggestion number `variant` (0 to 5) for `review`; equal arguments give equal text.
+
+    `seed` varies the wording between reviews. The result's fingerprint is not one of
+    `recent_fingerprints`, unless every wording that was tried is among them.
+    """
+    language = analysis.language if analysis.language in SUPPORTED_LANGUAGES else style.language
+    outline = build_outline(review, analysis, language)
+    tone = _select_tone(style.tone, outline, review.stars)
+    phrasebook = load_phrasebook(language, tone)
+    slots = {"business": style.business_name, "stars": phrasebook.star_names[review.stars - 1]}
+
+    for draft_index in range(_VARIANT_COUNT * _DRAFTS_PER_PLAN):
+        # The shortest plans have few wordings. When those are taken, the next plan is tried.
+        plan_index = (variant + draft_index // _DRAFTS_PER_PLAN) % _VARIANT_COUNT
+        steps = _get_steps(outline, language, plan_index)
+        writer = Writer(phrasebook, outline, slots, variant, f"{seed}:{draft_index}")
+        sentences = _limit_exclamations(writer.write_sentences(steps), tone, outline)
+        fingerprint = f"{hash_to_integer(' '.join(sentences)):016x}"
         if fingerprint not in recent_fingerprints:
             break
-    names = " and ".join(get_greeting_names(review.reviewer_name))
-    text = f"Hi {names}, {body[0].lower()}{body[1:]}" if names else body
-    return Suggestion(f"{text}\n\n{style.sign_off}".strip(), fingerprint)
+
+    opening, *others = sentences
+    if names := get_greeting_names(review.reviewer_name):
+        name = phrasebook.join_items(names)
+        simple = _SIMPLE_SENTENCE.fullmatch(opening)
+        if simple and tone is not Tone.FORMAL and variant % 2:
+            opening = f"{simple[1]}, {name}{simple[2]}"
+        else:
+            # After a salutation on its own line, only German continues in lower case.
+            is_new_sentence = tone is Tone.FORMAL and language != "de"
+            greeting = phrasebook.greeting.format(name=name)
+            opening = greeting + (_capitalise(opening) if is_new_sentence else opening)
+    body = " ".join(map(_capitalise, (opening, *others)))
+    return Suggestion(f"{body}\n\n{style.sign_off.strip()}".rstrip(), fingerprint)
+
+
+def _select_tone(tone: Tone, outline: Outline, stars: int) -> Tone:
+    """Replace the playful tone by the warm one wherever the guest is not plainly happy."""
+    is_happy = stars >= 4 and outline.situation in _CHEERFUL_SITUATIONS
+    return Tone.WARM if tone is Tone.PLAYFUL and not is_happy else tone
+
+
+def _get_steps(outline: Outline, language: str, plan_index: int) -> list[str]:
+    plan: str = _PLANS["en" if language == "en" else "short"][outline.situation][plan_index]
+    is_brief = "brief" in outline.tags
+    return [step.rstrip("?") for step in plan.split() if not (is_brief and step.endswith("?"))]
+
+
+def _limit_exclamations(sentences: Sequence[str], tone: Tone, outline: Outline) -> list[str]:
+    """Keep the first exclamation mark of a cheerful reply, or the first two if it is playful."""
+    is_cheerful = outline.situation in _CHEERFUL_SITUATIONS
+    allowance = {Tone.FORMAL: 0, Tone.WARM: 1, Tone.PLAYFUL: 2}[tone] if is_cheerful else 0
+    limited = []
+    for sentence in sentences:
+        allowance -= sentence.endswith("!")
+        limited.append(_FINAL_EXCLAMATION.sub(".", sentence) if allowance < 0 else sentence)
+    return limited
+
+
+def _capitalise(sentence: str) -> str:
+    return sentence[:1].upper() + sentence[1:]

@@ -1,8 +1,6 @@
 """Loading of the TOML files under `data/`."""
 
-import re
 import tomllib
-from collections.abc import Iterable
 from importlib.resources import files
 from typing import Any
 
@@ -20,8 +18,3 @@ def load_directory(relative_path: str) -> dict[str, Any]:
         if name.endswith(".toml"):
             tables |= load_file(f"{relative_path}/{name}")
     return tables
-
-
-def compile_alternatives(alternatives: Iterable[str]) -> re.Pattern[str]:
-    """Compile regular expressions into one that matches any of them at word boundaries."""
-    return re.compile(rf"\b(?:{'|'.join(alternatives)})\b")

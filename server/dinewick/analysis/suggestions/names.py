@@ -8,6 +8,7 @@ from dinewick.analysis.suggestions.data_files import load_file
 _WORD_LISTS = {key: frozenset(words.split()) for key, words in load_file("names.toml").items()}
 _GIVEN_NAMES = _WORD_LISTS["given_names"]
 _FAMILY_NAMES_WRITTEN_FIRST = _WORD_LISTS["family_names_written_first"]
+_GIVEN_NAMES_USED_AS_FAMILY_NAMES = _WORD_LISTS["given_names_used_as_family_names"]
 _NON_NAME_WORDS = _WORD_LISTS["non_name_words"]
 _BUSINESS_WORDS = _WORD_LISTS["business_words"]
 _TITLES = _WORD_LISTS["titles"]
@@ -17,7 +18,9 @@ _NICKNAME = re.compile(r"\([^()]*\)|“[^“”]*”|\"[^\"]*\"")
 _HANDLE = re.compile(r"[\d_@/]|\w{2}\.\w{2}")
 _WORD = re.compile(r"&|[^\W\d_]+(?:[-'’][^\W\d_]+)*")
 _LATIN_NAME = re.compile(r"(?=.*[aeiouy])[a-z][a-z'’-]{1,14}")
-_COMMON_NOUN_SUFFIX = re.compile(r"(?:\w{3}ing|tions?|ics|ists?|ness|ment|ous|ful|less|['’]s)$")
+_COMMON_NOUN_SUFFIX = re.compile(
+    r"(?:\w{3}ing|tions?|ics|(?<!q[uv])ists?|ness|ment|ous|ful|less|['’]s)$"
+)
 _CONJUNCTIONS = frozenset({"&", "and", "und", "et", "y"})
 
 
@@ -75,7 +78,7 @@ def _resembles_full_name(words: list[str], keys: list[str]) -> bool:
         and not (words[0].isupper() and not words[1].isupper())
         and not _NON_NAME_WORDS.intersection(keys)
         and not any(_COMMON_NOUN_SUFFIX.search(key) for key in keys)
-        and keys[-1] not in _GIVEN_NAMES
+        and (keys[-1] not in _GIVEN_NAMES or keys[-1] in _GIVEN_NAMES_USED_AS_FAMILY_NAMES)
     )
 
 

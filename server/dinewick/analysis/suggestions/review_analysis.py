@@ -7,7 +7,9 @@ from dinewick.analysis.topics.extraction import extract_topics
 
 def analyse_review(review: ReviewContent) -> ReviewAnalysis:
     """Detect the language, and extract mentions from the English text or translation."""
-    language = detect_language(review.text) if review.text else None
+    if not review.text or not review.has_words:
+        return ReviewAnalysis(language=None, mentions=(), english_text="")
+    language = detect_language(review.text)
     english_text = _select_english_text(review, language)
     mentions = extract_topics(english_text, review.stars) if english_text else ()
     return ReviewAnalysis(language, tuple(mentions), english_text)

@@ -29,6 +29,11 @@ class ReviewContent:
     text: str | None
     translated_text: str | None
 
+    @property
+    def has_words(self) -> bool:
+        """False for a rating without text, or with nothing but emoji and punctuation."""
+        return any(character.isalpha() for character in self.text or "")
+
 
 @dataclass(frozen=True, slots=True)
 class ReviewAnalysis:

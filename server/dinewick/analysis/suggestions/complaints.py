@@ -1,0 +1,152 @@
+"""Selection of the complaints that a reply acknowledges."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from dinewick.analysis.mentions import Mention, MentionKind, Topic
+from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
+from dinewick.analysis.suggestions.subjects import (
+    MENU_TOPICS,
+    describe_subject,
+    is_generic_subject,
+    is_same_subject,
+    merge_subjects,
+)
+
+_MAX_COMPLAINT_COUNT = 6
+_MAX_SUBJECT_COUNT = 2
+_PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
+_COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
+# Topic analysis can file one problem, such as slow service, under any of these.
+_OPERATIONAL_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
+
+
+def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[Point]:
+    """Return the main complaints of normalised English `text`, in reading order."""
+    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
+    certain = [mention for mention in criticisms if mention.is_certain]
+    has_contrast = stars >= 4 and load_cue("en", "contrast").search(text)
+    if stars >= 4 and not has_contrast and (stars == 5 or not certain):
+        return []
+
+    stated = [
+        (match.start(), _fill_slots(point, match))
+        for point, match in find_cue_points("en", "complaint", text)
+    ]
+    located = stated + _select_menu_complaints(text, criticisms, stated, stars)
+    for mention in certain:
+        if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
+            located.append((_locate(text, mention), _create_topic_point(mention)))
+
+    points = [point for _, point in sorted(located, key=lambda item: item[0])]
+    if stars >= 4 and load_cue("en", "accepted_cost").search(text):
+        points = [point for point in points if point.topic not in _COST_TOPICS]
+    # Matters of taste are the first to go when there are too many.
+    return sorted(points, key=lambda point: point.is_preference)[:_MAX_COMPLAINT_COUNT]
+
+
+def _select_menu_complaints(
+    text: str, criticisms: Sequence[Mention], stated: Sequence[tuple[int, Point]], stars: int
+) -> list[tuple[int, Point]]:
+    """Return one complaint per dish with a stated quality, and one for all the others."""
+    described: list[tuple[int, Point]] = []
+    undescribed: list[Mention] = []
+    for mention in criticisms:
+        if mention.topic not in MENU_TOPICS:
+            continue
+        quality = _find_quality(mention) if mention.is_certain or stars <= 2 else None
+        if quality:
+            key = "cold_food" if quality in ("cold", "lukewarm") else "food_quality"
+            point = replace(_create_topic_point(mention), key=key, slots={"quality": quality})
+            _add_described_complaint(described, _locate(text, mention), point)
+        elif mention.is_certain and not _contains_cue(text, mention, stated):
+            undescribed.append(mention)
+
+    for topic in MENU_TOPICS:
+        of_topic = [mention for mention in undescribed if mention.topic is topic]
+        if of_topic and not any(point.topic is topic for _, point in described):
+            point = Point(topic.value, topic, merge_subjects(of_topic, _MAX_SUBJECT_COUNT))
+            described.append((_locate(text, of_topic[0]), point))
+    return described
+
+
+def _add_described_complaint(described: list[tuple[int, Point]], index: int, new: Point) -> None:
+    """Append `new`, or merge it into a complaint about the same dish or quality."""
+    subject = new.subjects[0]
+    for position, (old_index, old) in enumerate(described):
+        if any(is_same_subject(subject, other) for other in old.subjects):
+            return
+        if old.topic is new.topic and is_generic_subject(subject):
+            return
+        if old.slots == new.slots:
+            described[position] = (old_index, replace(old, subjects=(old.subjects[0], subject)))
+            return
+    if len(described) < _MAX_SUBJECT_COUNT:
+        described.append((index, new))
+
+
+def _find_quality(mention: Mention) -> str | None:
+    """Return the fault that the quotation states closest to the mention's subject."""
+    quotation = normalise_text(mention.quotation)
+    subject = normalise_text(mention.subject or "")
+    start = max(0, quotation.find(subject))
+    distances = {
+        quality: max(start - match.end(), match.start() - start - len(subject))
+        for quality, cue in load_cue_group("en", "quality").items()
+        if (match := cue.search(quotation))
+    }
+    return min(distances, key=distances.__getitem__, default=None)
+
+
+def _is_covered(text: str, mention: Mention, located: Sequence[tuple[int, Point]]) -> bool:
+    """Return whether a complaint in `located` already answers `mention`."""
+    topics = {point.topic for _, point in located}
+    if mention.topic in topics or _contains_cue(text, mention, located):
+        return True
+    is_vague = mention.topic in (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
+    return is_vague and any(point.key.endswith(("_wait", "_delivery")) for _, point in located)
+
+
+def _contains_cue(text: str, mention: Mention, located: Sequence[tuple[int, Point]]) -> bool:
+    """Return whether the quotation of `mention` holds a stated complaint that explains it."""
+    start = _locate(text, mention)
+    return any(
+        start <= index < start + len(mention.quotation)
+        and point.key != point.topic
+        and (point.topic in _OPERATIONAL_TOPICS or mention.topic not in _OPERATIONAL_TOPICS)
+        and mention.topic is not Topic.VALUE_FOR_MONEY
+        for index, point in located
+    )
+
+
+def _locate(text: str, mention: Mention) -> int:
+    return text.find(normalise_text(mention.quotation))
+
+
+def _create_topic_point(mention: Mention) -> Point:
+    subject = describe_subject(mention)
+    return Point(
+        key=mention.topic.value,
+        topic=mention.topic,
+        subjects=(subject,) if subject else (),
+        is_preference=mention.topic in _PREFERENCE_TOPICS,
+    )
+
+
+def _fill_slots(point: Point, match: re.Match[str]) -> Point:
+    if point.key == "stated_wait":
+        return replace(point, slots={"duration": _format_duration(get_captured_text(match))})
+    if point.key == "unclean_item":
+        matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
+        items = dict.fromkeys(f"the {get_captured_text(other)}" for other in matches)
+        return replace(point, subjects=tuple(items)[:_MAX_SUBJECT_COUNT])
+    return point
+
+
+def _format_duration(duration: str) -> str:
+    """Spell out the unit: "45mins" and "45-minute" become "45 minutes"."""
+    duration = re.sub(r"\+?[ -]?min(?:ute)?s?$", " minutes", duration)
+    duration = re.sub(r"\b(?:an|one|1) ?(?:hour|hr)\b", "an hour", duration)
+    return re.sub(r"(\d|two|three)\+?[ -]?(?:hours?|hrs?)$", r"\1 hours", duration)

@@ -1,0 +1,78 @@
+"""Search for the patterns of `data/cues/` in review text, with negation and exceptions."""
+
+import re
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass
+from functools import cache
+from typing import Any
+
+from dinewick.analysis.suggestions.data_files import load_directory
+
+_GAP = r"(?:[^\w'.!?\n]+[\w']+){0,6}?[^\w.!?\n]+"
+_MACRO = re.compile(r"(?<!\?P)<(\w+)>")
+_SENTENCE_END = re.compile(r"[!?\n]|\.(?!\d)")
+# These bounds keep the cost of one match independent of the text's length.
+_SENTENCE_RADIUS = 160
+_NEGATION_RADIUS = 40
+
+
+@dataclass(frozen=True, slots=True)
+class Cue:
+    pattern: re.Pattern[str]
+    exception: re.Pattern[str] | None
+    negation: re.Pattern[str]
+
+    def find_matches(self, text: str) -> Iterator[re.Match[str]]:
+        """Yield the matches in normalised `text` that are neither negated nor excepted."""
+        for match in self.pattern.finditer(text):
+            start = match.start()
+            if self.negation.search(text, max(0, start - _NEGATION_RADIUS), start):
+                continue
+            if not (self.exception and self.exception.search(get_sentence(text, start))):
+                yield match
+
+    def search(self, text: str) -> re.Match[str] | None:
+        return next(self.find_matches(text), None)
+
+
+def normalise_text(text: str) -> str:
+    """Return `text` as cues expect it: lower case, straight apostrophes, single spaces."""
+    return re.sub(r"[^\S\n]+", " ", text.lower().replace("’", "'").replace("´", "'"))
+
+
+def get_sentence(text: str, index: int) -> str:
+    """Return the sentence of `text` that contains `index`."""
+    before = _SENTENCE_END.split(text[max(0, index - _SENTENCE_RADIUS) : index])[-1]
+    after = _SENTENCE_END.split(text[index : index + _SENTENCE_RADIUS], maxsplit=1)[0]
+    return before + after
+
+
+@cache
+def load_cue_tables(language: str) -> Mapping[str, Any]:
+    return load_directory(f"cues/{language}")
+
+
+@cache
+def load_cue(language: str, name: str) -> Cue:
+    return _compile_cue(language, load_cue_tables(language)[name])
+
+
+@cache
+def load_cue_group(language: str, group: str) -> Mapping[str, Cue]:
+    """Return the cues of the tables `[group.*]`, in file order."""
+    tables = load_cue_tables(language).get(group, {})
+    return {name: _compile_cue(language, table) for name, table in tables.items()}
+
+
+def _compile_cue(language: str, table: Mapping[str, Any]) -> Cue:
+    tables = load_cue_tables(language)
+
+    def compile_alternatives(alternatives: list[str]) -> re.Pattern[str]:
+        source = _MACRO.sub(lambda macro: tables["macros"][macro[1]], "|".join(alternatives))
+        return re.compile(rf"\b(?=\w|')(?:{source.replace(' ... ', _GAP)})\b")
+
+    return Cue(
+        pattern=compile_alternatives(table["match"]),
+        exception=compile_alternatives(table["unless"]) if "unless" in table else None,
+        negation=re.compile(tables["negation"]),
+    )

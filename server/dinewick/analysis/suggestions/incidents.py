@@ -1,0 +1,26 @@
+"""Detection of reports that need a serious reply: illness, allergy, injury and their like."""
+
+from dataclasses import dataclass
+
+from dinewick.analysis.suggestions.cues import get_sentence, load_cue, load_cue_group
+
+
+@dataclass(frozen=True, slots=True)
+class Incident:
+    kind: str
+    """A key of the `[incident.*]` cues."""
+    sentence: str
+
+
+def find_incident(language: str, text: str, stars: int) -> Incident | None:
+    """Return the incident with the highest precedence in normalised `text`."""
+    ambiguous_cues = load_cue_group(language, "possible_incident") if stars <= 3 else {}
+    for kind, cue in load_cue_group(language, "incident").items():
+        matches = list(cue.find_matches(text))
+        if kind in ambiguous_cues:
+            matches += ambiguous_cues[kind].find_matches(text)
+        for match in matches:
+            sentence = get_sentence(text, match.start())
+            if stars <= 3 or not load_cue(language, "hypothetical").pattern.search(sentence):
+                return Incident(kind, sentence)
+    return None

@@ -1,0 +1,185 @@
+"""The decision of what a reply says, before any wording is chosen."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from enum import StrEnum
+
+from dinewick.analysis.language import SUPPORTED_LANGUAGES
+from dinewick.analysis.mentions import MentionKind, Topic
+from dinewick.analysis.suggestions.complaints import select_complaints
+from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.incidents import Incident, find_incident
+from dinewick.analysis.suggestions.names import get_greeting_names
+from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
+from dinewick.analysis.suggestions.praise import select_praise
+from dinewick.analysis.suggestions.staff import find_staff_names
+from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
+
+_MAX_BRIEF_WORD_COUNT = 12
+_MIN_DETAILED_WORD_COUNT = 25
+
+
+class Situation(StrEnum):
+    """The keys of `plans.toml`, which describes each."""
+
+    POSITIVE = "positive"
+    POSITIVE_RATING = "positive_rating"
+    RESERVED = "reserved"
+    MINOR = "minor"
+    MIXED = "mixed"
+    NEGATIVE = "negative"
+    NEUTRAL = "neutral"
+    DISAPPOINTED = "disappointed"
+    UNCLEAR = "unclear"
+    INCIDENT = "incident"
+
+
+@dataclass(frozen=True, slots=True)
+class Outline:
+    situation: Situation
+    tags: Sequence[str]
+    """Facts about the review that select phrase pools, in order of precedence."""
+    praise: Sequence[Point] = ()
+    complaints: Sequence[Point] = ()
+    slots: Mapping[str, str] = field(default_factory=dict)
+
+
+def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str) -> Outline:
+    """Return the outline of a reply in `language`."""
+    english_text = normalise_text(analysis.english_text)
+    texts = {"en": english_text} | _get_untranslated_texts(review, analysis, language)
+    tags = _find_tags(review, texts)
+    for code, text in texts.items():
+        if incident := find_incident(code, text, review.stars):
+            return _outline_incident(incident, tags)
+
+    complaints = select_complaints(english_text, analysis.mentions, review.stars)
+    praise = select_praise(english_text, analysis.mentions, complaints, review.stars)
+    if language != "en":
+        if not praise and not complaints:
+            praise, complaints = _find_native_points(language, texts[language], review.stars)
+        return _outline_short_reply(review.stars, praise, complaints, tags)
+
+    situation = _classify_situation(review.stars, analysis, english_text, praise, complaints, tags)
+    tags += _get_point_tags(review.stars, praise, complaints)
+    if situation in (Situation.POSITIVE, Situation.POSITIVE_RATING):
+        praise = praise or [GENERAL_POINT]
+    slots = _get_staff_slot(review, analysis, complaints)
+    return Outline(situation, tags, praise, complaints, slots)
+
+
+def _get_untranslated_texts(
+    review: ReviewContent, analysis: ReviewAnalysis, reply_language: str
+) -> dict[str, str]:
+    """Return the normalised text that the cues of each language other than English apply to."""
+    if analysis.language is None:
+        text = normalise_text(review.text or "")
+        return {code: text for code in SUPPORTED_LANGUAGES if code != "en"}
+    if reply_language == "en":
+        return {}
+    is_original = analysis.language == reply_language
+    source = review.text if is_original else review.translated_text
+    return {reply_language: normalise_text(source or "")}
+
+
+def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
+    tags = [
+        tag
+        for code, text in texts.items()
+        for group in ("tag", "occasion")
+        for tag, cue in load_cue_group(code, group).items()
+        if cue.search(text)
+    ]
+    word_count = len((review.translated_text or review.text or "").split())
+    conditions = {
+        "rating_only": not review.has_words,
+        "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
+        "detailed": word_count >= _MIN_DETAILED_WORD_COUNT,
+        "lukewarm": review.stars <= 3,
+    }
+    return tags + [tag for tag, holds in conditions.items() if holds]
+
+
+def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Point]) -> list[str]:
+    conditions = {
+        "without_praise": not praise and bool(complaints),
+        "low_rating": stars <= 2,
+        "preference": stars >= 4 and all(point.is_preference for point in complaints),
+        "kitchen": {point.topic for point in praise} == {Topic.FOOD},
+        "kitchen_complaint": {point.topic for point in complaints} == {Topic.FOOD},
+    }
+    return [tag for tag, holds in conditions.items() if holds]
+
+
+def _classify_situation(
+    stars: int,
+    analysis: ReviewAnalysis,
+    text: str,
+    praise: Sequence[Point],
+    complaints: Sequence[Point],
+    tags: Sequence[str],
+) -> Situation:
+    kinds = {mention.kind for mention in analysis.mentions}
+    if stars == 3:
+        return Situation.MIXED if complaints else Situation.NEUTRAL
+    if stars <= 2:
+        if complaints:
+            return Situation.NEGATIVE
+        is_glowing = kinds == {MentionKind.PRAISE} and not any(
+            load_cue("en", name).search(text) for name in ("sarcasm", "contrast", "hostility")
+        )
+        return Situation.UNCLEAR if is_glowing else Situation.DISAPPOINTED
+    if not praise and load_cue("en", "hostility").search(text):
+        return Situation.UNCLEAR
+    if complaints:
+        return Situation.MINOR
+    if "rating_only" in tags:
+        return Situation.POSITIVE_RATING
+    has_reservation = stars == 4 and load_cue("en", "reservation").search(text)
+    return Situation.RESERVED if has_reservation else Situation.POSITIVE
+
+
+def _get_staff_slot(
+    review: ReviewContent, analysis: ReviewAnalysis, complaints: Sequence[Point]
+) -> dict[str, str]:
+    """Return the slot {staff}, unless the named person could be the target of a complaint."""
+    if review.stars < 4 or any(point.topic is Topic.SERVICE for point in complaints):
+        return {}
+    names = find_staff_names(analysis.english_text, get_greeting_names(review.reviewer_name))
+    return {"staff": " and ".join(names)} if names else {}
+
+
+def _outline_incident(incident: Incident, tags: Sequence[str]) -> Outline:
+    is_companion = load_cue("en", "companion").search(incident.sentence)
+    guest = "someone in your party" if is_companion else "you"
+    return Outline(Situation.INCIDENT, [incident.kind, *tags], slots={"guest": guest})
+
+
+def _find_native_points(language: str, text: str, stars: int) -> tuple[list[Point], list[Point]]:
+    """Return the praise and complaints of a text without an English translation."""
+    praise = [point for point, _ in find_cue_points(language, "praise", text)]
+    complaints = [point for point, _ in find_cue_points(language, "complaint", text)]
+    criticised_topics = {point.topic for point in complaints}
+    return (
+        [point for point in praise if stars >= 3 and point.topic not in criticised_topics],
+        complaints if stars <= 4 else [],
+    )
+
+
+def _outline_short_reply(
+    stars: int, praise: Sequence[Point], complaints: Sequence[Point], tags: Sequence[str]
+) -> Outline:
+    """Return an outline with the main praised topic and the main criticised topic only."""
+    main_complaint = [Point(str(point.topic), point.topic) for point in complaints[:1]]
+    main_praise = [
+        Point(str(point.topic), point.topic)
+        for point in praise
+        if point.topic not in {other.topic for other in main_complaint}
+    ][:1]
+    if stars <= 2:
+        return Outline(Situation.NEGATIVE, tags, complaints=main_complaint or [GENERAL_POINT])
+    if main_complaint:
+        return Outline(Situation.MIXED, tags, main_praise, main_complaint)
+    if stars == 3:
+        return Outline(Situation.NEUTRAL, tags, main_praise)
+    return Outline(Situation.POSITIVE, tags, main_praise or [GENERAL_POINT])

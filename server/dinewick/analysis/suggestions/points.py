@@ -1,0 +1,43 @@
+"""The things that a reply answers, and their extraction from explicit cues."""
+
+import re
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass, field
+
+from dinewick.analysis.mentions import Topic
+from dinewick.analysis.suggestions.cues import load_cue_group, load_cue_tables
+
+
+@dataclass(frozen=True, slots=True)
+class Point:
+    """One piece of praise or one complaint."""
+
+    key: str
+    """The name of its phrases in `praise_points.toml` or `complaint_points.toml`."""
+    topic: Topic | None = None
+    subjects: tuple[str, ...] = ()
+    """Noun phrases with their article, which fill the slot {subject} as a list."""
+    slots: Mapping[str, str] = field(default_factory=dict)
+    is_preference: bool = False
+    """True for a complaint about a matter of taste, which a high rating needs no apology for."""
+
+
+GENERAL_POINT = Point("general")
+
+
+def find_cue_points(language: str, kind: str, text: str) -> Iterator[tuple[Point, re.Match[str]]]:
+    """Yield the first match of each cue group of `kind` ("praise" or "complaint") in `text`."""
+    tables = load_cue_tables(language)[kind]
+    matched_groups = set()
+    for key, cue in load_cue_group(language, kind).items():
+        table = tables[key]
+        group = table.get("group", key)
+        if group not in matched_groups and (match := cue.search(text)):
+            matched_groups.add(group)
+            topic = Topic(table.get("topic", key))
+            yield Point(key, topic, is_preference=table.get("is_preference", False)), match
+
+
+def get_captured_text(match: re.Match[str]) -> str:
+    """Return the text of the named group that took part in `match`."""
+    return next(text for text in match.groupdict().values() if text)

@@ -1,0 +1,112 @@
+"""Selection of the praise that a reply can safely answer."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from dinewick.analysis.mentions import Mention, MentionKind, Topic
+from dinewick.analysis.suggestions.cues import get_sentence, load_cue, normalise_text
+from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
+from dinewick.analysis.suggestions.subjects import (
+    MENU_TOPICS,
+    describe_subject,
+    is_generic_subject,
+    is_same_subject,
+    merge_subjects,
+)
+
+_MAX_PRAISE_COUNT = 4
+_MAX_SUBJECT_COUNTS = {Topic.FOOD: 3, Topic.DRINKS: 2}
+
+
+def select_praise(
+    text: str, mentions: Sequence[Mention], complaints: Sequence[Point], stars: int
+) -> list[Point]:
+    """Return the praise of normalised English `text`, with named dishes first."""
+    if not _is_praise_credible(text, stars):
+        return []
+    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
+    # Five stars without any criticism confirm the praise that topic analysis only inferred.
+    is_unreserved = stars == 5 and not criticisms and not complaints
+    mentions_by_topic: dict[Topic, list[Mention]] = {}
+    for mention in mentions:
+        if (
+            mention.kind is MentionKind.PRAISE
+            and (mention.is_certain or (is_unreserved and mention.topic in MENU_TOPICS))
+            and not _is_doubtful(text, mention, stars)
+            and not _is_contradicted(text, mention, criticisms, complaints)
+        ):
+            mentions_by_topic.setdefault(mention.topic, []).append(mention)
+
+    stated = _select_stated_praise(text, complaints) if stars >= 4 else []
+    # "Quick service" and "friendly staff" are answered by their more specific points.
+    speed_quotations = {mention.quotation for mention in mentions_by_topic.get(Topic.WAIT_TIME, ())}
+    if any(point.topic is Topic.SERVICE for point in stated) or all(
+        mention.quotation in speed_quotations
+        for mention in mentions_by_topic.get(Topic.SERVICE, ())
+    ):
+        mentions_by_topic.pop(Topic.SERVICE, None)
+    points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()] + stated
+    points.sort(key=lambda point: point.key not in MENU_TOPICS or _is_generic(point))
+    return points[:_MAX_PRAISE_COUNT]
+
+
+def _is_praise_credible(text: str, stars: int) -> bool:
+    """Return False where praise is likely to be sarcasm or a misreading."""
+    if stars >= 4:
+        return True
+    if stars == 1 or load_cue("en", "sarcasm").search(text):
+        return False
+    return stars == 3 or load_cue("en", "contrast").search(text) is not None
+
+
+def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
+    quotation = normalise_text(mention.quotation)
+    if load_cue("en", "faint_praise").search(quotation):
+        return True
+    sentence = get_sentence(text, max(0, text.find(quotation)))
+    return stars < 5 and load_cue("en", "doubtful_praise").search(sentence) is not None
+
+
+def _is_contradicted(
+    text: str, mention: Mention, criticisms: Sequence[Mention], complaints: Sequence[Point]
+) -> bool:
+    """Return whether the review also criticises the subject of the praise `mention`."""
+    rivals = [other for other in criticisms if other.topic is mention.topic]
+    if mention.topic not in MENU_TOPICS:
+        return any(other.is_certain for other in rivals) or any(
+            point.topic is mention.topic and not point.is_preference for point in complaints
+        )
+    subject = describe_subject(mention) or ""
+    sentence = get_sentence(text, max(0, text.find(normalise_text(mention.quotation))))
+    for other in rivals:
+        other_subject = describe_subject(other) or ""
+        if is_same_subject(subject, other_subject):
+            return True
+        # "The pizza was tasty but cold": the criticism has no subject of its own.
+        if is_generic_subject(other_subject) and normalise_text(other.quotation) in sentence:
+            return True
+    return False
+
+
+def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]:
+    criticised_topics = {point.topic for point in complaints}
+    return [
+        replace(point, slots={"diet": get_captured_text(match).replace(" ", "-")})
+        if point.key == "dietary_options"
+        else point
+        for point, match in find_cue_points("en", "praise", text)
+        if point.topic not in criticised_topics
+    ]
+
+
+def _create_point(topic: Topic, mentions: Sequence[Mention]) -> Point:
+    certain = [mention for mention in mentions if mention.is_certain]
+    max_count = _MAX_SUBJECT_COUNTS.get(topic, 1)
+    point = Point(topic.value, topic, merge_subjects(certain, max_count))
+    if _is_generic(point):
+        return replace(point, subjects=merge_subjects(mentions, max_count))
+    return point
+
+
+def _is_generic(point: Point) -> bool:
+    return all(is_generic_subject(subject) for subject in point.subjects)

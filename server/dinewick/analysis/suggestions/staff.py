@@ -1,0 +1,28 @@
+"""Detection of the staff members whom a review praises by name."""
+
+import re
+from collections.abc import Sequence
+
+from dinewick.analysis.suggestions.cues import load_cue_tables
+from dinewick.analysis.suggestions.names import is_given_name
+
+_PATTERNS = {key: re.compile(source) for key, source in load_cue_tables("en")["staff_name"].items()}
+_MAX_NAME_COUNT = 2
+_RELATIVE = re.compile(r"\b(?:friend|wife|husband|partner|son|daughter|sister|brother),? $")
+
+
+def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
+    """Return the given names of staff members in English `text`, which keeps its original case."""
+    names: list[str] = []
+    for key, pattern in _PATTERNS.items():
+        for match in pattern.finditer(text):
+            if _RELATIVE.search(text, max(0, match.start() - 12), match.start()):
+                continue
+            for word in filter(None, match.groups()):
+                name = word.title()
+                # Only a role before it makes an unlisted word a name: "our server Thandi".
+                is_unlisted_name = key == "after_role" and word.istitle() and not text.istitle()
+                is_listed_name = is_given_name(word) and word[0].isupper()
+                if (is_listed_name or is_unlisted_name) and name not in (*names, *guest_names):
+                    names.append(name)
+    return names[:_MAX_NAME_COUNT]

@@ -1,0 +1,77 @@
+"""Conversion of a mention's subject into a noun phrase that is safe to publish."""
+
+import re
+from collections.abc import Sequence
+
+from dinewick.analysis.mentions import Mention, Topic
+from dinewick.analysis.suggestions.data_files import load_file
+
+MENU_TOPICS = (Topic.FOOD, Topic.DRINKS)
+GENERIC_SUBJECTS = {
+    Topic.FOOD: "the food",
+    Topic.DRINKS: "the drinks",
+    Topic.ATMOSPHERE: "the atmosphere",
+}
+
+_LISTS = load_file("subjects.toml")
+_GENERIC_WORDS = frozenset(f"{_LISTS['generic_food']} {_LISTS['generic_drinks']}".split())
+_DROPPED_MODIFIERS = frozenset(_LISTS["dropped_modifiers"].split())
+_SPELLINGS = {word: word.title() for word in _LISTS["proper_words"].split()} | {
+    word: word.upper() for word in _LISTS["acronyms"].split()
+}
+_WORD = re.compile(r"[^\W\d_]+(?:[-'][^\W\d_]+)*|&")
+_POSSESSIVE = re.compile(r"(?!shepherd|chef|goat|fisherman|ploughman)\w+'s")
+_MAX_WORD_COUNT = 4
+
+
+def describe_subject(mention: Mention) -> str | None:
+    """Return "the truffle risotto" or "the food"; None for a topic whose phrases name nothing."""
+    if mention.topic not in GENERIC_SUBJECTS:
+        return None
+    words = (mention.subject or "").lower().replace("’", "'").split()
+    if mention.topic in MENU_TOPICS:
+        noun = _name_menu_item(words)
+    else:
+        nouns = _LISTS["atmosphere"]
+        noun = next((nouns[word] for word in reversed(words) if word in nouns), None)
+    return f"the {noun}" if noun else GENERIC_SUBJECTS[mention.topic]
+
+
+def merge_subjects(mentions: Sequence[Mention], max_count: int) -> tuple[str, ...]:
+    """Return the distinct named subjects of `mentions`, or else their generic subject."""
+    subjects = [subject for mention in mentions if (subject := describe_subject(mention))]
+    named: list[str] = []
+    for subject in subjects:
+        is_repeated = any(is_same_subject(subject, other) for other in named)
+        if not is_generic_subject(subject) and not is_repeated:
+            named.append(subject)
+    return tuple(named[:max_count] or subjects[:1])
+
+
+def is_generic_subject(subject: str) -> bool:
+    return subject in GENERIC_SUBJECTS.values()
+
+
+def is_same_subject(first: str, second: str) -> bool:
+    """Return whether two noun phrases can mean one thing: "the pizzas", "the pizza crust"."""
+    return bool(_get_stems(first) & _get_stems(second))
+
+
+def _get_stems(subject: str) -> set[str]:
+    return {word.removesuffix("s") for word in subject.lower().split()} - {"the", "and", "with"}
+
+
+def _name_menu_item(words: list[str]) -> str | None:
+    start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)
+    words = words[start:]
+    if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
+        return None
+    if words[-1] in _GENERIC_WORDS and " ".join(words) not in _LISTS["named_phrases"]:
+        return None
+    return " ".join(_SPELLINGS.get(word, word) for word in words).replace("'", "’")
+
+
+def _is_dropped(word: str) -> bool:
+    return (
+        word in _DROPPED_MODIFIERS or not _WORD.fullmatch(word) or bool(_POSSESSIVE.fullmatch(word))
+    )
