@@ -7,7 +7,7 @@ from dinewick.analysis.language import SUPPORTED_LANGUAGES
 from dinewick.analysis.suggestions.data_files import load_file
 from dinewick.analysis.suggestions.names import get_greeting_names
 from dinewick.analysis.suggestions.outline import Outline, Situation, build_outline
-from dinewick.analysis.suggestions.phrasebook import load_phrasebook
+from dinewick.analysis.suggestions.phrasebook import Phrasebook, load_phrasebook
 from dinewick.analysis.suggestions.types import (
     ReplyStyle,
     ReviewAnalysis,
@@ -57,17 +57,22 @@ def suggest_reply(
 
     opening, *others = sentences
     if names := get_greeting_names(review.reviewer_name):
-        name = phrasebook.join_items(names)
-        simple = _SIMPLE_SENTENCE.fullmatch(opening)
-        if simple and tone is not Tone.FORMAL and variant % 2:
-            opening = f"{simple[1]}, {name}{simple[2]}"
-        else:
-            # After a salutation on its own line, only German continues in lower case.
-            is_new_sentence = tone is Tone.FORMAL and language != "de"
-            greeting = phrasebook.greeting.format(name=name)
-            opening = greeting + (_capitalise(opening) if is_new_sentence else opening)
+        # Half of the replies that can end their first sentence with the name do so.
+        prefers_name_last = tone is not Tone.FORMAL and int(fingerprint, 16) % 2 == 1
+        opening = _address_guest(opening, names, phrasebook, prefers_name_last)
     body = " ".join(map(_capitalise, (opening, *others)))
     return Suggestion(f"{body}\n\n{style.sign_off.strip()}".rstrip(), fingerprint)
+
+
+def _address_guest(
+    sentence: str, names: Sequence[str], phrasebook: Phrasebook, prefers_name_last: bool
+) -> str:
+    name = phrasebook.join_items(names)
+    if prefers_name_last and (simple := _SIMPLE_SENTENCE.fullmatch(sentence)):
+        return f"{simple[1]}, {name}{simple[2]}"
+    return phrasebook.greeting.format(
+        name=name, sentence=sentence, capitalised_sentence=_capitalise(sentence)
+    )
 
 
 def _select_tone(tone: Tone, outline: Outline, stars: int) -> Tone:
@@ -83,9 +88,8 @@ def _get_steps(outline: Outline, language: str, plan_index: int) -> list[str]:
 
 
 def _limit_exclamations(sentences: Sequence[str], tone: Tone, outline: Outline) -> list[str]:
-    """Keep the first exclamation mark of a cheerful reply, or the first two if it is playful."""
-    is_cheerful = outline.situation in _CHEERFUL_SITUATIONS
-    allowance = {Tone.FORMAL: 0, Tone.WARM: 1, Tone.PLAYFUL: 2}[tone] if is_cheerful else 0
+    """Keep the first exclamation mark of a cheerful reply, and none of any other."""
+    allowance = 1 if outline.situation in _CHEERFUL_SITUATIONS and tone is not Tone.FORMAL else 0
     limited = []
     for sentence in sentences:
         allowance -= sentence.endswith("!")

@@ -17,6 +17,12 @@ from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
 _MAX_BRIEF_WORD_COUNT = 12
 _MIN_DETAILED_WORD_COUNT = 25
+_REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"}
+_COMPANION_SLOTS = {
+    "guest": "someone in your party",
+    "guest_pronoun": "they",
+    "guest_object": "them",
+}
 
 
 class Situation(StrEnum):
@@ -95,6 +101,7 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
         "rating_only": not review.has_words,
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
         "detailed": word_count >= _MIN_DETAILED_WORD_COUNT,
+        "below_five_stars": review.stars < 5,
         "lukewarm": review.stars <= 3,
     }
     return tags + [tag for tag, holds in conditions.items() if holds]
@@ -151,8 +158,8 @@ def _get_staff_slot(
 
 def _outline_incident(incident: Incident, tags: Sequence[str]) -> Outline:
     is_companion = load_cue("en", "companion").search(incident.sentence)
-    guest = "someone in your party" if is_companion else "you"
-    return Outline(Situation.INCIDENT, [incident.kind, *tags], slots={"guest": guest})
+    slots = _COMPANION_SLOTS if is_companion else _REVIEWER_SLOTS
+    return Outline(Situation.INCIDENT, [incident.kind, *tags], slots=slots)
 
 
 def _find_native_points(language: str, text: str, stars: int) -> tuple[list[Point], list[Point]]:

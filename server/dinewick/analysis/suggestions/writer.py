@@ -16,6 +16,7 @@ class _PointSlot:
     kind: str
     form: str
     max_count: int
+    tags: tuple[str, ...] = ()
 
 
 _POINT_SLOTS = {
@@ -25,6 +26,7 @@ _POINT_SLOTS = {
     "complaints": _PointSlot("complaint_point", "clause", 2),
     "other_complaints": _PointSlot("complaint_point", "clause", 2),
     "complaint_nouns": _PointSlot("complaint_point", "noun", 6),
+    "complaint_topics": _PointSlot("complaint_point", "noun", 6, tags=("neutral",)),
     "standard": _PointSlot("complaint_point", "standard", 1),
 }
 _AVOIDED_TAG_PENALTY = 10
@@ -82,7 +84,7 @@ class Writer:
         points, unanswered[:] = unanswered[:count], unanswered[count:]
         if slot.form == "noun":
             return self._phrasebook.join_items(self._write_nouns(slot, points))
-        first, *others = (self._write_point(slot, point, point.subjects) for point in points)
+        first, *others = (self._write_point(slot, point) for point in points)
         prefix = self._phrasebook.clause_prefix
         return self._phrasebook.join_items([first, *(prefix + clause for clause in others)])
 
@@ -93,14 +95,14 @@ class Writer:
             if slot.kind == "praise_point" and point.subjects:
                 nouns += point.subjects
             else:
-                nouns.append(self._write_point(slot, point, point.subjects))
+                nouns.append(self._write_point(slot, point))
         return nouns[: slot.max_count]
 
-    def _write_point(self, slot: _PointSlot, point: Point, subjects: Sequence[str]) -> str:
+    def _write_point(self, slot: _PointSlot, point: Point) -> str:
         key = f"{slot.kind}.{point.key}.{slot.form}"
-        phrase = self._choose_phrase(key, self._phrasebook.get_pool(key, self._tags))
-        subject = self._phrasebook.join_items(subjects) if subjects else ""
-        return phrase.template.format_map({"subject": subject, **point.slots})
+        phrase = self._choose_phrase(key, self._phrasebook.get_pool(key, slot.tags))
+        subject = self._phrasebook.join_items(point.subjects) if point.subjects else ""
+        return phrase.template.format_map({**self._slots, **point.slots, "subject": subject})
 
     def _choose_phrase(self, key: str, candidates: Sequence[Phrase]) -> Phrase:
         # Each variant starts one phrase further on, so that a review's variants share few.
