@@ -33,4 +33,9 @@ async function signIn(page, credentials) {
   await submitSignIn(page, credentials);
 }
 
-module.exports = { expect, getButton, getText, signIn, submitSignIn, test };
+async function switchLocation(page, name) {
+  await getButton(page, /switch location/i).click();
+  await getButton(page, new RegExp(`^${name}`)).click();
+}
+
+module.exports = { expect, getButton, getText, signIn, submitSignIn, switchLocation, test };

@@ -14,7 +14,8 @@ const {
   runPythonModule,
 } = require('../../scripts/server');
 
-const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
+const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+const BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const STARTUP_TIMEOUT_MS = 120_000;
 
 async function findFreePorts(count) {
@@ -27,8 +28,8 @@ async function findFreePorts(count) {
 
 function exportBrowserBuild() {
   const cli = require.resolve('expo/bin/cli');
-  execFileSync(process.execPath, [cli, 'export', '--no-minify', '--platform', 'web', 'dev'], {
-    cwd: ROOT_DIRECTORY,
+  execFileSync(process.execPath, [cli, 'export', '--no-minify', '--platform', 'web'], {
+    cwd: DEV_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: '' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -11,7 +11,7 @@ from sqlalchemy import text
 from dev import storage
 from dev.environment import load_dev_settings
 from dev.fakes.app import Fakes, create_fakes_app
-from dev.fakes.serving import serve_wsgi_app
+from dev.fakes.http2 import serve_http2_app
 from dinewick.accounts.models import Role
 from dinewick.app import create_app
 from dinewick.core.database import Model, db
@@ -30,7 +30,7 @@ PUBLIC_BASE_URL = "http://dinewick.test"
 @pytest.fixture(scope="session")
 def fake_servers():
     fakes = Fakes()
-    with serve_wsgi_app(create_fakes_app(fakes)) as base_url, fakes.mailbox.serve() as smtp_port:
+    with serve_http2_app(create_fakes_app(fakes)) as base_url, fakes.mailbox.serve() as smtp_port:
         yield SimpleNamespace(fakes=fakes, base_url=base_url, smtp_port=smtp_port)
 
 

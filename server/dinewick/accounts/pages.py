@@ -1,20 +1,17 @@
 from flask import Blueprint, render_template
 from flask.typing import ResponseReturnValue
-from flask_wtf import FlaskForm
 from wtforms import PasswordField
 from wtforms.validators import Length
 
 from dinewick.accounts.password_links import lock_password_link, set_password
 from dinewick.accounts.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from dinewick.core.database import db
+from dinewick.core.forms import PublicForm
 
 blueprint = Blueprint("account_pages", __name__, template_folder="templates")
 
 
-class PasswordForm(FlaskForm):  # type: ignore[misc]
-    class Meta:
-        csrf = False  # The secret in the URL is the credential; there is no ambient one.
-
+class PasswordForm(PublicForm):
     password = PasswordField(
         "New password",
         [Length(MIN_PASSWORD_LENGTH, MAX_PASSWORD_LENGTH, "Use %(min)d to %(max)d characters")],
