@@ -22,14 +22,14 @@ _MARKER_WORDS = {
         leckeres leckere essen bedienung freundlich unfreundlich schlecht schlechter toll tolles
         toller klasse prima spitze wieder gerne immer alles nie kalt teuer leider danke perfekt
         hervorragend empfehlenswert naja service""",
-    "es": """el los las y muy pero todo bueno buena buen bien buenísimo buenísima rico rica
+    "es": """muy pero todo bueno buena buen bien buenísimo buenísima rico rica
         riquísimo excelente comida servicio atención malo mala pésimo pésima caro genial delicioso
         deliciosa recomendable recomendado gracias lugar sitio trato mejor nunca perfecto
         increíble nada terrible horrible""",
-    "fr": """le les et très tres est pas avec nous trop bon bonne bons bien délicieux délicieuse
+    "fr": """le les et très tres est pas avec nous trop bonne bons bien délicieux délicieuse
         accueil repas parfait mauvais déçu déçue cher sympa merci recommande génial nul était
         excellent excellente service horrible""",
-    "it": """il molto tutto ottimo ottima ottimi buono buona buonissimo buonissima cibo servizio
+    "it": """molto tutto ottimo ottima ottimi buono buona buonissimo buonissima cibo servizio
         personale pessimo consigliato fantastici fantastico eccellente grazie""",
     "pt": """muito bom boa ótimo ótima atendimento não tudo recomendo obrigado maravilhoso comida
         excelente""",

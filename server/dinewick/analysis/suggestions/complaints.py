@@ -7,6 +7,7 @@ from dataclasses import replace
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
+from dinewick.analysis.suggestions.qualities import find_quality
 from dinewick.analysis.suggestions.subjects import (
     MENU_TOPICS,
     describe_subject,
@@ -35,7 +36,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
         (match.start(), _fill_slots(point, match))
         for point, match in find_cue_points("en", "complaint", text)
     ]
-    located = stated + _select_menu_complaints(text, criticisms, stated, stars)
+    located = stated + _select_menu_complaints(text, criticisms, stated)
     for mention in certain:
         if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
             located.append((_locate(text, mention), _create_topic_point(mention)))
@@ -48,7 +49,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
 
 
 def _select_menu_complaints(
-    text: str, criticisms: Sequence[Mention], stated: Sequence[tuple[int, Point]], stars: int
+    text: str, criticisms: Sequence[Mention], stated: Sequence[tuple[int, Point]]
 ) -> list[tuple[int, Point]]:
     """Return one complaint per dish with a stated quality, and one for all the others."""
     described: list[tuple[int, Point]] = []
@@ -56,7 +57,7 @@ def _select_menu_complaints(
     for mention in criticisms:
         if mention.topic not in MENU_TOPICS:
             continue
-        quality = _find_quality(mention) if mention.is_certain or stars <= 2 else None
+        quality = find_quality(mention)
         if quality:
             key = "cold_food" if quality in ("cold", "lukewarm") else "food_quality"
             point = replace(_create_topic_point(mention), key=key, slots={"quality": quality})
@@ -85,19 +86,6 @@ def _add_described_complaint(described: list[tuple[int, Point]], index: int, new
             return
     if len(described) < _MAX_SUBJECT_COUNT:
         described.append((index, new))
-
-
-def _find_quality(mention: Mention) -> str | None:
-    """Return the fault that the quotation states closest to the mention's subject."""
-    quotation = normalise_text(mention.quotation)
-    subject = normalise_text(mention.subject or "")
-    start = max(0, quotation.find(subject))
-    distances = {
-        quality: max(start - match.end(), match.start() - start - len(subject))
-        for quality, cue in load_cue_group("en", "quality").items()
-        if (match := cue.search(quotation))
-    }
-    return min(distances, key=distances.__getitem__, default=None)
 
 
 def _is_covered(text: str, mention: Mention, located: Sequence[tuple[int, Point]]) -> bool:
@@ -149,4 +137,5 @@ def _format_duration(duration: str) -> str:
     """Spell out the unit: "45mins" and "45-minute" become "45 minutes"."""
     duration = re.sub(r"\+?[ -]?min(?:ute)?s?$", " minutes", duration)
     duration = re.sub(r"\b(?:an|one|1) ?(?:hour|hr)\b", "an hour", duration)
+    duration = re.sub(r"hour (?=\d)", "hour and ", duration)
     return re.sub(r"(\d|two|three)\+?[ -]?(?:hours?|hrs?)$", r"\1 hours", duration)

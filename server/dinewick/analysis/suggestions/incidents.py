@@ -21,6 +21,14 @@ def find_incident(language: str, text: str, stars: int) -> Incident | None:
             matches += ambiguous_cues[kind].find_matches(text)
         for match in matches:
             sentence = get_sentence(text, match.start())
-            if stars <= 3 or not load_cue(language, "hypothetical").pattern.search(sentence):
+            if stars <= 3 or not _is_false_alarm(language, sentence, match[0]):
                 return Incident(kind, sentence)
     return None
+
+
+def _is_false_alarm(language: str, sentence: str, matched_text: str) -> bool:
+    preceding_text = sentence.partition(matched_text)[0]
+    return bool(
+        load_cue(language, "hypothetical").pattern.search(preceding_text)
+        or load_cue(language, "reassurance").search(sentence)
+    )

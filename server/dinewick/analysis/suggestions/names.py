@@ -21,6 +21,9 @@ _LATIN_NAME = re.compile(r"(?=.*[aeiouy])[a-z][a-z'’-]{1,14}")
 _COMMON_NOUN_SUFFIX = re.compile(
     r"(?:\w{3}ing|tions?|ics|(?<!q[uv])ists?|ness|ment|ous|ful|less|['’]s)$"
 )
+_KOREAN_GIVEN_NAME = re.compile(
+    r"(?:(?:min|jun|joon|ji|jin|su|soo|hyun|seo|young|sung|eun|hye|woo|ho|hee|jae|yeon|dong)-?){2}"
+)
 _CONJUNCTIONS = frozenset({"&", "and", "und", "et", "y"})
 
 
@@ -40,6 +43,8 @@ def get_greeting_names(display_name: str | None) -> tuple[str, ...]:
     if len(keys) > 2 and keys[1] in _CONJUNCTIONS:
         is_couple = keys[0] in _GIVEN_NAMES and keys[2] in _GIVEN_NAMES
         return (_capitalise(words[0]), _capitalise(words[2])) if is_couple else ()
+    if text.lstrip().startswith(f"{words[0]},") and len(words) > 1 and is_given_name(words[1]):
+        return (_capitalise(words[1]),)
     name = _select_given_name(words, keys)
     return (name,) if name else ()
 
@@ -62,6 +67,8 @@ def _select_given_name(words: list[str], keys: list[str]) -> str | None:
 
 def _is_family_name_first(words: list[str], keys: list[str]) -> bool:
     if keys[0] in _FAMILY_NAMES_WRITTEN_FIRST:
+        return True
+    if keys[0] in ("kim", "lee") and _KOREAN_GIVEN_NAME.fullmatch("".join(keys[1:])):
         return True
     # "DUPONT Marie"
     return (

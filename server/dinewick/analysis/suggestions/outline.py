@@ -12,6 +12,7 @@ from dinewick.analysis.suggestions.incidents import Incident, find_incident
 from dinewick.analysis.suggestions.names import get_greeting_names
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise import select_praise
+from dinewick.analysis.suggestions.qualities import apply_retractions
 from dinewick.analysis.suggestions.staff import find_staff_names
 from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
@@ -59,8 +60,9 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
         if incident := find_incident(code, text, review.stars):
             return _outline_incident(incident, tags)
 
-    complaints = select_complaints(english_text, analysis.mentions, review.stars)
-    praise = select_praise(english_text, analysis.mentions, complaints, review.stars)
+    mentions = apply_retractions(english_text, analysis.mentions)
+    complaints = select_complaints(english_text, mentions, review.stars)
+    praise = select_praise(english_text, mentions, complaints, review.stars)
     if language != "en":
         if not praise and not complaints:
             praise, complaints = _find_native_points(language, texts[language], review.stars)

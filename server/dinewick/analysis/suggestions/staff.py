@@ -4,9 +4,11 @@ import re
 from collections.abc import Sequence
 
 from dinewick.analysis.suggestions.cues import load_cue_tables
+from dinewick.analysis.suggestions.data_files import load_file
 from dinewick.analysis.suggestions.names import is_given_name
 
 _PATTERNS = {key: re.compile(source) for key, source in load_cue_tables("en")["staff_name"].items()}
+_NON_STAFF_WORDS = frozenset(load_file("names.toml")["non_staff_words"].split())
 _MAX_NAME_COUNT = 2
 _RELATIVE = re.compile(r"\b(?:friend|wife|husband|partner|son|daughter|sister|brother),? $")
 
@@ -21,8 +23,12 @@ def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
             for word in filter(None, match.groups()):
                 name = word.title()
                 # Only a role before it makes an unlisted word a name: "our server Thandi".
-                is_unlisted_name = key == "after_role" and word.istitle() and not text.istitle()
+                is_unlisted_name = key == "after_role" and _can_be_name(word) and not text.istitle()
                 is_listed_name = is_given_name(word) and word[0].isupper()
                 if (is_listed_name or is_unlisted_name) and name not in (*names, *guest_names):
                     names.append(name)
     return names[:_MAX_NAME_COUNT]
+
+
+def _can_be_name(word: str) -> bool:
+    return word.istitle() and word.lower() not in _NON_STAFF_WORDS

@@ -1,6 +1,7 @@
 """The choice of wording for each step of a plan."""
 
 import hashlib
+import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
@@ -30,6 +31,8 @@ _POINT_SLOTS = {
     "standard": _PointSlot("complaint_point", "standard", 1),
 }
 _AVOIDED_TAG_PENALTY = 10
+# A business name that ends a sentence can bring its own punctuation: "Pizza Co."
+_DOUBLED_PUNCTUATION = re.compile(r"([.!?])[.!]$")
 
 
 class Writer:
@@ -74,7 +77,8 @@ class Writer:
             name: self._write_points(_POINT_SLOTS[name])
             for name in phrase.slots & _POINT_SLOTS.keys()
         }
-        return phrase.template.format_map(self._slots | values)
+        sentence = phrase.template.format_map(self._slots | values)
+        return _DOUBLED_PUNCTUATION.sub(r"\1", sentence)
 
     def _write_points(self, slot: _PointSlot) -> str:
         unanswered = self._unanswered[slot.kind]

@@ -1,0 +1,52 @@
+"""The stated faults of a dish or drink: cold, dry, too salty."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from dinewick.analysis.mentions import Mention, MentionKind
+from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.subjects import MENU_TOPICS
+
+_RETRACTION_RADIUS = 60
+
+
+def find_quality(mention: Mention) -> str | None:
+    """Return the fault that the quotation states closest to the mention's subject."""
+    quotation = normalise_text(mention.quotation)
+    subject = normalise_text(mention.subject or "")
+    start = max(0, quotation.find(subject))
+    distances = {
+        quality: max(start - match.end(), match.start() - start - len(subject))
+        for quality, cue in load_cue_group("en", "quality").items()
+        if (match := cue.search(quotation))
+    }
+    return min(distances, key=distances.__getitem__, default=None)
+
+
+def apply_retractions(text: str, mentions: Sequence[Mention]) -> list[Mention]:
+    """Turn praise that normalised `text` takes back ("tasty but cold") into a complaint."""
+    subjects = [normalise_text(mention.subject) for mention in mentions if mention.subject]
+    return [
+        replace(mention, kind=MentionKind.IMPROVE, quotation=fault, is_certain=True)
+        if (fault := _find_retraction(text, mention, subjects))
+        else mention
+        for mention in mentions
+    ]
+
+
+def _find_retraction(text: str, mention: Mention, subjects: Sequence[str]) -> str | None:
+    if mention.kind is not MentionKind.PRAISE or mention.topic not in MENU_TOPICS:
+        return None
+    quotation = normalise_text(mention.quotation)
+    end = text.find(quotation) + len(quotation)
+    following_text = text[end : end + _RETRACTION_RADIUS].lstrip(", ")
+    retraction = load_cue("en", "retraction").pattern.match(following_text)
+    if not retraction:
+        return None
+    for cue in load_cue_group("en", "quality").values():
+        for match in cue.pattern.finditer(following_text):
+            # In "great pizza but soggy fries", the fault belongs to the next subject.
+            has_own_subject = following_text[match.end() :].lstrip().startswith(tuple(subjects))
+            if match.start() <= retraction.end() + 1 and not has_own_subject:
+                return following_text[: match.end()]
+    return None

@@ -1,0 +1,86 @@
+import re
+
+import pytest
+
+from dinewick.analysis import Tone
+from tests.analysis.suggestions.replies import create_outline, create_replies
+
+
+@pytest.mark.parametrize(
+    ("stars", "text", "expected"),
+    [
+        (1, "Do not eat here!!! Food poisoning", "illness"),
+        (1, "Never been so ill in my life", "illness"),
+        (1, "Both of us had stomach problems the next day.", "illness"),
+        (4, "Great food but my son threw up afterwards, not sure if related.", "illness"),
+        (5, "Lovely food but I had an allergic reaction to the dessert.", "allergy"),
+        (1, "I asked for no nuts and there were nuts in it. I’m allergic.", "allergy"),
+        (1, "Broke my tooth on an olive pit.", "injury"),
+        (1, "Waiter spilled coffee on my baby and burned her", "injury"),
+        (1, "They wouldn't serve us because we're a gay couple.", "discrimination"),
+        (1, "They refused to let my guide dog in.", "discrimination"),
+        (1, "The bartender harassed my friend.", "misconduct"),
+        (1, "There was glass in my salad!", "hygiene"),
+        (2, "Chicken was raw in the middle.", "hygiene"),
+        (1, "Lebensmittelvergiftung nach dem Essen", "illness"),
+        (1, "Die Bedienung war rassistisch.", "discrimination"),
+        (1, "Había una cucaracha en la mesa", "hygiene"),
+        (2, "Tuve una reacción alérgica muy fuerte", "allergy"),
+        (1, "Un cheveu dans mon assiette", "hygiene"),
+        (1, "Nous sommes tombés malades après le repas", "illness"),
+    ],
+)
+def test_serious_report_is_recognised(stars, text, expected):
+    outline = create_outline(stars, text)
+
+    assert (outline.situation, outline.tags[0]) == ("incident", expected)
+
+
+@pytest.mark.parametrize(
+    ("stars", "text"),
+    [
+        (5, "They were great with my nut allergy."),
+        (5, "The scallops are to die for."),
+        (5, "This place is sick!"),
+        (5, "I was feeling ill and their chicken soup cured me."),
+        (5, "As a coeliac I've never had a reaction here."),
+        (5, "The Moreton Bay bugs in our platter were amazing"),
+        (3, "Angel hair in the lemon sauce was fine."),
+        (3, "Good with my gluten allergy but the service was slow."),
+        (3, "At least we didn't get sick."),
+        (2, "The prices made me sick."),
+        (2, "The evening was spoiled by the noise."),
+        (1, "I'm sick and tired of this place getting my order wrong."),
+        (1, "To add insult to injury, the soup was cold."),
+        (5, "Trotz meiner Glutenallergie konnte ich alles essen, super!"),
+        (5, "Malgré mes allergies, j'ai très bien mangé"),
+        (3, "La souris d'agneau était trop cuite"),
+    ],
+)
+def test_harmless_wording_raises_no_alarm(stars, text):
+    assert create_outline(stars, text).situation != "incident"
+
+
+@pytest.mark.parametrize("tone", Tone)
+def test_every_reply_to_an_incident_invites_direct_contact(tone):
+    replies = create_replies(1, "We got food poisoning.", tone=tone)
+
+    assert all("directly" in reply for reply in replies)
+
+
+def test_playful_tone_answers_an_incident_like_the_warm_tone():
+    text = "Lovely food but I had an allergic reaction."
+
+    assert create_replies(5, text, tone=Tone.PLAYFUL) == create_replies(5, text, tone=Tone.WARM)
+
+
+def test_reply_does_not_repeat_the_alleged_cause():
+    replies = create_replies(1, "The oysters gave us food poisoning.")
+
+    assert not any(re.search("poison|oyster", reply) for reply in replies)
+
+
+def test_illness_of_a_companion_is_not_attributed_to_the_reviewer():
+    replies = create_replies(1, "My wife was sick for two days.")
+
+    assert all("someone in your party" in reply for reply in replies)

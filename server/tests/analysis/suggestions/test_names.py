@@ -1,0 +1,82 @@
+import pytest
+
+from dinewick.analysis.suggestions.names import get_greeting_names
+from dinewick.analysis.suggestions.staff import find_staff_names
+
+
+@pytest.mark.parametrize(
+    ("display_name", "expected"),
+    [
+        ("Maya Keller", "Maya"),
+        ("priya nair", "Priya"),
+        ("DEREK HOLT", "Derek"),
+        ("Chris P.", "Chris"),
+        ("josé garcía", "José"),
+        ("anne-marie roux", "Anne-Marie"),
+        ("DeShawn Harris", "DeShawn"),
+        ("Thandiwe James", "Thandiwe"),
+        ("Bea Lindqvist", "Bea"),
+        ("Dr. Helen Marsh", "Helen"),
+        ("Maya 🌸 (Mimi)", "Maya"),
+        ("DUPONT Marie", "Marie"),
+        ("Keller, Maya", "Maya"),
+        ("Wang David", "David"),
+        ("Li Wen", "Li Wen"),
+        ("Kim Min-jun", "Kim Min-jun"),
+        ("Kim Foster", "Kim"),
+    ],
+)
+def test_person_is_addressed_by_name(display_name, expected):
+    assert get_greeting_names(display_name) == (expected,)
+
+
+def test_couple_is_addressed_by_both_names():
+    assert get_greeting_names("Tom & Lisa Baker") == ("Tom", "Lisa")
+
+
+@pytest.mark.parametrize(
+    "display_name",
+    [
+        None,
+        " ",
+        "A Google user",
+        "J. Whitfield",
+        "JP Morgan",
+        "Mr Patel",
+        "Mrs Grace",
+        "Brightside Plumbing Ltd",
+        "Joe's Diner",
+        "Smith & Sons",
+        "Hungry Traveller",
+        "The Food Diaries",
+        "xXgamer99Xx",
+        "tom_h",
+        "Pizzalover",
+        "田中太郎",
+        "Иван Петров",
+    ],
+)
+def test_display_name_without_a_usable_given_name_is_not_used(display_name):
+    assert get_greeting_names(display_name) == ()
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Our waitress Thandi knew the menu.", ["Thandi"]),
+        ("Our server was Jess and she was great.", ["Jess"]),
+        ("Marco, our waiter, was great.", ["Marco"]),
+        ("Tom and Lisa looked after us.", ["Tom", "Lisa"]),
+        ("Shout out to Priya!", ["Priya"]),
+        ("Our waitress, Friday night, was great.", []),
+        ("My friend Tom was helpful with the menu.", []),
+        ("Thanks Olivo for a great night.", []),
+        ("Thanks, will be back.", []),
+    ],
+)
+def test_finds_named_staff_members(text, expected):
+    assert find_staff_names(text, guest_names=()) == expected
+
+
+def test_guest_signature_is_not_a_staff_member():
+    assert find_staff_names("Lovely meal. Thanks, Maya", guest_names=("Maya",)) == []
