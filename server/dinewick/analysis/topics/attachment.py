@@ -1,6 +1,7 @@
 """Attachment: which nouns an opinion is about."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 
 from dinewick.analysis.topics.clauses import Clause
 from dinewick.analysis.topics.entries import Role
@@ -72,7 +73,9 @@ def find_antecedent(
         is_continuation or (Role.ANAPHOR in clause.roles and not groups)
     ):
         return None
-    if first_term.phrase in ("which", "it"):
+    if first_term.phrase == "it" and _has_dummy_subject(clause.terms):
+        return None
+    if first_term.phrase in ("which", "it") or not previous_groups[0].nouns[0].topic:
         things = [group for group in previous_groups if group.nouns[0].class_name != "staff"]
         return _select_last_subject(things or previous_groups)
     return previous_groups[0]
@@ -102,6 +105,14 @@ def attach_opinion(
     if antecedent:
         return Attachment(antecedent.nouns, is_direct=True)
     return Attachment(following.nouns if following else [], is_direct=False)
+
+
+def _has_dummy_subject(terms: list[Term]) -> bool:
+    """Return whether "it" refers to nothing: "it was nice to sit outside"."""
+    return any(
+        term.role is Role.OPINION and next_term.phrase.split()[0] in ("to", "that")
+        for term, next_term in pairwise(terms)
+    )
 
 
 def _select_last_subject(groups: list[NounGroup]) -> NounGroup:

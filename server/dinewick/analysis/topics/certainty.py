@@ -1,38 +1,45 @@
-"""Certainty: which praise is safe to repeat to the guest."""
+"""Certainty: which opinions are safe to repeat to the guest."""
 
+from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence
 
 
-def find_certain_praise(sentences: list[SentenceEvidence], stars: int | None) -> set[Evidence]:
-    """Return the explicit praise that nothing in the review puts in doubt."""
-    criticised_subjects = {
-        evidence.noun.phrase
-        for sentence in sentences
-        for evidence in sentence.items.values()
-        if evidence.has_complaint and evidence.noun and evidence.noun.topic is evidence.topic
+def find_certain_evidence(sentences: list[SentenceEvidence], stars: int | None) -> set[Evidence]:
+    """Return the explicit complaints, and the explicit praise that nothing puts in doubt."""
+    complaints = [
+        item for result in sentences for item in result.items.values() if item.has_complaint
+    ]
+    certain_items = {item for item in complaints if item.has_explicit_complaint and item.score < 0}
+    criticised_nouns = {
+        item.noun.phrase for item in complaints if item.noun and item.noun.topic is item.topic
     }
-    certain_praise = set()
-    for index, sentence in enumerate(sentences):
-        if not sentence.items or not _is_sincere(sentences[index : index + 2], stars):
-            continue
-        for evidence in sentence.items.values():
-            is_criticised = evidence.noun and evidence.noun.phrase in criticised_subjects
-            if evidence.has_explicit_praise and not (evidence.has_complaint or is_criticised):
-                certain_praise.add(evidence)
-    return certain_praise
+    is_low_rating = stars in (1, 2)
+    doubted_topics: set[Topic] = {item.topic for item in complaints} if is_low_rating else set()
+    for index, result in enumerate(sentences):
+        praise = [
+            item
+            for item in result.items.values()
+            if item.has_explicit_praise
+            and not item.has_complaint
+            and item.topic not in doubted_topics
+            and not (item.noun and item.noun.phrase in criticised_nouns)
+        ]
+        if praise and _is_sincere(sentences[index : index + 2], is_low_rating):
+            certain_items.update(praise)
+    return certain_items
 
 
-def _is_sincere(sentences: list[SentenceEvidence], stars: int | None) -> bool:
+def _is_sincere(sentences: list[SentenceEvidence], is_low_rating: bool) -> bool:
     """Judge the first of `sentences`. The second, if any, is the sentence that follows it."""
     sentence = sentences[0].sentence
     if sentence.is_question or sentences[0].general_score < 0:
         return False
-    clauses = [clause for item in sentences for clause in item.sentence.clauses]
-    if any(Role.IRONY in clause.roles or clause.roles == {Role.NEGATOR} for clause in clauses):
+    clauses = [clause for result in sentences for clause in result.sentence.clauses]
+    if any(Role.DOUBT in clause.roles or clause.roles == {Role.NEGATOR} for clause in clauses):
         return False
-    if stars not in (1, 2):
-        return True
     # Sincere praise in a bad review is conceded: "the food was good, but ...".
-    conceding_clauses = clauses[: len(sentence.clauses) + 1]
-    return any(clause.opener in (Role.CONTRAST, Role.CONCESSION) for clause in conceding_clauses)
+    return not is_low_rating or any(
+        clause.opener in (Role.CONTRAST, Role.CONCESSION)
+        for clause in clauses[: len(sentence.clauses) + 1]
+    )

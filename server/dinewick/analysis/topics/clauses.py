@@ -10,12 +10,15 @@ from dinewick.analysis.topics.terms import Term
 _MAX_CLAUSE_TERMS = 40
 _MAX_LOOKAHEAD_TERMS = 8
 
-_BOUNDARIES = frozenset({Role.CONTRAST, Role.CONCESSION, Role.SUBORDINATOR})
+_BOUNDARIES = frozenset(
+    {Role.CONTRAST, Role.CONCESSION, Role.SUBORDINATOR, Role.EXAMPLE, Role.EXCEPTION}
+)
 _SEPARATORS = frozenset({Role.COMMA, Role.CONJUNCTION})
 _PREDICATES = frozenset({Role.COPULA, Role.OPINION, Role.VERDICT, Role.VERB, Role.NARRATION})
 _SUBJECT_STARTS = frozenset({Role.DETERMINER, Role.NOUN, Role.PRONOUN, Role.ANAPHOR})
 _NOUN_PHRASE = frozenset({Role.DETERMINER, Role.NOUN, Role.MODIFIER})
 _ADJECTIVE_PHRASE = frozenset({Role.OPINION, Role.INTENSIFIER, Role.DIMINISHER})
+_ADJECTIVE_LIST = _ADJECTIVE_PHRASE | _SEPARATORS
 _LIST_ENDS = frozenset({None, Role.PREPOSITION, Role.CONTRAST, Role.SUBORDINATOR})
 
 
@@ -71,8 +74,12 @@ def _joins_list(clause: Clause, terms: list[Term], index: int) -> bool:
         return False
     previous_role = clause.terms[-1].role
     if previous_role is Role.OPINION:
-        has_subject = Role.NOUN in clause.roles or Role.COPULA in clause.roles
-        return not has_subject and terms[index + 1].role in _ADJECTIVE_PHRASE
+        end_index = _skip_roles(terms, index + 1, _ADJECTIVE_LIST)
+        return (
+            Role.NOUN not in clause.roles
+            and terms[index + 1].role in _ADJECTIVE_PHRASE
+            and (Role.COPULA not in clause.roles or _get_role(terms, end_index) is Role.NOUN)
+        )
     if previous_role is not Role.NOUN or terms[index + 1].role not in _NOUN_PHRASE:
         return False
     if clause.roles.isdisjoint(_PREDICATES):

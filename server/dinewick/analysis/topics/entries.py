@@ -5,6 +5,8 @@ from enum import Enum, auto
 
 from dinewick.analysis.mentions import Topic
 
+MENU_TOPICS = (Topic.FOOD, Topic.DRINKS)
+
 
 class Role(Enum):
     """The function of a phrase. `data/grammar.toml` lists and explains the function words."""
@@ -24,6 +26,8 @@ class Role(Enum):
     CONTRAST = auto()
     CONCESSION = auto()
     SUBORDINATOR = auto()
+    EXAMPLE = auto()
+    EXCEPTION = auto()
     NARRATION = auto()
     NEGATOR = auto()
     INTENSIFIER = auto()
@@ -32,7 +36,7 @@ class Role(Enum):
     COUNTERFACTUAL = auto()
     COMPARISON = auto()
     HEDGE = auto()
-    IRONY = auto()
+    DOUBT = auto()
     DISMISSAL = auto()
     QUOTE = auto()
     COMMA = auto()

@@ -1,7 +1,7 @@
 """Evidence: the scores that the opinions of a sentence give to its nouns and topics."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.attachment import (
@@ -32,6 +32,7 @@ class Evidence:
     has_explicit_praise: bool = False
     has_explicit_complaint: bool = False
     has_complaint: bool = False
+    is_mild: bool = False
     is_offset: bool = False
     """True if the sentence weighs the opinion against its opposite: "pricey but worth it"."""
 
@@ -43,6 +44,7 @@ class Evidence:
         self.score += score
         if score < 0:
             self.has_complaint = True
+            self.is_mild = opinion.is_diminished or opinion.is_negated
             self.has_explicit_complaint |= is_explicit
         elif is_explicit and not opinion.is_hedged:
             self.has_explicit_praise = True
@@ -63,25 +65,53 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
     """Score `sentence`. `previous_groups` holds the last nouns of the previous sentence."""
     starts_with_anaphor = sentence.clauses[0].terms[0].role is Role.ANAPHOR
     result = SentenceEvidence(sentence, previous_groups if starts_with_anaphor else [])
-    withdrawal_offset = 0
+    contrast_offset = 0
+    opinions: list[Opinion] = []
     for clause in sentence.clauses:
         groups = find_noun_groups(clause)
         antecedent = find_antecedent(clause, groups, result.last_groups)
-        previous_score = result.general_score
-        for opinion in find_opinions(clause):
+        if clause.opener is Role.CONTRAST:
+            contrast_offset = clause.terms[0].start
+        previous_opinions, opinions = opinions, find_opinions(clause)
+        if previous_opinions and groups and not opinions:
+            _extend_opinion(result, clause, previous_opinions[-1], groups[0])
+        for opinion in opinions:
             if clause.terms[opinion.index].role is Role.VERDICT:
                 result.general_score += opinion.compute_score(opinion.senses[None])
             else:
                 attachment = attach_opinion(clause.terms, opinion.index, groups, antecedent)
                 _add_opinion(result, clause, opinion, attachment)
-        is_approval = result.general_score > previous_score or Role.DISMISSAL in clause.roles
-        if clause.opener is Role.CONTRAST and is_approval:
-            withdrawal_offset = clause.terms[0].start
         keeps_subject = antecedent and (not groups or groups[0].is_oblique)
         result.last_groups = [antecedent] if antecedent and keeps_subject else groups
-    for evidence in result.items.values():
-        evidence.is_offset |= evidence.score < 0 and evidence.start < withdrawal_offset
+    if contrast_offset:
+        _offset_complaints(result, contrast_offset)
     return result
+
+
+def _extend_opinion(
+    result: SentenceEvidence, clause: Clause, opinion: Opinion, group: NounGroup
+) -> None:
+    """Carry `opinion` over to `group`: "great, especially the lamb", "fine except the soup"."""
+    if clause.opener is Role.EXAMPLE:
+        _add_opinion(result, clause, opinion, Attachment(group.nouns, is_direct=True))
+    elif clause.opener is Role.EXCEPTION:
+        opposite = replace(opinion, is_negated=not opinion.is_negated)
+        _add_opinion(result, clause, opposite, Attachment(group.nouns, is_direct=False))
+
+
+def _offset_complaints(result: SentenceEvidence, contrast_offset: int) -> None:
+    """Mark the complaints that the text after "but" plays down: "loud, but who cares"."""
+    later_items = [item for item in result.items.values() if item.start >= contrast_offset]
+    praised_topics = {item.topic for item in later_items if item.score > 0}
+    is_dismissed = not later_items and (
+        result.general_score > 0
+        or any(Role.DISMISSAL in clause.roles for clause in result.sentence.clauses)
+    )
+    for item in result.items.values():
+        if item.score < 0 and item.end < contrast_offset:
+            item.is_offset |= is_dismissed or (
+                item.is_mild and (item.topic in praised_topics or not later_items)
+            )
 
 
 def _add_opinion(
@@ -91,10 +121,14 @@ def _add_opinion(
     result.attached_nouns.update(attachment.nouns)
     for noun in nouns:
         target, sense = select_sense(opinion.senses, noun, clause)
-        if sense is None:
+        if sense is None or not (
+            attachment.is_direct or target is not noun or None in opinion.senses
+        ):
             continue
         score = opinion.compute_score(sense)
         topics = select_topics(sense, target)
+        if len(topics) > 1 and (topics[0], target) in result.items:
+            del topics[0]  # "Friendly but slow service" keeps its praise of the service.
         if not topics:
             result.general_score += score
         is_about_noun = noun is not None and target is noun and noun.topic in topics

@@ -1,16 +1,16 @@
 """The entry point of topic analysis: evidence to mentions, with the star rating as a prior."""
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.topics.certainty import find_certain_praise
+from dinewick.analysis.topics.certainty import find_certain_evidence
 from dinewick.analysis.topics.clauses import split_sentences
+from dinewick.analysis.topics.entries import MENU_TOPICS, Role
 from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence, collect_evidence
 from dinewick.analysis.topics.inference import infer_evidence
 from dinewick.analysis.topics.terms import find_terms
 
-# A room can be the subject of these topics too: "loud music", "dirty terrace".
+# A part of the room can be the subject of these topics too: "loud music", "dirty terrace".
 _ROOM_TOPICS = (Topic.NOISE, Topic.CLEANLINESS)
-# Without a rating, a hint of a complaint is reliable only for these topics.
-_HINTED_TOPICS = (Topic.SERVICE, Topic.WAIT_TIME, Topic.VALUE_FOR_MONEY)
+_STRONG_COMPLAINT_SCORE = -1.5
 
 
 def extract_topics(text: str, stars: int | None = None) -> list[Mention]:
@@ -18,36 +18,49 @@ def extract_topics(text: str, stars: int | None = None) -> list[Mention]:
 
     `stars` is the rating from 1 to 5, or None if it is unknown.
     """
+    terms = find_terms(text)
     sentences: list[SentenceEvidence] = []
-    for sentence in split_sentences(find_terms(text)):
+    for sentence in split_sentences(terms):
         sentences.append(collect_evidence(sentence, sentences[-1].last_groups if sentences else []))
-    certain_praise = find_certain_praise(sentences, stars)
     items = [evidence for sentence in sentences for evidence in sentence.items.values()]
     items += infer_evidence(sentences, stars)
-    return [
+    certain_items = find_certain_evidence(sentences, stars)
+    is_delivery = any(term.class_name == "delivery" and term.role is Role.NOUN for term in terms)
+    mentions = [
         Mention(
-            topic=evidence.topic,
+            topic=_get_topic(evidence, is_delivery),
             kind=MentionKind.PRAISE if evidence.score > 0 else MentionKind.IMPROVE,
             subject=_get_subject(evidence),
             quotation=text[evidence.start : evidence.end],
-            is_certain=evidence in certain_praise
-            if evidence.score > 0
-            else evidence.has_explicit_complaint,
+            is_certain=evidence in certain_items,
         )
         for evidence in sorted(items, key=lambda evidence: evidence.start)
         if _is_credible(evidence, stars)
     ]
+    return list(dict.fromkeys(mentions))
 
 
 def _is_credible(evidence: Evidence, stars: int | None) -> bool:
-    """Return False for neutral evidence, and for weak evidence that contradicts `stars`."""
+    """Return False for neutral evidence, and for weak evidence that `stars` does not support."""
+    if evidence.score == 0:
+        return False
     if evidence.is_offset:
-        return stars is not None and evidence.score * (stars - 3.5) > 0
+        return stars in ((4, 5) if evidence.score > 0 else (1, 2, 3, 4))
     if evidence.score > 0:
         return evidence.has_explicit_praise or stars not in (1, 2)
-    if evidence.has_explicit_complaint or evidence.score == 0:
-        return evidence.score < 0
-    return evidence.topic in _HINTED_TOPICS if stars is None else stars < 5
+    if evidence.has_explicit_complaint:
+        return True
+    if stars is not None:
+        return stars < 5
+    return evidence.topic not in MENU_TOPICS or evidence.score <= _STRONG_COMPLAINT_SCORE
+
+
+def _get_topic(evidence: Evidence, is_delivery: bool) -> Topic:
+    """In the review of a delivery, "arrived an hour late" is about the delivery."""
+    is_arrival = evidence.noun is not None and evidence.noun.role is Role.VERB
+    if is_delivery and is_arrival and evidence.topic is Topic.WAIT_TIME:
+        return Topic.DELIVERY
+    return evidence.topic
 
 
 def _get_subject(evidence: Evidence) -> str | None:

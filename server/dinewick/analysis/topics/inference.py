@@ -5,12 +5,11 @@ from collections.abc import Iterator
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.attachment import find_noun_groups
 from dinewick.analysis.topics.clauses import Clause
-from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.entries import MENU_TOPICS, Role
 from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence
 
 _NEGATIVE_MARKERS = frozenset({Role.NEGATOR, Role.COUNTERFACTUAL, Role.COMPARISON})
 _FIRST_PERSON = frozenset({"i", "me", "my", "we", "us", "our"})
-_CONSUMABLES = (Topic.FOOD, Topic.DRINKS)
 
 
 def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iterator[Evidence]:
@@ -55,8 +54,10 @@ class _Context:
     def infer_score(self, topic: Topic, clause: Clause, is_oblique: bool) -> float:
         is_negated = not clause.roles.isdisjoint(_NEGATIVE_MARKERS)
         is_incidental = is_oblique or Role.NARRATION in clause.roles
-        if topic in _CONSUMABLES:
-            return self._infer_dish_score(is_negated, is_incidental)
+        if topic in MENU_TOPICS:
+            return self._infer_dish_score(
+                is_negated, is_incidental or Role.COPULA not in clause.roles
+            )
         if self.topic_score and is_incidental:
             return 0
         if is_negated and Role.OPINION not in clause.roles:

@@ -7,13 +7,15 @@ from dinewick.analysis.topics.entries import Role, Sense
 from dinewick.analysis.topics.lexicon import load_lexicon
 from dinewick.analysis.topics.terms import Term
 
-_NEGATION_SCOPE_TERMS = 6
+_OPINION_ROLES = frozenset({Role.OPINION, Role.VERDICT})
+_DEGREE_ROLES = frozenset({Role.EXCESS, Role.DIMINISHER})
+_NEGATION_SCOPE_TERMS = 8
 _WEIGHTS = {Role.INTENSIFIER: 1.3, Role.DIMINISHER: 0.8}
 _CLAUSE_WEIGHTS: dict[Role | None, float] = {Role.CONTRAST: 1.5, Role.CONCESSION: 0.8}
 _NEGATED_COMPLAINT_SCORE = 0.7
 _NEGATED_PRAISE_SCORE = -1.5
 _COUNTERFACTUAL_SCORE = -0.9
-_EXCESS_SENSE = Sense(None, -1.5)
+_IMPLIED_COMPLAINT = Sense(None, -1.5)
 
 
 @dataclass(slots=True)
@@ -22,17 +24,17 @@ class Opinion:
 
     index: int
     senses: dict[str | None, Sense]
-    weight: float
-    is_diminished: bool
-    is_negated: bool
-    is_excessive: bool
-    is_counterfactual: bool
-    is_hedged: bool
+    weight: float = 1.0
+    is_diminished: bool = False
+    is_negated: bool = False
+    is_excessive: bool = False
+    is_counterfactual: bool = False
+    is_hedged: bool = False
 
     def compute_score(self, sense: Sense) -> float:
         score = sense.score
         if self.is_excessive and not self.is_negated:
-            return _EXCESS_SENSE.score * self.weight
+            return _IMPLIED_COMPLAINT.score * self.weight
         if self.is_negated:
             if score < 0:
                 return _NEGATED_COMPLAINT_SCORE
@@ -47,25 +49,28 @@ def find_opinions(clause: Clause) -> list[Opinion]:
     opinions = []
     negation_end = -1
     is_counterfactual = Role.COMPARISON in clause.roles
+    is_exception = clause.opener is Role.EXCEPTION  # "All except the soup was good".
     is_hedged = False
     for index, term in enumerate(terms):
         role = term.role
-        if role is Role.NEGATOR:
+        if role is Role.NEGATOR and _is_elliptical(terms, index):
+            opinions.append(Opinion(index, {None: _IMPLIED_COMPLAINT}))
+        elif role is Role.NEGATOR:
             negation_end = -1 if _is_cancelled(terms, index) else index + _NEGATION_SCOPE_TERMS
-        elif role is Role.COUNTERFACTUAL:
+        elif role is Role.COUNTERFACTUAL or (role is Role.COPULA and is_exception):
             is_counterfactual = True
         elif role is Role.HEDGE:
             is_hedged = True
-        elif role is Role.OPINION or role is Role.VERDICT or _is_bare_excess(terms, index):
+        elif role in _OPINION_ROLES or (role in _DEGREE_ROLES and _implies_complaint(terms, index)):
             previous_role = terms[index - 1].role if index else Role.NEUTRAL
             next_role = terms[index + 1].role if index + 1 < len(terms) else None
-            is_excessive = Role.EXCESS in (previous_role, role)
+            is_excessive = previous_role is Role.EXCESS or role in _DEGREE_ROLES
             senses = term.entry.senses
             is_quoted = previous_role is Role.QUOTE and next_role is Role.QUOTE
             opinions.append(
                 Opinion(
                     index,
-                    {None: _EXCESS_SENSE} | senses if is_excessive else senses,
+                    {None: _IMPLIED_COMPLAINT} | senses if is_excessive else senses,
                     _WEIGHTS.get(previous_role, 1.0) * _CLAUSE_WEIGHTS.get(clause.opener, 1.0),
                     previous_role is Role.DIMINISHER,
                     index <= negation_end,
@@ -88,10 +93,15 @@ def _is_cancelled(terms: list[Term], index: int) -> bool:
     )
 
 
-def _is_bare_excess(terms: list[Term], index: int) -> bool:
-    """Return whether "too" at `index` precedes a word that is no opinion: "too much garlic"."""
-    return (
-        terms[index].role is Role.EXCESS
-        and index + 1 < len(terms)
-        and terms[index + 1].role in (Role.NEUTRAL, Role.NOUN, Role.MODIFIER)
-    )
+def _is_elliptical(terms: list[Term], index: int) -> bool:
+    """Return whether the negator at `index` denies earlier praise: "but the service was not"."""
+    return 0 < index == len(terms) - 1 and terms[index - 1].role is Role.COPULA
+
+
+def _implies_complaint(terms: list[Term], index: int) -> bool:
+    """Return whether a degree word makes a complaint of an unknown word: "was a bit scatty"."""
+    next_role = terms[index + 1].role if index + 1 < len(terms) else None
+    if terms[index].role is Role.EXCESS:
+        return next_role in (Role.NEUTRAL, Role.NOUN, Role.MODIFIER)
+    is_predicate = index > 0 and terms[index - 1].role is Role.COPULA
+    return is_predicate and terms[index].phrase.startswith("a ") and next_role is Role.NEUTRAL

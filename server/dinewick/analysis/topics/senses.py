@@ -19,6 +19,8 @@ _NOUN_DECIDES = frozenset(
         (Topic.ATMOSPHERE, Topic.SERVICE),
     }
 )
+_STAFF_PRONOUNS = ("he", "she", "they", "everyone", "everybody")
+_EVENT_CLASSES = ("wait", "delivery")
 
 
 def select_sense(
@@ -30,11 +32,12 @@ def select_sense(
     for term in clause.terms:
         if term.entry.noun_class is None:
             continue
-        is_event = term.role is Role.VERB or term.class_name in ("wait", "delivery")
-        if is_event and term.class_name in senses:
+        if term.class_name in _EVENT_CLASSES and term.class_name in senses:
             return term, senses[term.class_name]
         if term.role is Role.VERB and noun is None and term.class_name != "wait":
-            noun = term
+            return term, senses.get(term.class_name) or senses.get(None)
+    if noun is None and "staff" in senses and clause.terms[0].phrase in _STAFF_PRONOUNS:
+        return None, senses["staff"]
     return noun, senses.get(None)
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.topics.entries import Entry, Role
+from dinewick.analysis.topics.entries import MENU_TOPICS, Entry, Role
 from dinewick.analysis.topics.lexicon import load_lexicon
 from dinewick.analysis.topics.spelling import correct_spelling
 from dinewick.analysis.topics.tokens import Token, find_raw_tokens, normalise_token
@@ -42,7 +42,7 @@ def find_terms(text: str) -> list[Term]:
     ]
     terms: list[Term] = []
     for term in _match_phrases(tokens):
-        if term.role is Role.NOUN and term.topic in (Topic.FOOD, Topic.DRINKS):
+        if term.role is Role.NOUN and term.topic in MENU_TOPICS:
             _merge_modifiers(terms, term)
         terms.append(term)
     return terms

@@ -9,7 +9,8 @@ Token = tuple[str, int, int]
 
 _TOKEN_PATTERN = re.compile(
     r"""
-    [^\W\d_]+(?:['’‘`´][^\W\d_]+)*                  # a word, with its contraction
+    \b(?i:st|mrs?|dr|ave|approx|esp|o\.k)\.         # an abbreviation
+    | [^\W\d_]+(?:['’‘`´][^\W\d_]+)*                  # a word, with its contraction
     | <[a-z_]+>                                     # a number class, in a data file
     | \d{1,2}(?:\.\d)?(?:\ ?/\ ?|\ out\ of\ )(?:10|5)\b  # a rating
     | [$£€]?\d+(?:[.,:]\d+)?[$£€]?                  # a number or an amount of money
