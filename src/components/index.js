@@ -27,6 +27,7 @@ export { MessageScreen } from './molecules/MessageScreen/MessageScreen';
 export { Notice } from './molecules/Notice/Notice';
 export { OnlineButton } from './molecules/OnlineButton/OnlineButton';
 export { PagedList } from './molecules/PagedList/PagedList';
+export { QrCodeSheet } from './molecules/QrCodeSheet/QrCodeSheet';
 export { QueryContent } from './molecules/QueryContent/QueryContent';
 export { Screen } from './molecules/Screen/Screen';
 export { Sheet } from './molecules/Sheet/Sheet';

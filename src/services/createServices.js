@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import { Share } from 'react-native';
 import { io } from 'socket.io-client';
 
 import { networkStatus } from './networkStatus';
@@ -10,6 +11,8 @@ export function createServices(apiUrl) {
     httpAdapter: 'xhr',
     networkStatus,
     externalLinks: { openUrl: Linking.openURL, openSettings: Linking.openSettings },
+    // Android shares only `message`.
+    sharing: { shareUrl: (url) => Share.share({ message: url }) },
     createSocket: (token) =>
       io(apiUrl, { transports: ['websocket'], auth: { token }, autoConnect: false }),
   };

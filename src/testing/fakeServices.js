@@ -55,6 +55,7 @@ export function createFakeServices(server, isOnline) {
         : Promise.reject(new Error('Network Error')),
     networkStatus,
     externalLinks: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    sharing: { shareUrl: jest.fn(async () => {}) },
     createSocket: () => socket,
   };
 }

@@ -4,6 +4,9 @@ const brandColors = {
   onBrandContainer: 'rgba(255, 255, 255, 0.16)',
   onBrandDecoration: 'rgba(255, 255, 255, 0.08)',
   onBrandOutline: 'rgba(255, 255, 255, 0.6)',
+  // Not every camera app reads an inverted code.
+  qrForeground: '#000000',
+  qrBackground: '#FFFFFF',
 };
 
 export const lightColors = {
