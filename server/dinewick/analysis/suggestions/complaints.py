@@ -18,6 +18,7 @@ from dinewick.analysis.suggestions.subjects import (
 
 _MAX_COMPLAINT_COUNT = 6
 _MAX_SUBJECT_COUNT = 2
+_COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 _PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
 # Topic analysis can file one problem, such as slow service, under any of these.
@@ -64,6 +65,10 @@ def _select_menu_complaints(
             _add_described_complaint(described, _locate(text, mention), point)
         elif mention.is_certain and not _contains_cue(text, mention, stated):
             undescribed.append(mention)
+
+    is_cold_described = any(point.key == "cold_food" for _, point in described)
+    if not is_cold_described and (match := load_cue("en", "cold_arrival").search(text)):
+        described.append((match.start(), _COLD_FOOD))
 
     for topic in MENU_TOPICS:
         of_topic = [mention for mention in undescribed if mention.topic is topic]
@@ -124,7 +129,7 @@ def _create_topic_point(mention: Mention) -> Point:
 
 
 def _fill_slots(point: Point, match: re.Match[str]) -> Point:
-    if point.key == "stated_wait":
+    if point.key in ("stated_wait", "stated_late_delivery"):
         return replace(point, slots={"duration": _format_duration(get_captured_text(match))})
     if point.key == "unclean_item":
         matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)

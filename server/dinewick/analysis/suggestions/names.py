@@ -38,8 +38,8 @@ def get_greeting_names(display_name: str | None) -> tuple[str, ...]:
         return ()
     if keys[0] in _TITLES:
         # A single word after a title is a family name: "Mrs Grace".
-        is_given_name = len(keys) > 2 and keys[1] in _GIVEN_NAMES
-        return (_capitalise(words[1]),) if is_given_name else ()
+        has_given_name = len(keys) > 2 and keys[1] in _GIVEN_NAMES
+        return (_capitalise(words[1]),) if has_given_name else ()
     if len(keys) > 2 and keys[1] in _CONJUNCTIONS:
         is_couple = keys[0] in _GIVEN_NAMES and keys[2] in _GIVEN_NAMES
         return (_capitalise(words[0]), _capitalise(words[2])) if is_couple else ()

@@ -17,7 +17,7 @@ from dinewick.analysis.suggestions.staff import find_staff_names
 from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
 _MAX_BRIEF_WORD_COUNT = 12
-_MIN_DETAILED_WORD_COUNT = 25
+_MIN_EXPLAINED_WORD_COUNT = 7
 _REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"}
 _COMPANION_SLOTS = {
     "guest": "someone in your party",
@@ -39,6 +39,15 @@ class Situation(StrEnum):
     DISAPPOINTED = "disappointed"
     UNCLEAR = "unclear"
     INCIDENT = "incident"
+
+
+# What a high rating says by itself, when the text praises nothing in particular.
+_DEFAULT_PRAISE = {
+    Situation.POSITIVE: GENERAL_POINT,
+    Situation.POSITIVE_RATING: GENERAL_POINT,
+    Situation.RESERVED: Point("overall"),
+    Situation.MINOR: Point("overall"),
+}
 
 
 @dataclass(frozen=True, slots=True)
@@ -69,9 +78,9 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
         return _outline_short_reply(review.stars, praise, complaints, tags)
 
     situation = _classify_situation(review.stars, analysis, english_text, praise, complaints, tags)
+    if not praise and situation in _DEFAULT_PRAISE:
+        praise = [_DEFAULT_PRAISE[situation]]
     tags += _get_point_tags(review.stars, praise, complaints)
-    if situation in (Situation.POSITIVE, Situation.POSITIVE_RATING):
-        praise = praise or [GENERAL_POINT]
     slots = _get_staff_slot(review, analysis, complaints)
     return Outline(situation, tags, praise, complaints, slots)
 
@@ -102,7 +111,7 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
     conditions = {
         "rating_only": not review.has_words,
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
-        "detailed": word_count >= _MIN_DETAILED_WORD_COUNT,
+        "explained": word_count >= _MIN_EXPLAINED_WORD_COUNT,
         "below_five_stars": review.stars < 5,
         "lukewarm": review.stars <= 3,
     }
@@ -144,7 +153,9 @@ def _classify_situation(
         return Situation.MINOR
     if "rating_only" in tags:
         return Situation.POSITIVE_RATING
-    has_reservation = stars == 4 and load_cue("en", "reservation").search(text)
+    has_reservation = stars == 4 and (
+        MentionKind.IMPROVE in kinds or load_cue("en", "reservation").search(text)
+    )
     return Situation.RESERVED if has_reservation else Situation.POSITIVE
 
 

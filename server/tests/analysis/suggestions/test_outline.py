@@ -16,7 +16,7 @@ def get_praised_subjects(stars, text):
         ("The waitress was incredibly rude.", ["rude_service"]),
         ("They brought the wrong order.", ["wrong_order"]),
         ("Pizza arrived cold and nobody came to check.", ["cold_food", "inattentive_service"]),
-        ("Delivery was an hour late and the naan was missing.", ["late_delivery", "missing_item"]),
+        ("Delivery was very late and the naan was missing.", ["late_delivery", "missing_item"]),
         ("They lost our reservation.", ["lost_booking"]),
         ("Overpriced and the portions were tiny.", ["value_for_money", "small_portions"]),
         ("The staff were not rude, but the music was too loud.", ["loud_music"]),
@@ -31,6 +31,7 @@ def test_complaint_keeps_its_stated_nature(text, expected):
     [
         ("We waited 45mins.", "45 minutes"),
         ("A 90-minute wait!", "90 minutes"),
+        ("Delivery was 50 min late.", "50 minutes"),
         ("It took over an hour.", "over an hour"),
         ("We waited 1hr 20 mins.", "an hour and 20 minutes"),
         ("Waited 1.5 hrs for the food", "1.5 hours"),
