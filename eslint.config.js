@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TEST_FILES = ['src/**/*.test.{js,jsx}', 'src/testing/**'];
+const TEST_FILES = ['src/**/*.test.*', 'src/testing/**'];
 
 /** For each directory of `src/`, the directories that it must not import. */
 const FORBIDDEN_IMPORTS = {

@@ -7,5 +7,5 @@ const projects = ['ios', 'android'].map((platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
 }));
 
-// A file's first test also transforms the whole app when Jest's cache is empty.
-module.exports = { projects, testTimeout: 120_000 };
+// The first test also transforms lazily required modules when Jest's cache is empty.
+module.exports = { projects, testTimeout: 60_000 };

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { App } from '../src/App';
 import { createServices } from '../src/services/createServices';
+import { browserExternalLinks } from './browserExternalLinks';
 import { browserNetworkStatus } from './browserNetworkStatus';
 
 const API_PORT = 8000;
@@ -18,6 +19,7 @@ function getDevelopmentApiUrl() {
 
 /** Replacements for the services that a browser lacks. */
 const browserServices = {
+  externalLinks: browserExternalLinks,
   networkStatus: browserNetworkStatus,
 };
 

@@ -9,7 +9,7 @@ const MAX_PAGE_COUNT = 2;
 // Android cannot read a value above about 2 MB, and a character takes up to 3 bytes.
 const MAX_CHARACTER_COUNT = 600_000;
 
-const getStorageKey = (memberId) => `dinewick.cache.${memberId}`;
+const STORAGE_KEY_PREFIX = 'dinewick.cache.';
 
 /** Keeps the first pages of a list, and drops the error of a failed refetch. */
 function trimQuery(query) {
@@ -54,7 +54,7 @@ export function createPersistOptions(memberId, isSessionActive) {
   return {
     persister: createAsyncStoragePersister({
       storage,
-      key: getStorageKey(memberId),
+      key: `${STORAGE_KEY_PREFIX}${memberId}`,
       serialize: serializeCache,
     }),
     buster: CACHE_VERSION,
@@ -65,6 +65,7 @@ export function createPersistOptions(memberId, isSessionActive) {
   };
 }
 
-export function removePersistedCache(memberId) {
-  return AsyncStorage.removeItem(getStorageKey(memberId));
+export async function removePersistedCaches() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)));
 }

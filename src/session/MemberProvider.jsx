@@ -63,7 +63,7 @@ function CurrentMember({ session, children }) {
 
   // Stores the fallback too, so that a newly granted location does not replace the one in use.
   useEffect(() => {
-    if (location && !lastLocationId) {
+    if (location && location.id !== lastLocationId) {
       selectLocation(location.id);
     }
   }, [location, lastLocationId, selectLocation]);

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useLogin, useLogout } from '../api/auth';
-import { removePersistedCache } from '../api/persistence';
+import { removePersistedCaches } from '../api/persistence';
 import { removeMemberDrafts } from './drafts';
 import { useMember } from './member';
 import { useStores } from './stores';
@@ -10,7 +10,7 @@ import { useStores } from './stores';
 export function expireSession(sessionStore) {
   const { member } = sessionStore.getState().session;
   sessionStore.setState({ session: null, expiredEmail: member.email });
-  removePersistedCache(member.id);
+  removePersistedCaches();
 }
 
 /** Returns the email address of the member whose session expired, or null. */
@@ -36,7 +36,7 @@ export function useSignOut() {
     onSettled() {
       sessionStore.setState({ session: null, expiredEmail: null });
       removeMemberDrafts(draftStore, member.id);
-      return removePersistedCache(member.id);
+      return removePersistedCaches();
     },
   });
 }

@@ -38,6 +38,10 @@ export function buildReview(fields) {
   };
 }
 
+export function buildReviewRow({ id, reviewerName, stars, text, createdAt, state }) {
+  return { id, reviewerName, stars, snippet: text, createdAt, state, isUnread: false };
+}
+
 export function buildPage(items, nextCursor = null) {
   return { items, nextCursor };
 }

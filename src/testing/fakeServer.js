@@ -1,19 +1,25 @@
 import { create as createAxios } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
-import { buildMember, buildPage } from './builders';
-
-function toReviewRow({ id, reviewerName, stars, text, createdAt, state }) {
-  return { id, reviewerName, stars, snippet: text, createdAt, state, isUnread: false };
-}
+import { buildMember, buildPage, buildReviewRow } from './builders';
 
 function matchesFilter(review, filter) {
   return filter === 'all' || (review.state === 'published') === (filter === 'published');
 }
 
+function acceptReply(server, reviewId, { text, version }) {
+  const index = server.reviews.findIndex(({ id }) => id === reviewId);
+  if (server.reviews[index].version !== version) {
+    return [409, { code: 'stale_version', message: 'This review has changed' }];
+  }
+  const review = { ...server.reviews[index], state: 'posting', pendingReply: text };
+  server.reviews = server.reviews.with(index, review);
+  return [200, review];
+}
+
 /**
  * Returns `{api, member, reviews, counts, googleStatus, isReachable}`. `api` is an
- * axios-mock-adapter that answers the signed-in app's first requests from the other fields, which
+ * axios-mock-adapter that answers session and review requests from the other fields, which
  * a test may change. A handler registered for the same URL string replaces the default.
  */
 export function createFakeServer({
@@ -27,6 +33,7 @@ export function createFakeServer({
 
   api.onGet('/me').reply(() => [200, server.member]);
   api.onGet('/me/counts').reply(() => [200, { items: server.counts }]);
+  api.onPost('/auth/login').reply(() => [200, { token: 'token-2', member: server.member }]);
   api.onPost('/auth/logout').reply(204);
   api.onPost(/\/read$/).reply(204);
 
@@ -38,7 +45,7 @@ export function createFakeServer({
       const matches = server.reviews.filter(
         (review) => review.locationId === locationId && matchesFilter(review, params.filter),
       );
-      return [200, buildPage(matches.map(toReviewRow))];
+      return [200, buildPage(matches.map(buildReviewRow))];
     });
   }
 
@@ -46,6 +53,12 @@ export function createFakeServer({
     const review = server.reviews.find(({ id }) => url === `/reviews/${id}`);
     return review ? [200, review] : [404, { code: 'not_found', message: 'Not found' }];
   });
+
+  for (const { id } of reviews) {
+    api
+      .onPost(`/reviews/${id}/reply`)
+      .reply(({ data }) => acceptReply(server, id, JSON.parse(data)));
+  }
 
   return server;
 }

@@ -1,3 +1,3 @@
-export { buildMember, buildPage, buildReview, RIVERSIDE, UPTOWN } from './builders';
+export { buildMember, buildPage, buildReview, buildReviewRow, RIVERSIDE, UPTOWN } from './builders';
 export { createFakeServer, getRequestBodies } from './fakeServer';
-export { enterText, press, renderApp } from './renderApp';
+export { enterText, press, renderApp, signIn } from './renderApp';

@@ -51,11 +51,20 @@ export async function renderApp({
 /** Waits for the control with the accessible `name` and presses it. */
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: it may wait for a dialog.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 /** Waits for the field with `label` and replaces its text. */
 export async function enterText(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function signIn({ email = 'sofia@example.com', password = 'secret' } = {}) {
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await press('Sign in');
 }

@@ -8,6 +8,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal: require('./FakeBottomSheetModal').FakeBottomSheetModal,
+}));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));
 
 // FlashList renders no row without a measured layout, and its own jestSetup fails to load.

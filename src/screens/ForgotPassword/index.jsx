@@ -7,7 +7,7 @@ import { Button, EmptyState, FormField, Notice, Screen, Text } from '../../compo
 import { buildEmailRules, EMAIL_INPUT_PROPS, setServerErrors } from '../../utils/forms';
 
 const TITLE = 'Reset password';
-const EMAIL_RULES = buildEmailRules(inputRules.LoginInput.email);
+const EMAIL_RULES = buildEmailRules(inputRules.PasswordResetInput.email);
 
 export function ForgotPasswordScreen() {
   const navigation = useNavigation();

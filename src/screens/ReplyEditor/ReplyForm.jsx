@@ -23,8 +23,9 @@ const INITIAL_TEXT_FIELDS = {
   published: 'reply',
 };
 
-/** @param {{review: import('../../api/reviews').Review, updatedAt: number}} props */
-export function ReplyForm({ review, updatedAt }) {
+/** `reviewQuery` is the loaded result of `useReview`. */
+export function ReplyForm({ reviewQuery }) {
+  const review = reviewQuery.data;
   const navigation = useNavigation();
   const location = useCurrentLocation();
   const confirm = useConfirm();
@@ -32,9 +33,8 @@ export function ReplyForm({ review, updatedAt }) {
   const { submitReply, isSubmitting } = useSubmitReply(review);
   const [initialText] = useState(review[INITIAL_TEXT_FIELDS[review.state]] ?? '');
   // The version that the text was written for. A live update of `review` does not advance it.
-  const [initialVersion] = useState(getDraft()?.version ?? review.version);
+  const [version, setVersion] = useState(getDraft()?.version ?? review.version);
   const [hasConflict, setHasConflict] = useState(false);
-  const version = hasConflict ? review.version : initialVersion;
 
   const form = useForm({
     mode: 'onChange',
@@ -50,9 +50,11 @@ export function ReplyForm({ review, updatedAt }) {
     }
   }
 
-  function handleError(error) {
+  async function handleError(error) {
     if (error.code === 'stale_version') {
       Keyboard.dismiss();
+      const { data: changedReview } = await reviewQuery.refetch();
+      setVersion(changedReview.version);
       setHasConflict(true);
     } else {
       setServerErrors(form, error);
@@ -82,7 +84,7 @@ export function ReplyForm({ review, updatedAt }) {
   return (
     <Screen
       title={EDITOR_TITLE}
-      updatedAt={updatedAt}
+      updatedAt={reviewQuery.dataUpdatedAt}
       headerAccessory={
         hasDraft && (
           <Button variant="text" tone="error" label="Discard draft" onPress={handleDiscard} />
@@ -134,4 +136,4 @@ export function ReplyForm({ review, updatedAt }) {
   );
 }
 
-ReplyForm.propTypes = { review: PropTypes.object.isRequired, updatedAt: PropTypes.number };
+ReplyForm.propTypes = { reviewQuery: PropTypes.object.isRequired };

@@ -12,7 +12,7 @@ export function ReplyEditorScreen() {
   const reviewQuery = useReview(useCurrentLocation().id, reviewId);
 
   if (reviewQuery.data && !reviewQuery.error?.isGone) {
-    return <ReplyForm review={reviewQuery.data} updatedAt={reviewQuery.dataUpdatedAt} />;
+    return <ReplyForm reviewQuery={reviewQuery} />;
   }
   return (
     <Screen title={EDITOR_TITLE}>

@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
 
+import inputRules from '../../api/inputRules.json';
 import { useRequestSuggestion } from '../../api/reviews';
 import { Button, showErrorToast } from '../../components';
 import { useIsOnline } from '../../utils/useIsOnline';
 
-const MAX_SUGGESTION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = inputRules.Review.suggestionCount.maximum;
 
 export function NewSuggestionButton({ review }) {
   const isOnline = useIsOnline();

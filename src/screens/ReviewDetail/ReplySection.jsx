@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 
-import { Button, Notice } from '../../components';
+import { Button, ListCard, ListRow, Notice } from '../../components';
 import { useCurrentLocation } from '../../session';
 import { formatDateTime } from '../../utils/dates';
 import { useReplyDraft } from '../ReplyEditor/useReplyDraft';
@@ -39,11 +39,15 @@ export function ReplySection({ review }) {
         <Notice tone="error" title="The reply wasn’t posted" message={review.error} />
       )}
       {isOwner && hasDraft && state !== 'posting' && (
-        <Notice
-          icon="create"
-          message="You have an unposted draft for this review."
-          action={{ label: 'Continue draft', onPress: openEditor }}
-        />
+        <ListCard>
+          <ListRow
+            icon="create-outline"
+            tone="info"
+            title="Continue draft"
+            subtitle="You started a reply and haven’t posted it"
+            onPress={openEditor}
+          />
+        </ListCard>
       )}
       {isOwner && state === 'needs_reply' && review.suggestion && (
         <ReplyCard

@@ -17,7 +17,11 @@ export function Text({ variant = 'body', color, align, style, ...textProps }) {
   const colorName = color ?? DEFAULT_COLORS[variant] ?? 'onSurface';
   return (
     <PaperText
-      style={[typography[variant], { color: colors[colorName], textAlign: align ?? 'auto' }, style]}
+      style={[
+        typography[variant],
+        { color: colors[colorName], textAlign: align ?? 'auto', writingDirection: 'auto' },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -14,6 +14,6 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   content: { ...layout.row, flex: 1, flexWrap: 'wrap', gap: spacing.xs },
-  author: { flexGrow: 1, flexBasis: 110, minHeight: 44, justifyContent: 'center', gap: 2 },
+  author: { flexGrow: 1, flexBasis: 134, minHeight: 44, justifyContent: 'center', gap: 2 },
   rating: { ...layout.row, flexWrap: 'wrap', columnGap: 6 },
 }));

@@ -1,6 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -32,6 +33,8 @@ export function PagedList({
   skeleton = <CardSkeleton cardCount={5} />,
 }) {
   const styles = useStyles();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
   function handleEndReached() {
@@ -50,6 +53,7 @@ export function PagedList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

@@ -1,0 +1,23 @@
+import PropTypes from 'prop-types';
+import { useImperativeHandle, useState } from 'react';
+
+/** Opens and closes at once. The real modal waits for a layout, which Jest never measures. */
+export function FakeBottomSheetModal({ ref, onDismiss, children }) {
+  const [isPresented, setIsPresented] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss() {
+      setIsPresented(false);
+      onDismiss();
+    },
+  }));
+
+  return isPresented ? children : null;
+}
+
+FakeBottomSheetModal.propTypes = {
+  ref: PropTypes.object,
+  onDismiss: PropTypes.func.isRequired,
+  children: PropTypes.node,
+};

@@ -1,0 +1,11 @@
+import { getInitials } from './text';
+
+test.each([
+  ['Maya Keller', 'MK'],
+  ['  ana maría ruiz ', 'AR'],
+  ['Émile', 'É'],
+  ['🍕 Tom', 'T'],
+  ['123', ''],
+])('the initials of "%s" are "%s"', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
