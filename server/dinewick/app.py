@@ -21,6 +21,7 @@ from dinewick.core.settings import Settings
 from dinewick.core.smtp import init_smtp
 from dinewick.core.tasks import init_tasks
 from dinewick.locations import cli as location_cli
+from dinewick.notifications import routes as notification_routes
 from dinewick.reviews import routes as review_routes
 from dinewick.reviews.google import cli as google_cli
 from dinewick.reviews.google import pages as google_pages
@@ -31,6 +32,7 @@ from dinewick.summaries import routes as summary_routes
 API_BLUEPRINTS = (
     account_routes.public_blueprint,
     account_routes.blueprint,
+    notification_routes.blueprint,
     review_routes.blueprint,
     google_routes.blueprint,
     summary_routes.blueprint,

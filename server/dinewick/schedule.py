@@ -5,11 +5,13 @@ from datetime import timedelta
 from dinewick.accounts import tasks as account_tasks
 from dinewick.core import mail
 from dinewick.core.tasks import AnyTask
+from dinewick.notifications import tasks as notification_tasks
 from dinewick.reviews import tasks as review_tasks
 
 SCHEDULE: dict[AnyTask, timedelta] = {
     mail.enqueue_overdue_mails: timedelta(seconds=15),
     account_tasks.delete_expired_credentials: timedelta(hours=1),
+    notification_tasks.enqueue_overdue_pushes: timedelta(seconds=15),
     review_tasks.enqueue_due_syncs: timedelta(seconds=2),
     review_tasks.enqueue_overdue_replies: timedelta(seconds=5),
     review_tasks.delete_expired_authorizations: timedelta(minutes=15),
@@ -17,5 +19,6 @@ SCHEDULE: dict[AnyTask, timedelta] = {
 BULK_TASKS: list[AnyTask] = [
     mail.send_mail,
     account_tasks.delete_expired_credentials,
+    notification_tasks.send_push,
     review_tasks.sync_location,
 ]

@@ -12,6 +12,7 @@ from dev import storage
 from dev.environment import load_dev_settings
 from dev.fakes.app import Fakes, create_fakes_app
 from dev.fakes.http2 import serve_http2_app
+from dev.fakes.push import build_push_senders
 from dinewick.accounts.models import Role
 from dinewick.app import create_app
 from dinewick.core.database import Model, db
@@ -21,6 +22,7 @@ from tests.factories import LocationFactory, MemberFactory, rows_session
 from tests.support import ApiClient, TaskQueue
 
 pytest_plugins = [
+    "tests.notifications.fixtures",
     "tests.reviews.fixtures",
 ]
 
@@ -51,9 +53,13 @@ def settings(fake_servers):
 
 
 @pytest.fixture(scope="session")
-def migrated_app(settings):
+def migrated_app(settings, fake_servers):
     storage.create_database(settings)
-    app = create_app(settings, build_gateways(settings))
+    gateways = replace(
+        build_gateways(settings),
+        push_senders=build_push_senders(fake_servers.base_url),
+    )
+    app = create_app(settings, gateways)
     with app.app_context():
         upgrade()
         rows_session.configure(bind=db.engine)

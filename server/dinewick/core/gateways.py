@@ -1,14 +1,25 @@
 """The clients of external services, which an entry point hands to `create_app`."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from dinewick.core.settings import Settings
+from dinewick.gateways.apns import (
+    APNS_PRODUCTION_URL,
+    APNS_SANDBOX_URL,
+    ApnsCredentials,
+    ApnsSender,
+)
+from dinewick.gateways.fcm import FcmSender, ServiceAccount
 from dinewick.gateways.google import GoogleClient, GoogleUrls
+from dinewick.gateways.push import Platform, PushSender
 
 
 @dataclass(frozen=True, kw_only=True)
 class Gateways:
     google: GoogleClient
+    push_senders: Mapping[Platform, PushSender]
+    """A platform without credentials has no sender."""
 
 
 def build_gateways(settings: Settings) -> Gateways:
@@ -16,4 +27,19 @@ def build_gateways(settings: Settings) -> Gateways:
     google_urls = GoogleUrls.from_base_url(google.base_url) if google.base_url else GoogleUrls()
     return Gateways(
         google=GoogleClient(google.client_id, google.client_secret, google_urls),
+        push_senders=_build_push_senders(settings),
     )
+
+
+def _build_push_senders(settings: Settings) -> dict[Platform, PushSender]:
+    senders: dict[Platform, PushSender] = {}
+    if apns := settings.apns:
+        credentials = ApnsCredentials(
+            apns.team_id, apns.key_id, apns.key_file.read_text(), apns.bundle_id
+        )
+        base_url = APNS_SANDBOX_URL if apns.is_sandbox else APNS_PRODUCTION_URL
+        senders[Platform.IOS] = ApnsSender(credentials, base_url)
+    if settings.fcm_key_file:
+        account = ServiceAccount.from_json(settings.fcm_key_file.read_text())
+        senders[Platform.ANDROID] = FcmSender(account)
+    return senders

@@ -1,6 +1,7 @@
 """Settings from environment variables. `.env.example` describes each one."""
 
 from dataclasses import dataclass
+from pathlib import Path
 from typing import Literal
 
 from environs import Env
@@ -29,6 +30,15 @@ class GoogleSettings:
 
 
 @dataclass(frozen=True, kw_only=True, repr=False)
+class ApnsSettings:
+    key_file: Path
+    key_id: str
+    team_id: str
+    bundle_id: str
+    is_sandbox: bool
+
+
+@dataclass(frozen=True, kw_only=True, repr=False)
 class Settings:
     database_url: str
     redis_url: str
@@ -39,6 +49,8 @@ class Settings:
     trusted_proxy_count: int
     mail: MailSettings
     google: GoogleSettings
+    apns: ApnsSettings | None
+    fcm_key_file: Path | None
     async_mode: Literal["threading", "gevent"] = "threading"
 
 
@@ -70,9 +82,21 @@ def load_settings() -> Settings:
             requests_per_minute=env.int("GOOGLE_REQUESTS_PER_MINUTE", 300),
             poll_interval_seconds=env.int("GOOGLE_POLL_INTERVAL_SECONDS", 60),
         ),
+        apns=_load_apns_settings(env) if env.str("APNS_KEY_FILE", "") else None,
+        fcm_key_file=env.path("FCM_KEY_FILE") if env.str("FCM_KEY_FILE", "") else None,
     )
     env.seal()
     return settings
+
+
+def _load_apns_settings(env: Env) -> ApnsSettings:
+    return ApnsSettings(
+        key_file=env.path("APNS_KEY_FILE"),
+        key_id=env.str("APNS_KEY_ID", validate=Length(min=1)),
+        team_id=env.str("APNS_TEAM_ID", validate=Length(min=1)),
+        bundle_id=env.str("APNS_BUNDLE_ID", "com.dinewick.app"),
+        is_sandbox=env.bool("APNS_SANDBOX", False),
+    )
 
 
 def normalize_database_url(url: str) -> str:

@@ -8,6 +8,7 @@ import re
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
+from enum import StrEnum
 from typing import Any, Protocol
 
 REQUEST_TIMEOUT_SECONDS = 10
@@ -15,6 +16,11 @@ REQUEST_TIMEOUT_SECONDS = 10
 TIME_TO_LIVE_SECONDS = 24 * 60 * 60
 # APNs sends the collapse id as a header of at most 64 bytes.
 COLLAPSE_ID_PATTERN = re.compile(r"[!-~]{1,64}")
+
+
+class Platform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
 
 
 @dataclass(frozen=True)

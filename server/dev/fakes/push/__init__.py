@@ -2,7 +2,12 @@
 
 from dev.fakes.push.apns import FakeApns
 from dev.fakes.push.fcm import FakeFcm
-from dev.fakes.push.senders import build_apns_sender, build_fcm_sender, build_web_push_sender
+from dev.fakes.push.senders import (
+    build_apns_sender,
+    build_fcm_sender,
+    build_push_senders,
+    build_web_push_sender,
+)
 from dev.fakes.push.web_push import FakeWebPush
 
 __all__ = [
@@ -11,5 +16,6 @@ __all__ = [
     "FakeWebPush",
     "build_apns_sender",
     "build_fcm_sender",
+    "build_push_senders",
     "build_web_push_sender",
 ]

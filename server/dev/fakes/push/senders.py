@@ -4,6 +4,7 @@ from dev.fakes.push.credentials import APNS_CREDENTIALS, VAPID_PRIVATE_KEY, buil
 from dev.fakes.push.web_push import ENDPOINT_PREFIX
 from dinewick.gateways.apns import ApnsSender
 from dinewick.gateways.fcm import FcmSender
+from dinewick.gateways.push import Platform, PushSender
 from dinewick.gateways.web_push import WebPushSender, is_known_push_endpoint
 
 
@@ -14,6 +15,10 @@ def build_apns_sender(base_url: str) -> ApnsSender:
 
 def build_fcm_sender(base_url: str) -> FcmSender:
     return FcmSender(build_service_account(base_url), base_url)
+
+
+def build_push_senders(base_url: str) -> dict[Platform, PushSender]:
+    return {Platform.IOS: build_apns_sender(base_url), Platform.ANDROID: build_fcm_sender(base_url)}
 
 
 def build_web_push_sender(base_url: str, *, allow_known_hosts: bool = False) -> WebPushSender:

@@ -16,6 +16,7 @@ from dinewick.core.context import get_gateways
 from dinewick.core.database import db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.gateways.google import InvalidRequestError, NotFoundError, ReviewPage
+from dinewick.reviews.alerts import ReviewAlerter
 from dinewick.reviews.google import quota
 from dinewick.reviews.google.merge import merge_reviews
 from dinewick.reviews.google.models import GoogleConnection
@@ -38,6 +39,7 @@ class SyncRun:
     def __init__(self, connection: GoogleConnection) -> None:
         self._connection = connection
         self._google = get_gateways().google
+        self._alerter = ReviewAlerter(connection.location)
         self._deadline = time.monotonic() + MAX_RUN_SECONDS
         self._request_count = 0
 
@@ -58,7 +60,9 @@ class SyncRun:
         polled_ids: list[str] = []
         created_count = 0
         while True:
-            created_count += merge_reviews(connection, page.reviews, is_poll=True).created_count
+            result = merge_reviews(connection, page.reviews, is_poll=True)
+            self._alerter.queue_alerts(result.arrivals, has_more_pages=self._has_more_updates(page))
+            created_count += result.created_count
             polled_ids.extend(review.id for review in page.reviews)
             if not self._has_more_updates(page):
                 break
@@ -88,7 +92,9 @@ class SyncRun:
         while connection.full_pass_started_at is None or connection.full_pass_page_token:
             request_time = get_current_time()
             page = self._fetch_full_pass_page()
-            for review in merge_reviews(connection, page.reviews, is_poll=False).reviews:
+            result = merge_reviews(connection, page.reviews, is_poll=False)
+            self._alerter.queue_alerts(result.arrivals)
+            for review in result.reviews:
                 review.confirmed_at = request_time
             if connection.last_synced_at is None:
                 self._record_first_page(page)
@@ -129,7 +135,8 @@ class SyncRun:
             db.session.delete(review)
             announce_change(review.location_id, Resource.REVIEW, review.id)
         else:
-            merge_reviews(self._connection, [fetched], is_poll=False)
+            result = merge_reviews(self._connection, [fetched], is_poll=False)
+            self._alerter.queue_alerts(result.arrivals)
             review.confirmed_at = get_current_time()
         db.session.commit()
 
