@@ -5,7 +5,12 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.cues import (
+    get_sentence,
+    load_cue,
+    load_cue_group,
+    normalise_text,
+)
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
 from dinewick.analysis.suggestions.qualities import find_quality
 from dinewick.analysis.suggestions.subjects import (
@@ -29,8 +34,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     """Return the main complaints of normalised English `text`, in reading order."""
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
     certain = [mention for mention in criticisms if mention.is_certain]
-    has_contrast = stars >= 4 and load_cue("en", "contrast").search(text)
-    if stars >= 4 and not has_contrast and (stars == 5 or not certain):
+    if stars >= 4 and not _has_reservation(text, certain, stars):
         return []
 
     stated = [
@@ -42,11 +46,32 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
         if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
             located.append((_locate(text, mention), _create_topic_point(mention)))
 
-    points = [point for _, point in sorted(located, key=lambda item: item[0])]
-    if stars >= 4 and load_cue("en", "accepted_cost").search(text):
-        points = [point for point in points if point.topic not in _COST_TOPICS]
+    points = [
+        point
+        for index, point in sorted(located, key=lambda item: item[0])
+        if stars <= 3 or _holds_despite_rating(point, get_sentence(text, index), certain, stars)
+    ]
     # Matters of taste are the first to go when there are too many.
     return sorted(points, key=lambda point: point.is_preference)[:_MAX_COMPLAINT_COUNT]
+
+
+def _has_reservation(text: str, criticisms: Sequence[Mention], stars: int) -> bool:
+    """Return whether `text`, from a review of four or five stars, can hold a complaint."""
+    if load_cue("en", "contrast").search(text):
+        return True
+    return stars == 4 and any(normalise_text(mention.quotation) in text for mention in criticisms)
+
+
+def _holds_despite_rating(
+    point: Point, sentence: str, criticisms: Sequence[Mention], stars: int
+) -> bool:
+    """Return whether the sentence of `point` confirms it against four or five stars."""
+    if point.topic in _COST_TOPICS and load_cue("en", "accepted_cost").search(sentence):
+        return False
+    # "The tasting menu took three hours" states a duration, but no complaint.
+    if point.key == "stated_wait" and "wait" not in sentence:
+        return any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
+    return _has_reservation(sentence, criticisms, stars)
 
 
 def _select_menu_complaints(

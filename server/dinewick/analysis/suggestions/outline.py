@@ -119,10 +119,12 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
 
 
 def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Point]) -> list[str]:
+    has_only_preferences = bool(complaints) and all(point.is_preference for point in complaints)
     conditions = {
         "without_praise": not praise and bool(complaints),
         "low_rating": stars <= 2,
-        "preference": stars >= 4 and all(point.is_preference for point in complaints),
+        "preference": stars >= 4 and has_only_preferences,
+        "only_preferences": has_only_preferences,
         "kitchen": {point.topic for point in praise} == {Topic.FOOD},
         "kitchen_complaint": {point.topic for point in complaints} == {Topic.FOOD},
     }
