@@ -25,6 +25,8 @@ _MAX_COMPLAINT_COUNT = 6
 _MAX_SUBJECT_COUNT = 2
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 _PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
+# Against five stars, a complaint of these kinds that names nothing is usually a misreading.
+_VAGUE_KEYS = ("food", "drinks", "atmosphere", "booking")
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
 # Topic analysis can file one problem, such as slow service, under any of these.
 _OPERATIONAL_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
@@ -67,6 +69,8 @@ def _holds_despite_rating(
 ) -> bool:
     """Return whether the sentence of `point` confirms it against four or five stars."""
     if point.topic in _COST_TOPICS and load_cue("en", "accepted_cost").search(sentence):
+        return False
+    if stars == 5 and point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects)):
         return False
     # "The tasting menu took three hours" states a duration, but no complaint.
     if point.key == "stated_wait" and "wait" not in sentence:

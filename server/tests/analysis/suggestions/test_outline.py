@@ -50,8 +50,16 @@ def test_each_dish_keeps_its_own_fault():
     ]
 
 
-def test_wait_that_was_worth_it_is_no_complaint():
-    assert create_outline(5, "We waited 45 minutes but it was so worth it.").complaints == []
+@pytest.mark.parametrize(
+    "text",
+    [
+        "We waited 45 minutes but it was so worth it.",
+        "The tasting menu took 3 hours but we loved every course.",
+        "Small but perfect. We ordered the most expensive wine.",
+    ],
+)
+def test_five_star_remark_is_no_complaint(text):
+    assert create_outline(5, text).complaints == []
 
 
 @pytest.mark.parametrize(
