@@ -74,7 +74,7 @@ def _holds_despite_rating(
         return False
     # "The tasting menu took three hours" states a duration, but no complaint.
     if point.key == "stated_wait" and "wait" not in sentence:
-        return any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
+        return stars == 4 and any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
     return _has_reservation(sentence, criticisms, stars)
 
 

@@ -1,15 +1,24 @@
 """Detection of reports that need a serious reply: illness, allergy, injury and their like."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 
-from dinewick.analysis.suggestions.cues import get_sentence, load_cue, load_cue_group
+from dinewick.analysis.suggestions.cues import (
+    get_sentence,
+    load_cue,
+    load_cue_group,
+    load_cue_tables,
+)
+
+_REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"}
 
 
 @dataclass(frozen=True, slots=True)
 class Incident:
     kind: str
     """A key of the `[incident.*]` cues."""
-    sentence: str
+    slots: Mapping[str, str]
+    """The English words for the person affected."""
 
 
 def find_incident(language: str, text: str, stars: int) -> Incident | None:
@@ -22,7 +31,7 @@ def find_incident(language: str, text: str, stars: int) -> Incident | None:
         for match in matches:
             sentence = get_sentence(text, match.start())
             if stars <= 3 or not _is_false_alarm(language, sentence, match[0]):
-                return Incident(kind, sentence)
+                return Incident(kind, _describe_affected_guest(sentence))
     return None
 
 
@@ -32,3 +41,11 @@ def _is_false_alarm(language: str, sentence: str, matched_text: str) -> bool:
         load_cue(language, "hypothetical").pattern.search(preceding_text)
         or load_cue(language, "reassurance").search(sentence)
     )
+
+
+def _describe_affected_guest(sentence: str) -> Mapping[str, str]:
+    for key, cue in load_cue_group("en", "affected").items():
+        if cue.search(sentence):
+            guest = load_cue_tables("en")["affected"][key]["guest"]
+            return {"guest": guest, "guest_pronoun": "they", "guest_object": "them"}
+    return _REVIEWER_SLOTS

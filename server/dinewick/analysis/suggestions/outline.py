@@ -8,7 +8,7 @@ from dinewick.analysis.language import SUPPORTED_LANGUAGES
 from dinewick.analysis.mentions import MentionKind, Topic
 from dinewick.analysis.suggestions.complaints import select_complaints
 from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
-from dinewick.analysis.suggestions.incidents import Incident, find_incident
+from dinewick.analysis.suggestions.incidents import find_incident
 from dinewick.analysis.suggestions.names import get_greeting_names
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise import select_praise
@@ -18,12 +18,6 @@ from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
 _MAX_BRIEF_WORD_COUNT = 12
 _MIN_EXPLAINED_WORD_COUNT = 7
-_REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"}
-_COMPANION_SLOTS = {
-    "guest": "someone in your party",
-    "guest_pronoun": "they",
-    "guest_object": "them",
-}
 
 
 class Situation(StrEnum):
@@ -67,7 +61,7 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
     tags = _find_tags(review, texts)
     for code, text in texts.items():
         if incident := find_incident(code, text, review.stars):
-            return _outline_incident(incident, tags)
+            return Outline(Situation.INCIDENT, [incident.kind, *tags], slots=incident.slots)
 
     mentions = apply_retractions(english_text, analysis.mentions)
     complaints = select_complaints(english_text, mentions, review.stars)
@@ -113,6 +107,8 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
         "explained": word_count >= _MIN_EXPLAINED_WORD_COUNT,
         "below_five_stars": review.stars < 5,
+        "high_rating": review.stars >= 4,
+        "low_rating": review.stars <= 2,
         "lukewarm": review.stars <= 3,
     }
     return tags + [tag for tag, holds in conditions.items() if holds]
@@ -122,7 +118,6 @@ def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Po
     has_only_preferences = bool(complaints) and all(point.is_preference for point in complaints)
     conditions = {
         "without_praise": not praise and bool(complaints),
-        "low_rating": stars <= 2,
         "preference": stars >= 4 and has_only_preferences,
         "only_preferences": has_only_preferences,
         "kitchen": {point.topic for point in praise} == {Topic.FOOD},
@@ -169,12 +164,6 @@ def _get_staff_slot(
         return {}
     names = find_staff_names(analysis.english_text, get_greeting_names(review.reviewer_name))
     return {"staff": " and ".join(names)} if names else {}
-
-
-def _outline_incident(incident: Incident, tags: Sequence[str]) -> Outline:
-    is_companion = load_cue("en", "companion").search(incident.sentence)
-    slots = _COMPANION_SLOTS if is_companion else _REVIEWER_SLOTS
-    return Outline(Situation.INCIDENT, [incident.kind, *tags], slots=slots)
 
 
 def _find_native_points(language: str, text: str, stars: int) -> tuple[list[Point], list[Point]]:

@@ -19,6 +19,7 @@ from tests.analysis.suggestions.replies import create_outline, create_replies
         (1, "Waiter spilled coffee on my baby and burned her", "injury"),
         (1, "They wouldn't serve us because we're a gay couple.", "discrimination"),
         (1, "They refused to let my guide dog in.", "discrimination"),
+        (1, 'He asked where we were "really from".', "discrimination"),
         (1, "The bartender harassed my friend.", "misconduct"),
         (1, "There was glass in my salad!", "hygiene"),
         (2, "Chicken was raw in the middle.", "hygiene"),
@@ -84,3 +85,9 @@ def test_illness_of_a_companion_is_not_attributed_to_the_reviewer():
     replies = create_replies(1, "My wife was sick for two days.")
 
     assert all("someone in your party" in reply for reply in replies)
+
+
+def test_illness_of_several_guests_is_attributed_to_the_party():
+    replies = create_replies(1, "Three of our group had diarrhoea.")
+
+    assert all("members of your party" in reply for reply in replies)
