@@ -23,6 +23,7 @@ from tests.support import ApiClient, TaskQueue
 
 pytest_plugins = [
     "tests.notifications.fixtures",
+    "tests.core.socket_fixtures",
     "tests.reviews.fixtures",
 ]
 

@@ -3,7 +3,7 @@
 import smtplib
 import ssl
 from email import charset
-from email.utils import formataddr
+from email.headerregistry import Address
 
 from flask import Flask
 from flask_mail import Connection, Mail, Message
@@ -44,7 +44,8 @@ def init_smtp(app: Flask) -> None:
 
 def deliver_mail(recipient: str, sender_name: str, subject: str, text: str, html: str) -> None:
     """Raises OSError, which includes every smtplib error, if the server does not accept it."""
-    sender = formataddr((clean_line(sender_name), get_settings().mail.sender_address))
+    # Quoted but not encoded: Flask-Mail splits a bare name at a comma, and encodes it itself.
+    sender = str(Address(clean_line(sender_name), addr_spec=get_settings().mail.sender_address))
     message = Message(clean_line(subject), [recipient], text, html, sender=sender)
     with VerifiedConnection(_mail) as connection:
         connection.send(message)
