@@ -6,6 +6,7 @@ from flask_cors import CORS
 
 from dev.environment import FAKES_PORT, PUBLIC_HOST, load_dev_settings
 from dev.fakes.push import build_push_senders
+from dev.fakes.push.senders import build_web_push_sender
 from dinewick.app import create_app
 from dinewick.core.gateways import Gateways, build_gateways
 from dinewick.core.logs import configure_logging
@@ -27,6 +28,7 @@ def build_dev_gateways(settings: Settings) -> Gateways:
     return replace(
         build_gateways(settings),
         google=GoogleClient(google.client_id, google.client_secret, urls),
+        web_push=build_web_push_sender(f"http://127.0.0.1:{FAKES_PORT}", allow_known_hosts=True),
         push_senders=build_push_senders(f"http://127.0.0.1:{FAKES_PORT}"),
     )
 

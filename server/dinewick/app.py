@@ -21,6 +21,8 @@ from dinewick.core.settings import Settings
 from dinewick.core.smtp import init_smtp
 from dinewick.core.tasks import init_tasks
 from dinewick.locations import cli as location_cli
+from dinewick.loyalty import cli as loyalty_cli
+from dinewick.loyalty import routes as loyalty_routes
 from dinewick.notifications import routes as notification_routes
 from dinewick.reviews import routes as review_routes
 from dinewick.reviews.google import cli as google_cli
@@ -35,6 +37,7 @@ API_BLUEPRINTS = (
     notification_routes.blueprint,
     review_routes.blueprint,
     google_routes.blueprint,
+    loyalty_routes.blueprint,
     summary_routes.blueprint,
 )
 PAGE_BLUEPRINTS = (
@@ -46,6 +49,7 @@ COMMAND_GROUPS = (
     location_cli.commands,
     account_cli.commands,
     google_cli.commands,
+    loyalty_cli.commands,
 )
 
 

@@ -5,6 +5,7 @@ from datetime import timedelta
 from dinewick.accounts import tasks as account_tasks
 from dinewick.core import mail
 from dinewick.core.tasks import AnyTask
+from dinewick.loyalty import tasks as loyalty_tasks
 from dinewick.notifications import tasks as notification_tasks
 from dinewick.reviews import tasks as review_tasks
 
@@ -12,6 +13,7 @@ SCHEDULE: dict[AnyTask, timedelta] = {
     mail.enqueue_overdue_mails: timedelta(seconds=15),
     account_tasks.delete_expired_credentials: timedelta(hours=1),
     notification_tasks.enqueue_overdue_pushes: timedelta(seconds=15),
+    loyalty_tasks.enqueue_overdue_update_batches: timedelta(seconds=5),
     review_tasks.enqueue_due_syncs: timedelta(seconds=2),
     review_tasks.enqueue_overdue_replies: timedelta(seconds=5),
     review_tasks.delete_expired_authorizations: timedelta(minutes=15),
@@ -20,5 +22,6 @@ BULK_TASKS: list[AnyTask] = [
     mail.send_mail,
     account_tasks.delete_expired_credentials,
     notification_tasks.send_push,
+    loyalty_tasks.process_update_batch,
     review_tasks.sync_location,
 ]

@@ -13,6 +13,7 @@ from dev.environment import load_dev_settings
 from dev.fakes.app import Fakes, create_fakes_app
 from dev.fakes.http2 import serve_http2_app
 from dev.fakes.push import build_push_senders
+from dev.fakes.push.senders import build_web_push_sender
 from dinewick.accounts.models import Role
 from dinewick.app import create_app
 from dinewick.core.database import Model, db
@@ -24,6 +25,7 @@ from tests.support import ApiClient, TaskQueue
 pytest_plugins = [
     "tests.notifications.fixtures",
     "tests.core.socket_fixtures",
+    "tests.loyalty.fixtures",
     "tests.reviews.fixtures",
 ]
 
@@ -58,6 +60,7 @@ def migrated_app(settings, fake_servers):
     storage.create_database(settings)
     gateways = replace(
         build_gateways(settings),
+        web_push=build_web_push_sender(fake_servers.base_url),
         push_senders=build_push_senders(fake_servers.base_url),
     )
     app = create_app(settings, gateways)

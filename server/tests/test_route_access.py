@@ -20,11 +20,17 @@ SCOPED_OPERATIONS = [(method, path) for method, path in MEMBER_OPERATIONS if "{"
 
 # A valid request for each operation that takes input, so that validation cannot hide a 404.
 REQUESTS = {
+    ("PUT", "/locations/{location_id}/card"): {"json": {"stampsRequired": 5, "rewardName": "Tea"}},
+    ("POST", "/locations/{location_id}/updates"): {"json": {"title": "News", "body": "New menu"}},
+    ("POST", "/holders/{holder_id}/stamps"): {"json": {"amount": 1, "clientId": "a"}},
+    ("POST", "/holders/{holder_id}/redeem"): {"json": {"clientId": "a"}},
     ("POST", "/reviews/{review_id}/reply"): {"json": {"text": "Thank you", "version": 1}},
 }
 # For each path parameter, the fixture that creates such a resource at `location`.
 RESOURCE_FIXTURES = {
     "location_id": "location",
+    "holder_id": "holder",
+    "event_id": "stamp_event",
     "review_id": "review",
 }
 

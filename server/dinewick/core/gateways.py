@@ -13,11 +13,13 @@ from dinewick.gateways.apns import (
 from dinewick.gateways.fcm import FcmSender, ServiceAccount
 from dinewick.gateways.google import GoogleClient, GoogleUrls
 from dinewick.gateways.push import Platform, PushSender
+from dinewick.gateways.web_push import WebPushSender
 
 
 @dataclass(frozen=True, kw_only=True)
 class Gateways:
     google: GoogleClient
+    web_push: WebPushSender | None
     push_senders: Mapping[Platform, PushSender]
     """A platform without credentials has no sender."""
 
@@ -27,6 +29,7 @@ def build_gateways(settings: Settings) -> Gateways:
     google_urls = GoogleUrls.from_base_url(google.base_url) if google.base_url else GoogleUrls()
     return Gateways(
         google=GoogleClient(google.client_id, google.client_secret, google_urls),
+        web_push=_build_web_push_sender(settings),
         push_senders=_build_push_senders(settings),
     )
 
@@ -43,3 +46,9 @@ def _build_push_senders(settings: Settings) -> dict[Platform, PushSender]:
         account = ServiceAccount.from_json(settings.fcm_key_file.read_text())
         senders[Platform.ANDROID] = FcmSender(account)
     return senders
+
+
+def _build_web_push_sender(settings: Settings) -> WebPushSender | None:
+    if not settings.vapid_private_key:
+        return None
+    return WebPushSender(settings.vapid_private_key, f"mailto:{settings.mail.sender_address}")

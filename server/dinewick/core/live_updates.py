@@ -20,6 +20,9 @@ class Resource(StrEnum):
     MEMBERSHIP = "membership"
     GOOGLE_CONNECTION = "google_connection"
     REVIEW = "review"
+    CARD = "card"
+    HOLDER = "holder"
+    CARD_UPDATE = "card_update"
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:

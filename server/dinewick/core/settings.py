@@ -47,6 +47,7 @@ class Settings:
     encryption_key: str
     public_base_url: str
     trusted_proxy_count: int
+    vapid_private_key: str | None
     mail: MailSettings
     google: GoogleSettings
     apns: ApnsSettings | None
@@ -65,6 +66,7 @@ def load_settings() -> Settings:
         encryption_key=env.str("ENCRYPTION_KEY", validate=Length(min=MIN_SECRET_LENGTH)),
         public_base_url=(env.str("PUBLIC_BASE_URL") or "").rstrip("/"),
         trusted_proxy_count=env.int("TRUSTED_PROXY_COUNT", 0),
+        vapid_private_key=env.str("VAPID_PRIVATE_KEY", None),
         mail=MailSettings(
             host=env.str("MAIL_HOST"),
             port=env.int("MAIL_PORT", 587),

@@ -1,0 +1,1 @@
+"""Stamp cards: holders, the stamp ledger, guest pages and updates by Web Push."""
