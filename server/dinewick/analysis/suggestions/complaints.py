@@ -9,6 +9,7 @@ from dinewick.analysis.suggestions.cues import (
     get_sentence,
     load_cue,
     load_cue_group,
+    locate_mention,
     normalise_text,
 )
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
@@ -27,6 +28,7 @@ _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 _PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
 # Against five stars, a complaint of these kinds that names nothing is usually a misreading.
 _VAGUE_KEYS = ("food", "drinks", "atmosphere", "booking")
+_DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
 # Topic analysis can file one problem, such as slow service, under any of these.
 _OPERATIONAL_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
@@ -46,7 +48,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     located = stated + _select_menu_complaints(text, criticisms, stated)
     for mention in certain:
         if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
-            located.append((_locate(text, mention), _create_topic_point(mention)))
+            located.append((locate_mention(text, mention), _create_topic_point(mention)))
 
     points = [
         point
@@ -88,10 +90,10 @@ def _select_menu_complaints(
         if mention.topic not in MENU_TOPICS:
             continue
         quality = find_quality(mention)
-        if quality:
+        if quality and not _is_dish_covered(mention, described):
             key = "cold_food" if quality in ("cold", "lukewarm") else "food_quality"
             point = replace(_create_topic_point(mention), key=key, slots={"quality": quality})
-            _add_described_complaint(described, _locate(text, mention), point)
+            _add_described_complaint(described, locate_mention(text, mention), point)
         elif mention.is_certain and not _contains_cue(text, mention, stated):
             undescribed.append(mention)
 
@@ -100,21 +102,32 @@ def _select_menu_complaints(
         described.append((match.start(), _COLD_FOOD))
 
     for topic in MENU_TOPICS:
-        of_topic = [mention for mention in undescribed if mention.topic is topic]
-        if of_topic and not any(point.topic is topic for _, point in described):
+        of_topic = [
+            mention
+            for mention in undescribed
+            if mention.topic is topic and not _is_dish_covered(mention, described)
+        ]
+        if of_topic:
             point = Point(topic.value, topic, merge_subjects(of_topic, _MAX_SUBJECT_COUNT))
-            described.append((_locate(text, of_topic[0]), point))
+            described.append((locate_mention(text, of_topic[0]), point))
     return described
 
 
+def _is_dish_covered(mention: Mention, described: Sequence[tuple[int, Point]]) -> bool:
+    """Return whether a complaint in `described` can be about the subject of `mention`."""
+    subject = describe_subject(mention) or ""
+    return any(
+        is_generic_subject(subject) or is_generic_subject(other) or is_same_subject(subject, other)
+        for _, point in described
+        if point.topic is mention.topic
+        for other in point.subjects
+    )
+
+
 def _add_described_complaint(described: list[tuple[int, Point]], index: int, new: Point) -> None:
-    """Append `new`, or merge it into a complaint about the same dish or quality."""
+    """Append `new`, or merge it into a complaint about the same quality."""
     subject = new.subjects[0]
     for position, (old_index, old) in enumerate(described):
-        if any(is_same_subject(subject, other) for other in old.subjects):
-            return
-        if old.topic is new.topic and is_generic_subject(subject):
-            return
         if old.slots == new.slots:
             described[position] = (old_index, replace(old, subjects=(old.subjects[0], subject)))
             return
@@ -127,13 +140,14 @@ def _is_covered(text: str, mention: Mention, located: Sequence[tuple[int, Point]
     topics = {point.topic for _, point in located}
     if mention.topic in topics or _contains_cue(text, mention, located):
         return True
-    is_vague = mention.topic in (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
-    return is_vague and any(point.key.endswith(("_wait", "_delivery")) for _, point in located)
+    is_about_timing = mention.topic in (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
+    return is_about_timing and any(point.key in _DELAY_KEYS for _, point in located)
 
 
 def _contains_cue(text: str, mention: Mention, located: Sequence[tuple[int, Point]]) -> bool:
     """Return whether the quotation of `mention` holds a stated complaint that explains it."""
-    start = _locate(text, mention)
+    start = locate_mention(text, mention)
+    # A point that is named after its topic states no nature, and so explains nothing else.
     return any(
         start <= index < start + len(mention.quotation)
         and point.key != point.topic
@@ -141,10 +155,6 @@ def _contains_cue(text: str, mention: Mention, located: Sequence[tuple[int, Poin
         and mention.topic is not Topic.VALUE_FOR_MONEY
         for index, point in located
     )
-
-
-def _locate(text: str, mention: Mention) -> int:
-    return text.find(normalise_text(mention.quotation))
 
 
 def _create_topic_point(mention: Mention) -> Point:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
+from dinewick.analysis.mentions import Mention
 from dinewick.analysis.suggestions.data_files import load_directory
 
 _GAP = r"(?:[^\w'.!?\n]+[\w']+){0,6}?[^\w.!?\n]+"
@@ -38,6 +39,11 @@ class Cue:
 def normalise_text(text: str) -> str:
     """Return `text` as cues expect it: lower case, straight apostrophes, single spaces."""
     return re.sub(r"[^\S\n]+", " ", text.lower().replace("’", "'").replace("´", "'"))
+
+
+def locate_mention(text: str, mention: Mention) -> int:
+    """Return the index of the quotation of `mention` in normalised `text`, or 0 if it is absent."""
+    return max(0, text.find(normalise_text(mention.quotation)))
 
 
 def get_sentence(text: str, index: int) -> str:

@@ -83,7 +83,8 @@ def _get_untranslated_texts(
     review: ReviewContent, analysis: ReviewAnalysis, reply_language: str
 ) -> dict[str, str]:
     """Return the normalised text that the cues of each language other than English apply to."""
-    if analysis.language is None:
+    # CLD2 can take a short Spanish text for Galician, so these get the cues of every language.
+    if analysis.language not in SUPPORTED_LANGUAGES and not review.translated_text:
         text = normalise_text(review.text or "")
         return {code: text for code in SUPPORTED_LANGUAGES if code != "en"}
     if reply_language == "en":
@@ -144,7 +145,7 @@ def _classify_situation(
             load_cue("en", name).search(text) for name in ("sarcasm", "contrast", "hostility")
         )
         return Situation.UNCLEAR if is_glowing else Situation.DISAPPOINTED
-    if not praise and load_cue("en", "hostility").search(text):
+    if MentionKind.PRAISE not in kinds and load_cue("en", "hostility").search(text):
         return Situation.UNCLEAR
     if complaints:
         return Situation.MINOR

@@ -4,7 +4,12 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import get_sentence, load_cue, normalise_text
+from dinewick.analysis.suggestions.cues import (
+    get_sentence,
+    load_cue,
+    locate_mention,
+    normalise_text,
+)
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
 from dinewick.analysis.suggestions.subjects import (
     MENU_TOPICS,
@@ -63,7 +68,7 @@ def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
     if load_cue("en", "faint_praise").search(quotation):
         return True
-    sentence = get_sentence(text, max(0, text.find(quotation)))
+    sentence = get_sentence(text, locate_mention(text, mention))
     return stars < 5 and load_cue("en", "doubtful_praise").search(sentence) is not None
 
 
@@ -77,7 +82,7 @@ def _is_contradicted(
             point.topic is mention.topic and not point.is_preference for point in complaints
         )
     subject = describe_subject(mention) or ""
-    sentence = get_sentence(text, max(0, text.find(normalise_text(mention.quotation))))
+    sentence = get_sentence(text, locate_mention(text, mention))
     for other in rivals:
         other_subject = describe_subject(other) or ""
         if is_same_subject(subject, other_subject):

@@ -4,7 +4,12 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind
-from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.cues import (
+    load_cue,
+    load_cue_group,
+    locate_mention,
+    normalise_text,
+)
 from dinewick.analysis.suggestions.subjects import MENU_TOPICS
 
 _RETRACTION_RADIUS = 60
@@ -37,8 +42,7 @@ def apply_retractions(text: str, mentions: Sequence[Mention]) -> list[Mention]:
 def _find_retraction(text: str, mention: Mention, subjects: Sequence[str]) -> str | None:
     if mention.kind is not MentionKind.PRAISE or mention.topic not in MENU_TOPICS:
         return None
-    quotation = normalise_text(mention.quotation)
-    end = text.find(quotation) + len(quotation)
+    end = locate_mention(text, mention) + len(normalise_text(mention.quotation))
     following_text = text[end : end + _RETRACTION_RADIUS].lstrip(", ")
     retraction = load_cue("en", "retraction").pattern.match(following_text)
     if not retraction:

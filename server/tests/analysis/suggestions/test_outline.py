@@ -18,6 +18,7 @@ def get_praised_subjects(stars, text):
         ("Pizza arrived cold and nobody came to check.", ["cold_food", "inattentive_service"]),
         ("Delivery was very late and the naan was missing.", ["late_delivery", "missing_item"]),
         ("Things went downhill from there: the lamb was tough.", ["food_quality"]),
+        ("The steak was dry and the risotto was awful.", ["food_quality", "food"]),
         ("They lost our reservation.", ["lost_booking"]),
         ("Overpriced and the portions were tiny.", ["value_for_money", "small_portions"]),
         ("The staff were not rude, but the music was too loud.", ["loud_music"]),
