@@ -15,7 +15,7 @@ export function useSubmitReply(review) {
   async function submitReply(input) {
     await postReply.mutateAsync(input);
     clearDraft();
-    showToast('Your reply is on its way');
+    showToast('Your reply is on its way', { tone: 'info' });
     // The user may have left the screen while the request was pending.
     if (navigation.isFocused()) {
       navigation.popToTop();

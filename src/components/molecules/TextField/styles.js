@@ -1,4 +1,4 @@
-import { createStyles, layout, radii, sizes, spacing, typography } from '../../../theme';
+import { createStyles, layout, radii, spacing, typography } from '../../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   field: { gap: 6 },
@@ -7,8 +7,8 @@ export const useStyles = createStyles(({ colors }) => ({
   input: { fontSize: typography.body.fontSize, backgroundColor: colors.surface },
   multilineInput: { lineHeight: typography.body.lineHeight },
   outline: { borderRadius: radii.control },
-  contentAfterIcon: { paddingLeft: 44 },
-  contentBeforeButton: { paddingRight: sizes.control },
+  contentAfterIcon: { marginLeft: 30 },
+  contentBeforeButton: { marginRight: 36 },
   // Past maxHeight the input scrolls, which keeps the caret above the keyboard.
   multilineContent: {
     minHeight: 180,
