@@ -24,10 +24,13 @@ from dinewick.locations import cli as location_cli
 from dinewick.loyalty import cli as loyalty_cli
 from dinewick.loyalty import routes as loyalty_routes
 from dinewick.notifications import routes as notification_routes
+from dinewick.reputation import routes as reputation_routes
+from dinewick.reviews import cli as review_cli
 from dinewick.reviews import routes as review_routes
 from dinewick.reviews.google import cli as google_cli
 from dinewick.reviews.google import pages as google_pages
 from dinewick.reviews.google import routes as google_routes
+from dinewick.reviews.reply_style import routes as reply_style_routes
 from dinewick.schedule import BULK_TASKS, SCHEDULE
 from dinewick.summaries import routes as summary_routes
 
@@ -38,6 +41,8 @@ API_BLUEPRINTS = (
     review_routes.blueprint,
     google_routes.blueprint,
     loyalty_routes.blueprint,
+    reply_style_routes.blueprint,
+    reputation_routes.blueprint,
     summary_routes.blueprint,
 )
 PAGE_BLUEPRINTS = (
@@ -50,6 +55,7 @@ COMMAND_GROUPS = (
     account_cli.commands,
     google_cli.commands,
     loyalty_cli.commands,
+    review_cli.commands,
 )
 
 

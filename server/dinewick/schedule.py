@@ -8,6 +8,7 @@ from dinewick.core.tasks import AnyTask
 from dinewick.loyalty import tasks as loyalty_tasks
 from dinewick.notifications import tasks as notification_tasks
 from dinewick.reviews import tasks as review_tasks
+from dinewick.reviews.reply_style import tasks as reply_style_tasks
 
 SCHEDULE: dict[AnyTask, timedelta] = {
     mail.enqueue_overdue_mails: timedelta(seconds=15),
@@ -16,6 +17,7 @@ SCHEDULE: dict[AnyTask, timedelta] = {
     loyalty_tasks.enqueue_overdue_update_batches: timedelta(seconds=5),
     review_tasks.enqueue_due_syncs: timedelta(seconds=2),
     review_tasks.enqueue_overdue_replies: timedelta(seconds=5),
+    reply_style_tasks.enqueue_overdue_refreshes: timedelta(seconds=15),
     review_tasks.delete_expired_authorizations: timedelta(minutes=15),
 }
 BULK_TASKS: list[AnyTask] = [
@@ -24,4 +26,5 @@ BULK_TASKS: list[AnyTask] = [
     notification_tasks.send_push,
     loyalty_tasks.process_update_batch,
     review_tasks.sync_location,
+    reply_style_tasks.refresh_suggestions,
 ]

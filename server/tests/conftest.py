@@ -26,6 +26,7 @@ pytest_plugins = [
     "tests.notifications.fixtures",
     "tests.core.socket_fixtures",
     "tests.loyalty.fixtures",
+    "tests.reputation.fixtures",
     "tests.reviews.fixtures",
 ]
 

@@ -19,11 +19,17 @@ MEMBER_OPERATIONS = sorted(OPERATIONS.keys() - PUBLIC_OPERATIONS)
 SCOPED_OPERATIONS = [(method, path) for method, path in MEMBER_OPERATIONS if "{" in path]
 
 # A valid request for each operation that takes input, so that validation cannot hide a 404.
+PEER_REQUEST = {"json": {"name": "Casa Lumina", "rating": 4.3}}
+REPLY_STYLE_REQUEST = {"json": {"tone": "warm", "signOff": "Sofia"}}
 REQUESTS = {
     ("PUT", "/locations/{location_id}/card"): {"json": {"stampsRequired": 5, "rewardName": "Tea"}},
     ("POST", "/locations/{location_id}/updates"): {"json": {"title": "News", "body": "New menu"}},
     ("POST", "/holders/{holder_id}/stamps"): {"json": {"amount": 1, "clientId": "a"}},
     ("POST", "/holders/{holder_id}/redeem"): {"json": {"clientId": "a"}},
+    ("POST", "/locations/{location_id}/peers"): PEER_REQUEST,
+    ("PUT", "/peers/{peer_id}"): PEER_REQUEST,
+    ("PUT", "/locations/{location_id}/reply-style"): REPLY_STYLE_REQUEST,
+    ("POST", "/locations/{location_id}/reply-style/preview"): REPLY_STYLE_REQUEST,
     ("POST", "/reviews/{review_id}/reply"): {"json": {"text": "Thank you", "version": 1}},
 }
 # For each path parameter, the fixture that creates such a resource at `location`.
@@ -31,6 +37,7 @@ RESOURCE_FIXTURES = {
     "location_id": "location",
     "holder_id": "holder",
     "event_id": "stamp_event",
+    "peer_id": "peer",
     "review_id": "review",
 }
 

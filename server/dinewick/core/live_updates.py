@@ -23,6 +23,8 @@ class Resource(StrEnum):
     CARD = "card"
     HOLDER = "holder"
     CARD_UPDATE = "card_update"
+    REPLY_STYLE = "reply_style"
+    REPUTATION = "reputation"
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from dinewick.accounts.models import Member
 from dinewick.analysis import MentionKind, Tone, Topic
 from dinewick.core.database import CreationTime, Model, UuidPrimaryKey
+from dinewick.core.outbox import OutboxRow
 from dinewick.locations.models import Location
 from dinewick.reviews.google.models import GoogleConnection
 
@@ -80,6 +81,8 @@ class Review(Model):
     suggestion_count: Mapped[int] = mapped_column(default=0)
     """How many new suggestions were requested. The first one is not counted."""
     suggested_at: Mapped[datetime]
+    reply_style_version: Mapped[int] = mapped_column(server_default="0")
+    """The `LocationReplyStyle.version` of the suggestion, or 0 for the default style."""
 
     reply: Mapped[str | None]
     """The reply that is live on Google."""
@@ -159,3 +162,12 @@ class LocationReplyStyle(Model):
     )
     tone: Mapped[Tone]
     sign_off: Mapped[str]
+    version: Mapped[int] = mapped_column(server_default="1")
+
+
+class SuggestionRefresh(OutboxRow, Model):
+    """The location may have suggestions in an earlier reply style."""
+
+    __tablename__ = "suggestion_refreshes"
+
+    location_id: Mapped[UUID] = mapped_column(ForeignKey(Location.id, ondelete="CASCADE"))

@@ -57,7 +57,6 @@ def replace_suggestion(review_id: UUID) -> Review:
     suggestions.replace_suggestion(review, get_location(review.location_id))
     announce_change(review.location_id, Resource.REVIEW, review.id)
     db.session.commit()
-    db.session.expire(review, ["topics"])
     return review
 
 

@@ -28,13 +28,7 @@ RECENT_SUGGESTION_COUNT = 50
 
 
 def get_reply_style(location: Location) -> ReplyStyle:
-    stored_style = db.session.get(LocationReplyStyle, location.id)
-    return ReplyStyle(
-        business_name=location.name,
-        tone=stored_style.tone if stored_style else Tone.WARM,
-        sign_off=stored_style.sign_off if stored_style else location.name,
-        language=location.language,
-    )
+    return _load_versioned_style(location)[0]
 
 
 class ReviewAnalyser:
@@ -42,32 +36,53 @@ class ReviewAnalyser:
 
     def __init__(self, location: Location) -> None:
         self._location = location
+        self.has_analysed = False
 
     def analyse(self, review: Review) -> None:
-        """Replace the review's topics and suggestion."""
-        content = ReviewContent(
-            review.reviewer_name, review.stars, review.text, review.translated_text
-        )
+        """Replace the review's topics and suggestion. The caller increments `analysis_version`."""
+        content = _get_content(review)
         analysis = analyse_review(content)
         # A new review is incomplete until its suggestion is set.
         with db.session.no_autoflush:
             review.topics = _build_topics(review, analysis)
-            suggestion = suggest_reply(
-                content,
-                analysis,
-                self._style,
-                variant=review.suggestion_count,
-                seed=str(review.id),
-                recent_fingerprints=self._recent_fingerprints,
-            )
+            self._write_suggestion(review, content, analysis)
+        self.has_analysed = True
+
+    def rewrite_suggestion(self, review: Review) -> None:
+        """Replace the review's suggestion, and keep its topics and `suggestion_count`."""
+        content = _get_content(review)
+        self._write_suggestion(review, content, analyse_review(content))
+
+    def refresh_outdated_suggestion(self, review: Review) -> None:
+        """A review that was answered when the reply style changed can need a reply again."""
+        needs_reply = review.state == ReviewState.NEEDS_REPLY
+        if needs_reply and review.reply_style_version < self.style_version:
+            self.rewrite_suggestion(review)
+
+    @property
+    def style_version(self) -> int:
+        return self._versioned_style[1]
+
+    def _write_suggestion(
+        self, review: Review, content: ReviewContent, analysis: ReviewAnalysis
+    ) -> None:
+        style, review.reply_style_version = self._versioned_style
+        suggestion = suggest_reply(
+            content,
+            analysis,
+            style,
+            variant=review.suggestion_count,
+            seed=str(review.id),
+            recent_fingerprints=self._recent_fingerprints,
+        )
         review.suggestion = suggestion.text
         review.suggestion_fingerprint = suggestion.fingerprint
         review.suggested_at = get_current_time()
         self._recent_fingerprints.add(suggestion.fingerprint)
 
     @cached_property
-    def _style(self) -> ReplyStyle:
-        return get_reply_style(self._location)
+    def _versioned_style(self) -> tuple[ReplyStyle, int]:
+        return _load_versioned_style(self._location)
 
     @cached_property
     def _recent_fingerprints(self) -> set[str]:
@@ -91,7 +106,22 @@ def replace_suggestion(review: Review, location: Location) -> None:
         message = f"All {MAX_NEW_SUGGESTIONS} new suggestions are used. Write your own."
         raise ConflictError("suggestion_limit", message)
     review.suggestion_count += 1
-    ReviewAnalyser(location).analyse(review)
+    ReviewAnalyser(location).rewrite_suggestion(review)
+
+
+def _load_versioned_style(location: Location) -> tuple[ReplyStyle, int]:
+    stored_style = db.session.get(LocationReplyStyle, location.id, populate_existing=True)
+    style = ReplyStyle(
+        business_name=location.name,
+        tone=stored_style.tone if stored_style else Tone.WARM,
+        sign_off=stored_style.sign_off if stored_style else location.name,
+        language=location.language,
+    )
+    return style, stored_style.version if stored_style else 0
+
+
+def _get_content(review: Review) -> ReviewContent:
+    return ReviewContent(review.reviewer_name, review.stars, review.text, review.translated_text)
 
 
 def _build_topics(review: Review, analysis: ReviewAnalysis) -> list[ReviewTopic]:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from dinewick.accounts.memberships import list_memberships
 from dinewick.accounts.models import Role
@@ -51,6 +51,21 @@ def disconnect_location(location_id: UUID) -> None:
     db.session.execute(delete(GoogleConnection).filter_by(location_id=location_id))
     announce_change(location_id, Resource.GOOGLE_CONNECTION)
     announce_change(location_id, Resource.REVIEW)
+
+
+def increment_analysis_version(location_id: UUID) -> None:
+    """Invalidate the location's cached aggregates, in the transaction that changes its reviews.
+
+    Lock order is reviews first, the connection row last: the caller already holds the row lock of
+    every stored review that it changes.
+    """
+    db.session.execute(
+        update(GoogleConnection)
+        .filter_by(location_id=location_id)
+        .values(analysis_version=GoogleConnection.analysis_version + 1)
+        .execution_options(autoflush=False, synchronize_session=False)
+    )
+    announce_change(location_id, Resource.REPUTATION)
 
 
 def mark_connection_lost(connection: GoogleConnection) -> None:

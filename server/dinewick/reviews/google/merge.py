@@ -12,6 +12,7 @@ from dinewick.core.database import db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.gateways.google import GoogleReply, GoogleReview, ReplyState
 from dinewick.reviews import transitions
+from dinewick.reviews.google.connections import increment_analysis_version
 from dinewick.reviews.google.models import GoogleConnection
 from dinewick.reviews.models import Review, ReviewRead, ReviewState
 from dinewick.reviews.suggestions import ReviewAnalyser
@@ -52,12 +53,15 @@ def merge_reviews(
                 is_news = is_poll or fetched.created_at > connection.created_at
             else:
                 is_news = _update_review(review, fetched, analyser)
+                analyser.refresh_outdated_suggestion(review)
             if is_news and review.state != ReviewState.PUBLISHED:
                 review.arrived_at = get_current_time()
                 result.arrivals.append(review)
             if db.session.is_modified(review):
                 changed_reviews.append(review)
             result.reviews.append(review)
+    if analyser.has_analysed:
+        increment_analysis_version(connection.location_id)
     if changed_reviews:
         review_id = changed_reviews[0].id if len(changed_reviews) == 1 else None
         announce_change(connection.location_id, Resource.REVIEW, review_id)

@@ -40,6 +40,8 @@ class GoogleConnection(Model):
     average_rating: Mapped[float | None]
     """Google's own figure, as is `total_review_count`."""
     total_review_count: Mapped[int] = mapped_column(default=0)
+    analysis_version: Mapped[int] = mapped_column(server_default="0")
+    """Changes with the set of stored reviews, their stars and their topics."""
 
     last_synced_at: Mapped[datetime | None]
     next_sync_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

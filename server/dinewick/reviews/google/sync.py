@@ -18,6 +18,7 @@ from dinewick.core.live_updates import Resource, announce_change
 from dinewick.gateways.google import InvalidRequestError, NotFoundError, ReviewPage
 from dinewick.reviews.alerts import ReviewAlerter
 from dinewick.reviews.google import quota
+from dinewick.reviews.google.connections import increment_analysis_version
 from dinewick.reviews.google.merge import merge_reviews
 from dinewick.reviews.google.models import GoogleConnection
 from dinewick.reviews.google.tokens import call_google
@@ -133,6 +134,8 @@ class SyncRun:
             fetched = self._call(self._google.get_review, review.external_id)
         except NotFoundError:
             db.session.delete(review)
+            db.session.flush()  # Locks the review before the connection row.
+            increment_analysis_version(review.location_id)
             announce_change(review.location_id, Resource.REVIEW, review.id)
         else:
             result = merge_reviews(self._connection, [fetched], is_poll=False)
@@ -151,6 +154,9 @@ class SyncRun:
 
     def _record_first_page(self, page: ReviewPage) -> None:
         connection = self._connection
+        stored_totals = (connection.average_rating, connection.total_review_count)
+        if stored_totals != (page.average_rating, page.total_review_count):
+            announce_change(connection.location_id, Resource.REPUTATION)
         connection.average_rating = page.average_rating
         connection.total_review_count = page.total_review_count
         connection.last_synced_at = get_current_time()

@@ -1,0 +1,1 @@
+"""Monthly ratings, topic counts and the comparison with similar businesses (peers)."""

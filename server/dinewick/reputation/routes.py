@@ -1,0 +1,78 @@
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from dinewick.accounts.access import create_member_blueprint, load_resource, require_membership
+from dinewick.accounts.models import Role
+from dinewick.core.database import db
+from dinewick.locations.service import get_location
+from dinewick.reputation import peers, service
+from dinewick.reputation.models import Peer
+from dinewick.reputation.schemas import (
+    PeerInputSchema,
+    PeerListSchema,
+    PeerSchema,
+    StatsSchema,
+    TopicStatListSchema,
+)
+
+blueprint = create_member_blueprint("reputation", __name__)
+
+
+@blueprint.get("/locations/<uuid:location_id>/stats")
+@blueprint.response(200, StatsSchema)
+def get_stats(location_id: UUID) -> dict[str, Any]:
+    """Get Google's totals and the last 12 months, oldest first."""
+    require_membership(location_id)
+    stats = service.get_stats(get_location(location_id))
+    db.session.commit()
+    return stats
+
+
+@blueprint.get("/locations/<uuid:location_id>/topics")
+@blueprint.response(200, TopicStatListSchema)
+def list_topics(location_id: UUID) -> dict[str, Any]:
+    """List the topics of the last 90 days, most mentioned first."""
+    require_membership(location_id)
+    topics = service.list_topics(get_location(location_id))
+    db.session.commit()
+    return {"items": topics}
+
+
+@blueprint.get("/locations/<uuid:location_id>/peers")
+@blueprint.response(200, PeerListSchema)
+def list_peers(location_id: UUID) -> dict[str, Any]:
+    """List the similar businesses, highest rated first."""
+    require_membership(location_id)
+    return {"items": peers.list_peers(location_id), "max_count": peers.MAX_PEER_COUNT}
+
+
+@blueprint.post("/locations/<uuid:location_id>/peers")
+@blueprint.arguments(PeerInputSchema, as_kwargs=True)
+@blueprint.response(201, PeerSchema)
+def create_peer(location_id: UUID, name: str, rating: Decimal) -> Peer:
+    """Add a similar business. Owners only."""
+    require_membership(location_id, Role.OWNER)
+    peer = peers.create_peer(get_location(location_id), name, rating)
+    db.session.commit()
+    return peer
+
+
+@blueprint.put("/peers/<uuid:peer_id>")
+@blueprint.arguments(PeerInputSchema, as_kwargs=True)
+@blueprint.response(200, PeerSchema)
+def update_peer(peer_id: UUID, name: str, rating: Decimal) -> Peer:
+    """Change a similar business. Earlier months keep its earlier rating. Owners only."""
+    peer = load_resource(Peer, peer_id, Role.OWNER)
+    peers.update_peer(get_location(peer.location_id), peer, name, rating)
+    db.session.commit()
+    return peer
+
+
+@blueprint.delete("/peers/<uuid:peer_id>")
+@blueprint.response(204)
+def delete_peer(peer_id: UUID) -> None:
+    """Remove a similar business from every month. Owners only."""
+    peer = load_resource(Peer, peer_id, Role.OWNER)
+    peers.delete_peer(get_location(peer.location_id), peer)
+    db.session.commit()

@@ -1,0 +1,72 @@
+"""The figures of the Reputation tab."""
+
+from datetime import datetime
+from decimal import ROUND_HALF_UP, Decimal
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from dinewick.analysis import MentionKind, Topic
+from dinewick.core.clock import get_current_time
+from dinewick.locations.models import Location
+from dinewick.reputation.months import Month, list_months
+from dinewick.reputation.peers import compare_with_peers, list_peers
+from dinewick.reputation.snapshots import load_snapshot
+from dinewick.reviews.google.connections import find_connection
+
+CHART_MONTH_COUNT = 12
+
+
+def get_stats(location: Location) -> dict[str, Any]:
+    timezone = location.timezone
+    connection = find_connection(location.id)
+    rated_months = load_snapshot(connection, timezone).months if connection else []
+    google_rating = connection.average_rating if connection else None
+    rating = _round_rating(google_rating) if google_rating else None
+    peers = list_peers(location.id)
+
+    totals_by_month = {totals["month"]: totals for totals in rated_months}
+    current_month = Month.from_time(get_current_time(), timezone)
+    months = []
+    for month in list_months(current_month.add_months(1 - CHART_MONTH_COUNT), current_month):
+        no_reviews = {"month": str(month), "avg_rating": None, "review_count": 0}
+        comparison = compare_with_peers(rating, peers, month.add_months(1).get_start_time(timezone))
+        months.append(totals_by_month.get(str(month), no_reviews) | vars(comparison))
+    return {
+        "rating": rating,
+        "review_count": connection.total_review_count if connection else 0,
+        "change": _compute_change(rated_months),
+        "months": months,
+    }
+
+
+def list_topics(location: Location) -> list[dict[str, Any]]:
+    connection = find_connection(location.id)
+    if connection is None:
+        return []
+    period_end = get_current_time().astimezone(ZoneInfo(location.timezone)).date()
+    return [
+        stored
+        | {
+            "topic": Topic(stored["topic"]),
+            "kind": MentionKind(stored["kind"]),
+            "quoted_at": datetime.fromisoformat(stored["quoted_at"]),
+            "period_end": period_end,
+        }
+        for stored in load_snapshot(connection, location.timezone).topics
+    ]
+
+
+def _compute_change(rated_months: list[dict[str, Any]]) -> dict[str, Any] | None:
+    """Subtract the rounded averages, so that the difference agrees with the figures shown."""
+    if len(rated_months) < 2:
+        return None
+    latest, previous = rated_months[:2]
+    return {
+        "from_month": previous["month"],
+        "to_month": latest["month"],
+        "difference": _round_rating(latest["avg_rating"]) - _round_rating(previous["avg_rating"]),
+    }
+
+
+def _round_rating(rating: float) -> Decimal:
+    return Decimal(str(rating)).quantize(Decimal("0.1"), ROUND_HALF_UP)

@@ -1,0 +1,1 @@
+"""A location's tone and sign-off, and refreshing suggestions after they change."""
