@@ -41,6 +41,12 @@ def test_every_variant_names_the_praised_staff_member():
     assert all("Marco" in reply for reply in create_replies(5, "Our server Marco was great."))
 
 
+def test_matter_of_taste_in_a_good_review_gets_no_apology():
+    replies = create_replies(4, "Good burgers, a bit pricey.")
+
+    assert not any(re.search("sorry|apolog", reply) for reply in replies)
+
+
 def test_reply_uses_the_first_name_once():
     replies = create_replies(4, MIXED_REVIEW, name="Maya Keller")
 
