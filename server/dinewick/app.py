@@ -7,6 +7,7 @@ from dinewick.accounts import pages as account_pages
 from dinewick.accounts import routes as account_routes
 from dinewick.accounts.access import init_authentication
 from dinewick.accounts.sockets import register_socket_handlers
+from dinewick.accounts.team import routes as team_routes
 from dinewick.core import pages as core_pages
 from dinewick.core.api import create_api
 from dinewick.core.context import init_context
@@ -37,6 +38,7 @@ from dinewick.summaries import routes as summary_routes
 API_BLUEPRINTS = (
     account_routes.public_blueprint,
     account_routes.blueprint,
+    team_routes.blueprint,
     notification_routes.blueprint,
     review_routes.blueprint,
     google_routes.blueprint,

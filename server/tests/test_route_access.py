@@ -22,6 +22,10 @@ SCOPED_OPERATIONS = [(method, path) for method, path in MEMBER_OPERATIONS if "{"
 PEER_REQUEST = {"json": {"name": "Casa Lumina", "rating": 4.3}}
 REPLY_STYLE_REQUEST = {"json": {"tone": "warm", "signOff": "Sofia"}}
 REQUESTS = {
+    ("POST", "/locations/{location_id}/members"): {
+        "json": {"email": "a@example.com", "displayName": "A", "role": "staff"}
+    },
+    ("PATCH", "/locations/{location_id}/members/{member_id}"): {"json": {"role": "owner"}},
     ("PUT", "/locations/{location_id}/card"): {"json": {"stampsRequired": 5, "rewardName": "Tea"}},
     ("POST", "/locations/{location_id}/updates"): {"json": {"title": "News", "body": "New menu"}},
     ("POST", "/holders/{holder_id}/stamps"): {"json": {"amount": 1, "clientId": "a"}},
@@ -35,11 +39,17 @@ REQUESTS = {
 # For each path parameter, the fixture that creates such a resource at `location`.
 RESOURCE_FIXTURES = {
     "location_id": "location",
+    "member_id": "staff_member",
     "holder_id": "holder",
     "event_id": "stamp_event",
     "peer_id": "peer",
     "review_id": "review",
 }
+
+
+@pytest.fixture
+def staff_member(staff):
+    return staff.member
 
 
 @pytest.fixture

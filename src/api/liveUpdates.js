@@ -5,10 +5,11 @@ import { useServices } from '../services/ServicesContext';
 import { googleConnectionKeys } from './googleConnection';
 import { memberKeys } from './member';
 import { reviewKeys } from './reviews';
+import { teamKeys } from './team';
 
 /** For each `resource` of a `change` event, the query keys that it makes stale. */
 const STALE_KEYS_BY_RESOURCE = {
-  membership: () => [memberKeys.all],
+  membership: ({ locationId }) => [memberKeys.all, teamKeys.list(locationId)],
   google_connection: ({ locationId }) => [
     googleConnectionKeys.detail(locationId),
     reviewKeys.all(locationId),

@@ -29,6 +29,7 @@ export { OnlineButton } from './molecules/OnlineButton/OnlineButton';
 export { PagedList } from './molecules/PagedList/PagedList';
 export { QrCodeSheet } from './molecules/QrCodeSheet/QrCodeSheet';
 export { QueryContent } from './molecules/QueryContent/QueryContent';
+export { RadioList } from './molecules/RadioList/RadioList';
 export { Screen } from './molecules/Screen/Screen';
 export { Sheet } from './molecules/Sheet/Sheet';
 export { TextField } from './molecules/TextField/TextField';

@@ -4,11 +4,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { ForgotPasswordScreen } from '../screens/ForgotPassword';
+import { InviteMemberScreen } from '../screens/InviteMember';
 import { NoLocationScreen } from '../screens/NoLocation';
 import { ReplyEditorScreen } from '../screens/ReplyEditor';
 import { ReviewDetailScreen } from '../screens/ReviewDetail';
 import { SettingsScreen } from '../screens/Settings';
 import { SignInScreen } from '../screens/SignIn';
+import { TeamScreen } from '../screens/Team';
 import { useCurrentLocation, useMember } from '../session';
 import { useTheme } from '../theme';
 import { LocationScope } from './LocationScope';
@@ -47,6 +49,12 @@ export function RootNavigator() {
               <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
               <Stack.Screen name="ReplyEditor" component={ReplyEditorScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
+            </Stack.Group>
+          )}
+          {location?.isOwner && (
+            <Stack.Group screenLayout={renderLocationScope}>
+              <Stack.Screen name="Team" component={TeamScreen} />
+              <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
             </Stack.Group>
           )}
         </Stack.Navigator>

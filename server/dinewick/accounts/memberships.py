@@ -96,7 +96,7 @@ def _send_invitation(location: Location, member: Member, role: Role) -> None:
         f"Hi {member.display_name},",
         f"You’ve been added to {location.name} on Dinewick as {role_label}.",
     ]
-    if member.password_hash:
+    if not member.is_invited:
         instruction = "Open the app and tap the location’s name at the top to switch to it."
         queue_mail(member.email, subject, paragraphs=[*introduction, instruction])
         return

@@ -34,6 +34,10 @@ class Member(UserMixin, Model):  # type: ignore[misc]
     )
 
     @property
+    def is_invited(self) -> bool:
+        return self.password_hash is None
+
+    @property
     def prefs(self) -> dict[str, bool]:
         """The notification toggles. They start on for an owner and off for staff."""
         is_owner = any(membership.role == Role.OWNER for membership in self.memberships)

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 
 import { Avatar, ListCard, ListRow, Screen, Text } from '../../components';
@@ -6,6 +7,7 @@ import { ROLE_LABELS } from '../../utils/roles';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
+  const navigation = useNavigation();
   const member = useMember();
   const location = useCurrentLocation();
   return (
@@ -23,6 +25,14 @@ export function SettingsScreen() {
           title={location.name}
           subtitle={ROLE_LABELS[location.role]}
         />
+        {location.isOwner && (
+          <ListRow
+            icon="people-outline"
+            title="Team"
+            subtitle="Invite and remove members"
+            onPress={() => navigation.navigate('Team')}
+          />
+        )}
       </ListCard>
       <ListCard label="Account">
         <SignOutRow />

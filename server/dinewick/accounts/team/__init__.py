@@ -1,0 +1,1 @@
+"""The API with which owners manage a location's members."""

@@ -1,0 +1,93 @@
+import pytest
+
+from dinewick.accounts.models import Role
+from tests.factories import MemberFactory
+from tests.support import run_concurrently
+
+INVITATION = {"email": "lea@example.com", "displayName": "Léa Petit", "role": "staff"}
+
+
+@pytest.fixture
+def team_path(location):
+    return f"/locations/{location.id}/members"
+
+
+@pytest.fixture
+def list_team(owner, team_path):
+    return lambda: [
+        (item["displayName"], item["role"], item["isInvited"])
+        for item in owner.get(team_path).json["items"]
+    ]
+
+
+def test_team_lists_owners_first(list_team, staff, other_owner):
+    assert list_team() == [("Sofia Conti", "owner", False), ("Marco Silva", "staff", False)]
+
+
+def test_invited_member_is_listed_as_invited(owner, team_path, list_team):
+    owner.post(team_path, json=INVITATION)
+
+    assert list_team()[-1] == ("Léa Petit", "staff", True)
+
+
+def test_repeated_invitation_is_mailed_again(owner, team_path, mailbox, task_queue):
+    owner.post(team_path, json=INVITATION)
+    owner.post(team_path, json=INVITATION)
+    task_queue.run_all()
+
+    subjects = [mail.subject for mail in mailbox.get_messages("lea@example.com")]
+    assert subjects == ["Join Olivo Riverside on Dinewick"] * 2
+
+
+def test_invitation_of_a_current_member_is_refused(owner, staff, team_path):
+    response = owner.post(team_path, json={**INVITATION, "email": staff.member.email})
+
+    assert response.json["errors"] == {"email": ["Marco Silva is already on this team"]}
+
+
+def test_owner_changes_a_role(owner, staff, team_path):
+    response = owner.patch(f"{team_path}/{staff.member.id}", json={"role": "owner"})
+
+    assert response.json["role"] == "owner"
+
+
+def test_member_of_another_location_cannot_be_given_a_role(owner, other_owner, team_path):
+    response = owner.patch(f"{team_path}/{other_owner.member.id}", json={"role": "staff"})
+
+    assert response.status_code == 404
+
+
+def test_removed_member_loses_the_location(owner, staff, team_path):
+    owner.delete(f"{team_path}/{staff.member.id}")
+
+    assert staff.get("/me").json["locations"] == []
+
+
+def test_last_owner_cannot_be_removed(owner, team_path):
+    assert owner.delete(f"{team_path}/{owner.member.id}").json["code"] == "last_owner"
+
+
+def test_two_owners_cannot_remove_each_other(owner, sign_in, location, team_path):
+    partner = sign_in(MemberFactory(roles={location: Role.OWNER}))
+
+    responses = run_concurrently(
+        [
+            lambda: owner.delete(f"{team_path}/{partner.member.id}"),
+            lambda: partner.delete(f"{team_path}/{owner.member.id}"),
+        ]
+    )
+
+    assert [response.status_code for response in responses].count(204) == 1
+
+
+def test_staff_cannot_manage_the_team(staff, team_path):
+    member_path = f"{team_path}/{staff.member.id}"
+
+    responses = [
+        staff.get(team_path),
+        staff.post(team_path, json=INVITATION),
+        staff.patch(member_path, json={"role": "owner"}),
+        staff.delete(member_path),
+    ]
+
+    assert {response.status_code for response in responses} == {403}

@@ -1,0 +1,50 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+
+import { Icon } from '../../atoms/Icon/Icon';
+import { ListCard } from '../ListCard/ListCard';
+import { ListRow } from '../ListRow/ListRow';
+
+export function RadioList({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ListCard label={label}>
+        {options.map((option) => {
+          const isChecked = option.value === value;
+          return (
+            <ListRow
+              key={option.value}
+              role="radio"
+              aria-checked={isChecked}
+              icon={option.icon}
+              title={option.label}
+              subtitle={option.description}
+              trailing={
+                <Icon
+                  name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+                  size={24}
+                  color={isChecked ? 'primary' : 'onSurfaceVariant'}
+                />
+              }
+              onPress={() => onChange(option.value)}
+            />
+          );
+        })}
+      </ListCard>
+    </View>
+  );
+}
+
+RadioList.propTypes = {
+  label: PropTypes.string.isRequired,
+  options: PropTypes.arrayOf(
+    PropTypes.shape({
+      value: PropTypes.string.isRequired,
+      label: PropTypes.string.isRequired,
+      description: PropTypes.string,
+      icon: PropTypes.string,
+    }),
+  ).isRequired,
+  value: PropTypes.string.isRequired,
+  onChange: PropTypes.func.isRequired,
+};
