@@ -47,6 +47,7 @@ def load_dev_settings(suffix: str | None = None) -> Settings:
         "SECRET_KEY": "development-only-secret-key-0000000000",
         "ENCRYPTION_KEY": "development-only-encryption-key-000000",
         "PUBLIC_BASE_URL": f"http://{PUBLIC_HOST}:{API_PORT}",
+        "UPLOAD_DIRECTORY": "uploads",
         "MAIL_HOST": "127.0.0.1",
         "MAIL_PORT": str(SMTP_PORT),
         "MAIL_SECURITY": "none",
@@ -59,8 +60,9 @@ def load_dev_settings(suffix: str | None = None) -> Settings:
     for name, value in defaults.items():
         os.environ.setdefault(name, value)
     database_url = get_database_url(suffix)
-    return replace(
+    settings = replace(
         load_settings(),
         database_url=database_url,
         redis_key_prefix=make_url(database_url).database or "",
     )
+    return replace(settings, upload_directory=get_state_directory(settings) / "uploads")

@@ -21,6 +21,8 @@ from dinewick.core.security import init_security
 from dinewick.core.settings import Settings
 from dinewick.core.smtp import init_smtp
 from dinewick.core.tasks import init_tasks
+from dinewick.feedback import pages as feedback_pages
+from dinewick.feedback import routes as feedback_routes
 from dinewick.locations import cli as location_cli
 from dinewick.loyalty import cli as loyalty_cli
 from dinewick.loyalty import routes as loyalty_routes
@@ -45,12 +47,14 @@ API_BLUEPRINTS = (
     loyalty_routes.blueprint,
     reply_style_routes.blueprint,
     reputation_routes.blueprint,
+    feedback_routes.blueprint,
     summary_routes.blueprint,
 )
 PAGE_BLUEPRINTS = (
     core_pages.blueprint,
     account_pages.blueprint,
     google_pages.blueprint,
+    feedback_pages.blueprint,
 )
 COMMAND_GROUPS = (
     location_cli.commands,

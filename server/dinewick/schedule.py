@@ -5,6 +5,7 @@ from datetime import timedelta
 from dinewick.accounts import tasks as account_tasks
 from dinewick.core import mail
 from dinewick.core.tasks import AnyTask
+from dinewick.feedback import tasks as feedback_tasks
 from dinewick.loyalty import tasks as loyalty_tasks
 from dinewick.notifications import tasks as notification_tasks
 from dinewick.reviews import tasks as review_tasks
@@ -19,6 +20,8 @@ SCHEDULE: dict[AnyTask, timedelta] = {
     review_tasks.enqueue_overdue_replies: timedelta(seconds=5),
     reply_style_tasks.enqueue_overdue_refreshes: timedelta(seconds=15),
     review_tasks.delete_expired_authorizations: timedelta(minutes=15),
+    feedback_tasks.enqueue_overdue_photo_jobs: timedelta(seconds=15),
+    feedback_tasks.delete_orphan_uploads: timedelta(hours=1),
 }
 BULK_TASKS: list[AnyTask] = [
     mail.send_mail,
@@ -27,4 +30,6 @@ BULK_TASKS: list[AnyTask] = [
     loyalty_tasks.process_update_batch,
     review_tasks.sync_location,
     reply_style_tasks.refresh_suggestions,
+    feedback_tasks.run_photo_job,
+    feedback_tasks.delete_orphan_uploads,
 ]

@@ -27,6 +27,7 @@ pytest_plugins = [
     "tests.core.socket_fixtures",
     "tests.loyalty.fixtures",
     "tests.reputation.fixtures",
+    "tests.feedback.fixtures",
     "tests.reviews.fixtures",
 ]
 

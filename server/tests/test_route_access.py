@@ -34,10 +34,12 @@ REQUESTS = {
     ("PUT", "/peers/{peer_id}"): PEER_REQUEST,
     ("PUT", "/locations/{location_id}/reply-style"): REPLY_STYLE_REQUEST,
     ("POST", "/locations/{location_id}/reply-style/preview"): REPLY_STYLE_REQUEST,
+    ("PATCH", "/feedback/{case_id}"): {"json": {"status": "closed"}},
     ("POST", "/reviews/{review_id}/reply"): {"json": {"text": "Thank you", "version": 1}},
 }
 # For each path parameter, the fixture that creates such a resource at `location`.
 RESOURCE_FIXTURES = {
+    "case_id": "case",
     "location_id": "location",
     "member_id": "staff_member",
     "holder_id": "holder",

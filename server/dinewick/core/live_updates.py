@@ -25,6 +25,7 @@ class Resource(StrEnum):
     CARD_UPDATE = "card_update"
     REPLY_STYLE = "reply_style"
     REPUTATION = "reputation"
+    FEEDBACK = "feedback"
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:

@@ -48,6 +48,7 @@ class Settings:
     public_base_url: str
     trusted_proxy_count: int
     vapid_private_key: str | None
+    upload_directory: Path
     mail: MailSettings
     google: GoogleSettings
     apns: ApnsSettings | None
@@ -67,6 +68,7 @@ def load_settings() -> Settings:
         public_base_url=(env.str("PUBLIC_BASE_URL") or "").rstrip("/"),
         trusted_proxy_count=env.int("TRUSTED_PROXY_COUNT", 0),
         vapid_private_key=env.str("VAPID_PRIVATE_KEY", None),
+        upload_directory=Path(env.str("UPLOAD_DIRECTORY") or "").resolve(),
         mail=MailSettings(
             host=env.str("MAIL_HOST"),
             port=env.int("MAIL_PORT", 587),

@@ -1,0 +1,104 @@
+"""The guest's form."""
+
+from typing import IO, Any, cast
+
+from flask import request
+from flask_wtf.file import FileField
+from werkzeug.datastructures import MultiDict
+from werkzeug.sansio.multipart import Data, Field, File, MultipartDecoder, NeedData
+from wtforms import HiddenField, RadioField
+from wtforms.validators import InputRequired, Length, Optional, ValidationError
+from wtforms.widgets import EmailInput, TelInput, TextArea
+
+from dinewick.core.errors import RefusalError
+from dinewick.core.forms import PublicForm, TextField
+from dinewick.core.text import clean_email, clean_name
+from dinewick.core.tokens import generate_token
+from dinewick.feedback.cases import Submission
+from dinewick.feedback.images import MAX_PHOTO_BYTES, TOO_MANY_BYTES, check_image
+from dinewick.feedback.models import MAX_MESSAGE_LENGTH
+from dinewick.feedback.phone_numbers import clean_phone_number
+
+MAX_TEXT_BYTES = 256 * 1024
+MAX_FORM_BYTES = MAX_PHOTO_BYTES + MAX_TEXT_BYTES
+RATING_CHOICES = [("1", "Poor"), ("2", "Not great"), ("3", "Okay"), ("4", "Good"), ("5", "Great")]
+
+
+class FeedbackForm(PublicForm):
+    form_token = HiddenField(default=generate_token)
+    rating = RadioField("Your rating", [InputRequired("Choose a rating")], choices=RATING_CHOICES)
+    message = TextField(
+        "What would you like to tell us?",
+        [
+            InputRequired("Write a few words"),
+            Length(min=1, message="Write a few words"),
+            Length(
+                max=MAX_MESSAGE_LENGTH,
+                message=f"A message can have up to {MAX_MESSAGE_LENGTH:,} characters",
+            ),
+        ],
+        widget=TextArea(),
+    )
+    name = TextField(
+        "Your name",
+        [InputRequired("Enter your name"), Length(min=1, message="Enter your name")],
+        clean=clean_name,
+    )
+    phone = TextField("Phone (optional)", [Optional()], widget=TelInput())
+    email = TextField("Email (optional)", [Optional()], widget=EmailInput(), clean=clean_email)
+    photo = FileField("Photo (optional)")
+
+    def __init__(self, country: str, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.country = country
+        self.e164_number: str | None = None
+
+    def validate_phone(self, field: TextField) -> None:
+        try:
+            self.e164_number = clean_phone_number(field.data or "", self.country)
+        except ValueError as error:
+            raise ValidationError(str(error)) from error
+
+    def validate_photo(self, field: FileField) -> None:
+        if not field.data:
+            return
+        try:
+            check_image(field.data.stream)
+        except ValueError as error:
+            raise ValidationError(str(error)) from error
+
+    def build_submission(self) -> Submission:
+        return Submission(
+            rating=int(self.rating.data),
+            message=cast(str, self.message.data),
+            guest_name=cast(str, self.name.data),
+            phone=self.e164_number,
+            email=self.email.data,
+        )
+
+    def get_photo_file(self) -> IO[bytes] | None:
+        return self.photo.data.stream if self.photo.data else None
+
+
+def read_oversized_form(country: str) -> FeedbackForm:
+    """Return the refused form with its text, without reading the photo, which is the last part."""
+    form = FeedbackForm(country, formdata=_read_fields_before_file())
+    form.photo.errors = [TOO_MANY_BYTES]
+    return form
+
+
+def _read_fields_before_file() -> MultiDict[str, str]:
+    request.max_content_length = request.content_length
+    decoder = MultipartDecoder(request.mimetype_params.get("boundary", "").encode())
+    decoder.receive_data(request.stream.read(MAX_TEXT_BYTES))
+    values: dict[str, bytes] = {}
+    try:
+        while not isinstance(event := decoder.next_event(), File | NeedData):
+            if isinstance(event, Field):
+                field_name = event.name
+                values[field_name] = b""
+            elif isinstance(event, Data):
+                values[field_name] += event.data
+    except ValueError as error:
+        raise RefusalError("bad_request", "The form could not be read") from error
+    return MultiDict({name: value.decode(errors="replace") for name, value in values.items()})

@@ -1,0 +1,80 @@
+from uuid import UUID
+
+from flask import Blueprint, redirect, render_template, request, url_for
+from flask.typing import ResponseReturnValue
+from flask_limiter import RateLimitExceeded
+
+from dinewick.core.database import db
+from dinewick.core.rate_limits import limiter
+from dinewick.feedback.cases import create_case
+from dinewick.feedback.forms import MAX_FORM_BYTES, FeedbackForm, read_oversized_form
+from dinewick.feedback.images import MAX_PHOTO_BYTES, TOO_MANY_BYTES
+from dinewick.feedback.links import find_google_review_url
+from dinewick.feedback.models import MAX_MESSAGE_LENGTH
+from dinewick.locations.models import Location
+from dinewick.locations.service import get_location
+
+# Per client address, which a whole dining room can share.
+SUBMISSION_LIMIT = "200 per hour"
+RATE_LIMIT_MESSAGE = (
+    "A lot of feedback has come from this network. Try again in a few minutes, "
+    "or switch to mobile data. Your text is still here."
+)
+
+blueprint = Blueprint(
+    "feedback_pages",
+    __name__,
+    url_prefix="/f",
+    template_folder="templates",
+    static_folder="static",
+    static_url_path="/assets",
+)
+
+
+@blueprint.get("/<uuid:location_id>")
+def show_form(location_id: UUID) -> str:
+    location = get_location(location_id)
+    return _render_form(location, FeedbackForm(location.country))
+
+
+@blueprint.post("/<uuid:location_id>")
+def submit_form(location_id: UUID) -> ResponseReturnValue:
+    location = get_location(location_id)
+    db.session.close()  # A slow upload must not hold a database connection.
+    if (request.content_length or 0) > MAX_FORM_BYTES:
+        return _render_form(location, read_oversized_form(location.country)), 413
+    request.max_content_length = MAX_FORM_BYTES
+    form = FeedbackForm(location.country)
+    if not form.validate():
+        return _render_form(location, form), 422
+    try:
+        with limiter.limit(SUBMISSION_LIMIT):
+            create_case(
+                location, form.build_submission(), form.form_token.data or "", form.get_photo_file()
+            )
+    except RateLimitExceeded:
+        return _render_form(location, form, RATE_LIMIT_MESSAGE), 429
+    db.session.commit()
+    return redirect(url_for(".show_thanks", location_id=location.id), 303)
+
+
+@blueprint.get("/<uuid:location_id>/thanks")
+def show_thanks(location_id: UUID) -> str:
+    """The page does not know the rating: Google forbids asking only satisfied guests."""
+    return render_template(
+        "feedback/thanks.html",
+        location=get_location(location_id),
+        google_url=find_google_review_url(location_id),
+    )
+
+
+def _render_form(location: Location, form: FeedbackForm, refusal: str | None = None) -> str:
+    return render_template(
+        "feedback/form.html",
+        location=location,
+        form=form,
+        refusal=refusal,
+        max_message_length=MAX_MESSAGE_LENGTH,
+        max_photo_bytes=MAX_PHOTO_BYTES,
+        oversized_photo_message=TOO_MANY_BYTES,
+    )

@@ -1,0 +1,24 @@
+{% extends "feedback/base.html" %}
+{% from "feedback/icons.html" import render_icon %}
+
+{% macro render_offer(url, icon, title, description) %}
+  <a class="offer" href="{{ url }}">
+    <span class="offer-icon">{{ render_icon(icon) }}</span>
+    <span class="offer-text"><strong>{{ title }}</strong>{{ description }}</span>
+    {{ render_icon("chevron") }}
+  </a>
+{% endmacro %}
+
+{% block symbol %}<div class="symbol">{{ render_icon("check") }}</div>{% endblock %}
+{% block title %}Thank you{% endblock %}
+{% block content %}
+  <p class="lead">Your feedback has reached our team.</p>
+  {% if google_url %}
+    {{ render_offer(google_url, "star", "Review us on Google", "Share your visit publicly") }}
+  {% endif %}
+  {% if card %}
+    {{ render_offer(
+      join_url, "gift", "Get our loyalty card", card.stamps_required ~ " stamps: " ~ card.reward_name
+    ) }}
+  {% endif %}
+{% endblock %}
