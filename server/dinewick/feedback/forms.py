@@ -21,7 +21,7 @@ from dinewick.feedback.phone_numbers import clean_phone_number
 
 MAX_TEXT_BYTES = 256 * 1024
 MAX_FORM_BYTES = MAX_PHOTO_BYTES + MAX_TEXT_BYTES
-RATING_CHOICES = [("1", "Poor"), ("2", "Not great"), ("3", "Okay"), ("4", "Good"), ("5", "Great")]
+RATING_CHOICES = {"1": "Poor", "2": "Not great", "3": "Okay", "4": "Good", "5": "Great"}
 
 
 class FeedbackForm(PublicForm):

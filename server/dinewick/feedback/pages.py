@@ -13,6 +13,7 @@ from dinewick.feedback.links import find_google_review_url
 from dinewick.feedback.models import MAX_MESSAGE_LENGTH
 from dinewick.locations.models import Location
 from dinewick.locations.service import get_location
+from dinewick.loyalty.cards import build_join_url, find_card
 
 # Per client address, which a whole dining room can share.
 SUBMISSION_LIMIT = "200 per hour"
@@ -65,6 +66,8 @@ def show_thanks(location_id: UUID) -> str:
         "feedback/thanks.html",
         location=get_location(location_id),
         google_url=find_google_review_url(location_id),
+        card=find_card(location_id),
+        join_url=build_join_url(location_id),
     )
 
 
