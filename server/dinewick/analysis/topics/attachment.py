@@ -22,6 +22,7 @@ _CONTINUATIONS = _DEGREES | {
 }
 _AUXILIARIES = frozenset({"did", "do", "does", "has", "have", "will", "would", "all", "both"})
 _OBJECT_PREPOSITIONS = frozenset({"with", "by", "about", "of"})
+_TRANSITIVE_ENDINGS = ("shame about", "pity about", " the", " their")
 _MAX_DIRECT_UNKNOWN_WORDS = 2
 
 
@@ -59,7 +60,7 @@ def find_noun_groups(clause: Clause) -> list[NounGroup]:
         elif role not in _BETWEEN_NOUNS:
             is_coordinated = False
             if role is not Role.MODIFIER and role is not Role.OPINION:
-                is_oblique = role is Role.PREPOSITION
+                is_oblique = role is Role.PREPOSITION or role is Role.ATTRIBUTION
     return groups
 
 
@@ -87,7 +88,8 @@ def attach_opinion(
     """Find the nouns that the opinion at `index` is about."""
     preceding = [group for group in groups if group.last_index < index]
     following = next((group for group in groups if group.first_index > index), None)
-    subject = _select_last_subject(preceding) if preceding else None
+    needs_object = terms[index].phrase.endswith(_TRANSITIVE_ENDINGS)
+    subject = _select_last_subject(preceding) if preceding and not needs_object else None
     gap = terms[index + 1 : following.first_index] if following else []
 
     if subject and _is_predicate(terms, subject, index):

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 
 from dinewick.analysis.topics.entries import Role
-from dinewick.analysis.topics.terms import Term
+from dinewick.analysis.topics.terms import Term, get_role
 
 # Rules compare the terms of a clause pairwise, so this bound keeps the analysis linear.
 _MAX_CLAUSE_TERMS = 40
@@ -19,7 +19,7 @@ _SUBJECT_STARTS = frozenset({Role.DETERMINER, Role.NOUN, Role.PRONOUN, Role.ANAP
 _NOUN_PHRASE = frozenset({Role.DETERMINER, Role.NOUN, Role.MODIFIER})
 _ADJECTIVE_PHRASE = frozenset({Role.OPINION, Role.INTENSIFIER, Role.DIMINISHER})
 _ADJECTIVE_LIST = _ADJECTIVE_PHRASE | _SEPARATORS
-_LIST_ENDS = frozenset({None, Role.PREPOSITION, Role.CONTRAST, Role.SUBORDINATOR})
+_LIST_ENDS = frozenset({None, *_SEPARATORS, Role.PREPOSITION, Role.CONTRAST, Role.SUBORDINATOR})
 
 
 @dataclass(slots=True)
@@ -78,17 +78,16 @@ def _joins_list(clause: Clause, terms: list[Term], index: int) -> bool:
         return (
             Role.NOUN not in clause.roles
             and terms[index + 1].role in _ADJECTIVE_PHRASE
-            and (Role.COPULA not in clause.roles or _get_role(terms, end_index) is Role.NOUN)
+            and (Role.COPULA not in clause.roles or get_role(terms, end_index) is Role.NOUN)
         )
     if previous_role is not Role.NOUN or terms[index + 1].role not in _NOUN_PHRASE:
         return False
     if clause.roles.isdisjoint(_PREDICATES):
         return True
     end_index = _skip_roles(terms, index + 1, _NOUN_PHRASE)
-    next_role = _get_role(terms, end_index)
-    return terms[end_index - 1].role is Role.NOUN and (
-        next_role in _LIST_ENDS or next_role in _SEPARATORS
-    )
+    next_role = get_role(terms, end_index)
+    is_bare_noun = terms[index + 1].role is Role.NOUN and next_role is Role.NEUTRAL
+    return terms[end_index - 1].role is Role.NOUN and (is_bare_noun or next_role in _LIST_ENDS)
 
 
 def _starts_clause(clause: Clause, terms: list[Term], index: int) -> bool:
@@ -102,11 +101,11 @@ def _starts_clause(clause: Clause, terms: list[Term], index: int) -> bool:
         return previous_role is Role.OPINION and terms[index].phrase in ("i", "we")
     if terms[index].role is Role.ANAPHOR:
         is_complete = previous_role in (Role.NOUN, Role.OPINION)
-        return is_complete and _get_role(terms, index + 1) in (Role.COPULA, Role.VERB)
+        return is_complete and get_role(terms, index + 1) in (Role.COPULA, Role.VERB)
     if previous_role is not Role.NOUN and Role.COPULA not in clause.roles:
         return False
     end_index = _skip_roles(terms, index, _NOUN_PHRASE)
-    return Role.OPINION in clause.roles and _get_role(terms, end_index) in (Role.COPULA, Role.VERB)
+    return Role.OPINION in clause.roles and get_role(terms, end_index) in (Role.COPULA, Role.VERB)
 
 
 def _skip_roles(terms: list[Term], index: int, roles: frozenset[Role]) -> int:
@@ -115,7 +114,3 @@ def _skip_roles(terms: list[Term], index: int, roles: frozenset[Role]) -> int:
     while index < limit and terms[index].role in roles:
         index += 1
     return index
-
-
-def _get_role(terms: list[Term], index: int) -> Role | None:
-    return terms[index].role if index < len(terms) else None

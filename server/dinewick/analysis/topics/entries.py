@@ -35,6 +35,7 @@ class Role(Enum):
     EXCESS = auto()
     COUNTERFACTUAL = auto()
     COMPARISON = auto()
+    ATTRIBUTION = auto()
     HEDGE = auto()
     DOUBT = auto()
     DISMISSAL = auto()

@@ -18,6 +18,7 @@ from dinewick.analysis.topics.senses import select_sense, select_topics
 from dinewick.analysis.topics.terms import Term
 
 _MIN_EXPLICIT_SCORE = 1.0
+_MAX_EXTENDED_QUOTATION_LENGTH = 200
 
 
 @dataclass(slots=True, eq=False)
@@ -33,18 +34,22 @@ class Evidence:
     has_explicit_complaint: bool = False
     has_complaint: bool = False
     is_mild: bool = False
+    """True if the last complaint is softened: "a bit loud", "not great"."""
     is_offset: bool = False
     """True if the sentence weighs the opinion against its opposite: "pricey but worth it"."""
 
     def add_score(self, score: float, opinion: Opinion, *, is_explicit: bool) -> None:
-        if score * self.score < 0:
+        is_mild = opinion.is_diminished or opinion.is_negated
+        if score > 0 > self.score and not self.has_explicit_complaint:
+            self.score = 0  # "A tiny, cosy room".
+        elif score * self.score < 0:
             # The last opinion decides only if it is a firm complaint: "tasty but cold".
-            self.is_offset = score > 0 or opinion.is_diminished or not is_explicit
+            self.is_offset = score > 0 or is_mild or not is_explicit
             self.score = min(self.score, 0)
         self.score += score
         if score < 0:
             self.has_complaint = True
-            self.is_mild = opinion.is_diminished or opinion.is_negated
+            self.is_mild = is_mild
             self.has_explicit_complaint |= is_explicit
         elif is_explicit and not opinion.is_hedged:
             self.has_explicit_praise = True
@@ -65,13 +70,13 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
     """Score `sentence`. `previous_groups` holds the last nouns of the previous sentence."""
     starts_with_anaphor = sentence.clauses[0].terms[0].role is Role.ANAPHOR
     result = SentenceEvidence(sentence, previous_groups if starts_with_anaphor else [])
-    contrast_offset = 0
+    contrast_start = 0
     opinions: list[Opinion] = []
     for clause in sentence.clauses:
         groups = find_noun_groups(clause)
         antecedent = find_antecedent(clause, groups, result.last_groups)
         if clause.opener is Role.CONTRAST:
-            contrast_offset = clause.terms[0].start
+            contrast_start = clause.terms[0].start
         previous_opinions, opinions = opinions, find_opinions(clause)
         if previous_opinions and groups and not opinions:
             _extend_opinion(result, clause, previous_opinions[-1], groups[0])
@@ -83,8 +88,8 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
                 _add_opinion(result, clause, opinion, attachment)
         keeps_subject = antecedent and (not groups or groups[0].is_oblique)
         result.last_groups = [antecedent] if antecedent and keeps_subject else groups
-    if contrast_offset:
-        _offset_complaints(result, contrast_offset)
+    if contrast_start:
+        _offset_complaints(result, contrast_start)
     return result
 
 
@@ -99,45 +104,55 @@ def _extend_opinion(
         _add_opinion(result, clause, opposite, Attachment(group.nouns, is_direct=False))
 
 
-def _offset_complaints(result: SentenceEvidence, contrast_offset: int) -> None:
+def _offset_complaints(result: SentenceEvidence, contrast_start: int) -> None:
     """Mark the complaints that the text after "but" plays down: "loud, but who cares"."""
-    later_items = [item for item in result.items.values() if item.start >= contrast_offset]
+    later_items = [item for item in result.items.values() if item.start >= contrast_start]
     praised_topics = {item.topic for item in later_items if item.score > 0}
-    is_dismissed = not later_items and (
-        result.general_score > 0
-        or any(Role.DISMISSAL in clause.roles for clause in result.sentence.clauses)
+    has_approval = result.general_score > 0 or any(
+        Role.DISMISSAL in clause.roles for clause in result.sentence.clauses
     )
     for item in result.items.values():
-        if item.score < 0 and item.end < contrast_offset:
-            item.is_offset |= is_dismissed or (
-                item.is_mild and (item.topic in praised_topics or not later_items)
-            )
+        if item.score >= 0 or item.end > contrast_start:
+            continue
+        if later_items:
+            item.is_offset |= item.is_mild and item.topic in praised_topics
+        else:
+            item.is_offset |= item.is_mild or has_approval
 
 
 def _add_opinion(
     result: SentenceEvidence, clause: Clause, opinion: Opinion, attachment: Attachment
 ) -> None:
-    nouns: Sequence[Term | None] = attachment.nouns or (None,)
     result.attached_nouns.update(attachment.nouns)
+    nouns: Sequence[Term | None] = attachment.nouns or (None,)
     for noun in nouns:
         target, sense = select_sense(opinion.senses, noun, clause)
-        if sense is None or not (
-            attachment.is_direct or target is not noun or None in opinion.senses
-        ):
+        is_guess = noun is not None and target is noun and not attachment.is_direct
+        # A word such as "small" has a sense only for the noun that it describes.
+        if sense is None or (is_guess and None not in opinion.senses):
             continue
         score = opinion.compute_score(sense)
         topics = select_topics(sense, target)
-        if len(topics) > 1 and (topics[0], target) in result.items:
-            del topics[0]  # "Friendly but slow service" keeps its praise of the service.
         if not topics:
             result.general_score += score
+        elif len(topics) > 1 and (topics[0], target) in result.items:
+            del topics[0]  # "Friendly but slow service" keeps its praise of the service.
         is_about_noun = noun is not None and target is noun and noun.topic in topics
         if opinion.is_negated and score > 0 and not is_about_noun:
             continue  # "Not crowded" denies a complaint, but praises nothing.
         is_strong = min(abs(score), abs(sense.score)) >= _MIN_EXPLICIT_SCORE
-        is_explicit = is_strong and (attachment.is_direct or not is_about_noun)
-        start, end = clause.terms[0].start, clause.terms[-1].end
+        is_explicit = is_strong and not (is_guess and is_about_noun)
         for topic in topics:
-            evidence = result.items.setdefault((topic, target), Evidence(topic, target, start, end))
-            evidence.end = end
+            evidence = _get_evidence(result, clause, topic, target)
             evidence.add_score(score, opinion, is_explicit=is_explicit)
+
+
+def _get_evidence(
+    result: SentenceEvidence, clause: Clause, topic: Topic, noun: Term | None
+) -> Evidence:
+    """Get or create the item for `topic` and `noun`, and extend its quotation to `clause`."""
+    start, end = clause.terms[0].start, clause.terms[-1].end
+    evidence = result.items.setdefault((topic, noun), Evidence(topic, noun, start, end))
+    if end - evidence.start <= _MAX_EXTENDED_QUOTATION_LENGTH:
+        evidence.end = end
+    return evidence

@@ -1,82 +1,91 @@
 """Inference: a score for the nouns that have no opinion word of their own."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.attachment import find_noun_groups
 from dinewick.analysis.topics.clauses import Clause
 from dinewick.analysis.topics.entries import MENU_TOPICS, Role
 from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence
+from dinewick.analysis.topics.terms import Term
 
 _NEGATIVE_MARKERS = frozenset({Role.NEGATOR, Role.COUNTERFACTUAL, Role.COMPARISON})
 _FIRST_PERSON = frozenset({"i", "me", "my", "we", "us", "our"})
 
 
-def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iterator[Evidence]:
-    """Yield evidence for the topics that a sentence names without an opinion."""
-    has_complaint = any(item.score < 0 for result in sentences for item in result.items.values())
-    attached_nouns = {noun for result in sentences for noun in result.attached_nouns}
-    for result in sentences:
-        covered_topics = {topic for topic, _ in result.items}
-        context = _Context(result, stars, has_complaint)
-        for clause in result.sentence.clauses:
-            if Role.NOUN not in clause.roles:
-                continue
-            for group in find_noun_groups(clause):
-                for noun in group.nouns:
-                    noun_class = noun.entry.noun_class
-                    if not (noun_class and noun_class.topic and noun_class.is_inferable):
-                        continue
-                    topic = noun_class.topic
-                    if topic in covered_topics or noun in attached_nouns:
-                        continue
-                    if score := context.infer_score(topic, clause, group.is_oblique):
-                        covered_topics.add(topic)
-                        yield Evidence(
-                            topic, noun, clause.terms[0].start, clause.terms[-1].end, score
-                        )
-
-
+@dataclass(slots=True)
 class _Context:
     """What a sentence and its review suggest about a noun in the sentence."""
 
-    def __init__(self, result: SentenceEvidence, stars: int | None, has_complaint: bool) -> None:
-        self.stars = stars
-        self.review_has_complaint = has_complaint
-        self.general_score = result.general_score
-        self.topic_score = sum(evidence.score for evidence in result.items.values())
-        self.is_anecdote = any(
-            term.phrase in _FIRST_PERSON
-            for clause in result.sentence.clauses
-            for term in clause.terms
+    stars: int | None
+    review_has_complaint: bool
+    general_score: float
+    topic_score: float
+    is_anecdote: bool
+
+
+def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iterator[Evidence]:
+    """Yield at most one item per sentence for each topic that it names without an opinion."""
+    has_complaint = any(item.score < 0 for result in sentences for item in result.items.values())
+    attached_nouns = {noun for result in sentences for noun in result.attached_nouns}
+    for result in sentences:
+        clauses = result.sentence.clauses
+        context = _Context(
+            stars,
+            has_complaint,
+            result.general_score,
+            topic_score=sum(item.score for item in result.items.values()),
+            is_anecdote=any(term.phrase in _FIRST_PERSON for c in clauses for term in c.terms),
         )
+        covered_topics = {topic for topic, _ in result.items}
+        for clause in clauses:
+            for noun, topic, is_incidental in _find_inferable_nouns(clause):
+                if topic in covered_topics or noun in attached_nouns:
+                    continue
+                if topic in MENU_TOPICS:
+                    score = _infer_dish_score(context, clause, is_incidental)
+                else:
+                    score = _infer_topic_score(context, clause, topic, is_incidental)
+                if score > 0 or (score < 0 and stars not in (4, 5)):
+                    covered_topics.add(topic)
+                    yield Evidence(topic, noun, clause.terms[0].start, clause.terms[-1].end, score)
 
-    def infer_score(self, topic: Topic, clause: Clause, is_oblique: bool) -> float:
-        is_negated = not clause.roles.isdisjoint(_NEGATIVE_MARKERS)
-        is_incidental = is_oblique or Role.NARRATION in clause.roles
-        if topic in MENU_TOPICS:
-            return self._infer_dish_score(
-                is_negated, is_incidental or Role.COPULA not in clause.roles
-            )
-        if self.topic_score and is_incidental:
-            return 0
-        if is_negated and Role.OPINION not in clause.roles:
-            return -1
-        if score := self.general_score or self.topic_score:
-            return score
-        if self.stars is not None:
-            return self.stars - 3
-        # Guests who tell a story about the staff mostly complain.
-        if topic is Topic.SERVICE:
-            return -1 if self.is_anecdote else 0
-        return 1 if topic is Topic.ATMOSPHERE and not self.is_anecdote else 0
 
-    def _infer_dish_score(self, is_negated: bool, is_incidental: bool) -> float:
-        """Dishes appear in stories about every topic, so a complaint needs the stars' support."""
-        if self.stars in (1, 2):
-            return 0 if self.review_has_complaint else -1
-        if is_negated or self.general_score < 0 or self.topic_score < 0:
-            return 0
-        if self.general_score or self.stars == 5:
-            return 1
-        return 0 if is_incidental or self.is_anecdote or self.topic_score or self.stars == 3 else 1
+def _find_inferable_nouns(clause: Clause) -> Iterator[tuple[Term, Topic, bool]]:
+    """Yield each noun, its topic, and whether it is incidental: "ordered X", "sat on the X"."""
+    if Role.ATTRIBUTION in clause.roles:
+        return
+    for group in find_noun_groups(clause):
+        for noun in group.nouns:
+            noun_class = noun.entry.noun_class
+            if noun_class and noun_class.topic and noun_class.is_inferable:
+                yield noun, noun_class.topic, group.is_oblique or Role.NARRATION in clause.roles
+
+
+def _infer_dish_score(context: _Context, clause: Clause, is_incidental: bool) -> float:
+    """Dishes appear in stories about every topic, so only the stars can imply a complaint."""
+    if context.stars in (1, 2):
+        return 0 if context.review_has_complaint else -1
+    if clause.roles & _NEGATIVE_MARKERS or min(context.general_score, context.topic_score) < 0:
+        return 0
+    if context.general_score > 0 or context.stars == 5:
+        return 1
+    is_description = Role.COPULA in clause.roles and not (is_incidental or context.is_anecdote)
+    return 1 if is_description and not context.topic_score and context.stars != 3 else 0
+
+
+def _infer_topic_score(
+    context: _Context, clause: Clause, topic: Topic, is_incidental: bool
+) -> float:
+    if is_incidental and topic is not Topic.SERVICE:
+        return max(context.general_score, 0)
+    if clause.roles & _NEGATIVE_MARKERS and Role.OPINION not in clause.roles:
+        return -1
+    if score := context.general_score or context.topic_score:
+        return score
+    if context.stars is not None:
+        return context.stars - 3
+    if context.is_anecdote:
+        return -1 if topic is Topic.SERVICE else 0  # Most stories about the staff are complaints.
+    return 1 if topic is Topic.ATMOSPHERE else 0

@@ -5,15 +5,15 @@ import tomllib
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from functools import cache
-from importlib.resources import files
 from itertools import product
+from pathlib import Path
 from typing import Any
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.entries import Entry, NounClass, Role, Sense
 from dinewick.analysis.topics.tokens import find_raw_tokens, normalise_token
 
-_FILE_NAMES = ("grammar.toml", "food.toml", "nouns.toml", "opinions.toml", "topic_opinions.toml")
+_DATA_DIRECTORY = Path(__file__).parent / "data"
 _SCORES = {
     "strong_positive": 2.0,
     "positive": 1.5,
@@ -70,13 +70,13 @@ class Lexicon:
 
 @cache
 def load_lexicon() -> Lexicon:
-    directory = files(__package__) / "data"
-    documents = [tomllib.loads((directory / name).read_text("utf-8")) for name in _FILE_NAMES]
-    lexicon = Lexicon(documents[0])
+    paths = sorted(_DATA_DIRECTORY.rglob("*.toml"))
+    documents = {path: tomllib.loads(path.read_text("utf-8")) for path in paths}
+    lexicon = Lexicon(documents[_DATA_DIRECTORY / "grammar.toml"])
     for role, marks in _PUNCTUATION.items():
         for mark in marks:
             lexicon.add_entry(mark, Entry(role))
-    for document in documents:
+    for document in documents.values():
         for role_name, phrase_list in document.get("words", {}).items():
             for phrase in lexicon.expand_phrases(phrase_list):
                 lexicon.add_entry(phrase, Entry(Role[role_name.upper()], spelling=phrase))

@@ -5,13 +5,18 @@ from dataclasses import dataclass
 from dinewick.analysis.topics.clauses import Clause
 from dinewick.analysis.topics.entries import Role, Sense
 from dinewick.analysis.topics.lexicon import load_lexicon
-from dinewick.analysis.topics.terms import Term
+from dinewick.analysis.topics.terms import Term, get_role
 
 _OPINION_ROLES = frozenset({Role.OPINION, Role.VERDICT})
 _DEGREE_ROLES = frozenset({Role.EXCESS, Role.DIMINISHER})
 _NEGATION_SCOPE_TERMS = 8
-_WEIGHTS = {Role.INTENSIFIER: 1.3, Role.DIMINISHER: 0.8}
-_CLAUSE_WEIGHTS: dict[Role | None, float] = {Role.CONTRAST: 1.5, Role.CONCESSION: 0.8}
+# The factors of the word before an opinion, and of the word that opens its clause.
+_WEIGHTS: dict[Role | None, float] = {
+    Role.INTENSIFIER: 1.3,
+    Role.DIMINISHER: 0.8,
+    Role.CONTRAST: 1.5,
+    Role.CONCESSION: 0.8,
+}
 _NEGATED_COMPLAINT_SCORE = 0.7
 _NEGATED_PRAISE_SCORE = -1.5
 _COUNTERFACTUAL_SCORE = -0.9
@@ -39,8 +44,8 @@ class Opinion:
             if score < 0:
                 return _NEGATED_COMPLAINT_SCORE
             score = _NEGATED_PRAISE_SCORE if score >= 1 else -score
-        if self.is_counterfactual and score > 0:
-            return _COUNTERFACTUAL_SCORE
+        if self.is_counterfactual and not self.is_negated:
+            return _COUNTERFACTUAL_SCORE if score else 0
         return score * self.weight
 
 
@@ -61,24 +66,26 @@ def find_opinions(clause: Clause) -> list[Opinion]:
             is_counterfactual = True
         elif role is Role.HEDGE:
             is_hedged = True
+        elif role is Role.ATTRIBUTION:
+            break
         elif role in _OPINION_ROLES or (role in _DEGREE_ROLES and _implies_complaint(terms, index)):
-            previous_role = terms[index - 1].role if index else Role.NEUTRAL
-            next_role = terms[index + 1].role if index + 1 < len(terms) else None
+            previous_role = terms[index - 1].role if index else None
+            next_role = get_role(terms, index + 1)
             is_excessive = previous_role is Role.EXCESS or role in _DEGREE_ROLES
+            has_scare_quotes = previous_role is Role.QUOTE and next_role is Role.QUOTE
             senses = term.entry.senses
-            is_quoted = previous_role is Role.QUOTE and next_role is Role.QUOTE
-            opinions.append(
-                Opinion(
-                    index,
-                    {None: _IMPLIED_COMPLAINT} | senses if is_excessive else senses,
-                    _WEIGHTS.get(previous_role, 1.0) * _CLAUSE_WEIGHTS.get(clause.opener, 1.0),
-                    previous_role is Role.DIMINISHER,
-                    index <= negation_end,
-                    is_excessive,
-                    is_counterfactual or is_quoted,
-                    is_hedged,
-                )
+            opinion = Opinion(
+                index,
+                senses={None: _IMPLIED_COMPLAINT} | senses if is_excessive else senses,
+                weight=_WEIGHTS.get(previous_role, 1.0) * _WEIGHTS.get(clause.opener, 1.0),
+                is_diminished=previous_role is Role.DIMINISHER,
+                is_negated=index <= negation_end,
+                is_excessive=is_excessive,
+                is_counterfactual=is_counterfactual or has_scare_quotes,
+                is_hedged=is_hedged,
             )
+            opinions.append(opinion)
+            # An opinion consumes the negation, except in a list: "not fresh or tasty".
             if None in senses and next_role not in (Role.ALTERNATIVE, Role.OPINION):
                 negation_end = -1
     return opinions
@@ -100,7 +107,7 @@ def _is_elliptical(terms: list[Term], index: int) -> bool:
 
 def _implies_complaint(terms: list[Term], index: int) -> bool:
     """Return whether a degree word makes a complaint of an unknown word: "was a bit scatty"."""
-    next_role = terms[index + 1].role if index + 1 < len(terms) else None
+    next_role = get_role(terms, index + 1)
     if terms[index].role is Role.EXCESS:
         return next_role in (Role.NEUTRAL, Role.NOUN, Role.MODIFIER)
     is_predicate = index > 0 and terms[index - 1].role is Role.COPULA

@@ -44,8 +44,15 @@ def find_terms(text: str) -> list[Term]:
     for term in _match_phrases(tokens):
         if term.role is Role.NOUN and term.topic in MENU_TOPICS:
             _merge_modifiers(terms, term)
+            if terms and terms[-1].role is Role.NOUN and _is_possessive(text, terms[-1]):
+                terms[-1].role = Role.DETERMINER  # "the chef's risotto"
         terms.append(term)
     return terms
+
+
+def get_role(terms: list[Term], index: int) -> Role | None:
+    """Return the role at `index`, or None past the end of `terms`."""
+    return terms[index].role if index < len(terms) else None
 
 
 def _match_phrases(tokens: list[Token]) -> list[Term]:
@@ -67,6 +74,10 @@ def _match_phrases(tokens: list[Token]) -> list[Term]:
         terms.append(Term(entry.role, entry, phrase, start, end, entry.spelling))
         index = last_index + 1
     return terms
+
+
+def _is_possessive(text: str, term: Term) -> bool:
+    return text[term.start : term.end].lower().endswith(("'s", "’s"))
 
 
 def _merge_modifiers(terms: list[Term], noun: Term) -> None:

@@ -1,0 +1,36 @@
+import pytest
+
+from dinewick.analysis.topics.entries import Entry, Role, Sense
+from dinewick.analysis.topics.lexicon import Lexicon
+
+
+@pytest.fixture
+def lexicon():
+    return Lexicon(
+        {
+            "macros": {"be": "is|was"},
+            "spellings": {},
+            "typos": {"words": ""},
+            "comparatives": {"words": "", "negators": ""},
+        }
+    )
+
+
+def test_expands_groups_and_macros(lexicon):
+    phrases = lexicon.expand_phrases("fine, {be} (very|) good")
+
+    assert list(phrases) == ["fine", "is very good", "is good", "was very good", "was good"]
+
+
+def test_rejects_a_phrase_with_two_roles(lexicon):
+    lexicon.add_entry("jerk", Entry(Role.MODIFIER))
+
+    with pytest.raises(ValueError, match="'jerk' is both"):
+        lexicon.add_entry("jerk", Entry(Role.OPINION))
+
+
+def test_rejects_a_phrase_with_two_senses_for_one_class(lexicon):
+    lexicon.add_entry("cold", Entry(Role.OPINION, senses={"drink": Sense(None, 1)}))
+
+    with pytest.raises(ValueError, match="two senses for class 'drink'"):
+        lexicon.add_entry("cold", Entry(Role.OPINION, senses={"drink": Sense(None, -1)}))

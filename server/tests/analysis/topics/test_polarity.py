@@ -1,0 +1,88 @@
+import pytest
+
+from tests.analysis.topics.helpers import extract_pairs
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "The pasta was not good.",
+        "I did not like the pasta.",
+        "We didn't really enjoy the pasta.",
+        "The pasta was far from fresh.",
+        "The pasta was not fresh or tasty.",
+    ],
+)
+def test_negated_praise_is_a_complaint(text):
+    assert extract_pairs(text) == {("food", "improve")}
+
+
+def test_negated_complaint_about_a_noun_is_praise():
+    assert extract_pairs("The pasta was not bad.") == {("food", "praise")}
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["The staff couldn't have been more helpful.", "I have never met such friendly staff."],
+)
+def test_negator_with_a_comparative_is_praise(text):
+    assert extract_pairs(text) == {("service", "praise")}
+
+
+def test_negation_ends_with_its_clause():
+    assert extract_pairs("We hadn't been before, great pasta.") == {("food", "praise")}
+
+
+def test_negation_without_a_predicate_is_a_complaint():
+    assert extract_pairs("The wine was good but the pasta was not.") == {
+        ("drinks", "praise"),
+        ("food", "improve"),
+    }
+
+
+@pytest.mark.parametrize("text", ["The sauce was too creamy.", "The sauce was a bit vinegarish."])
+def test_degree_word_implies_a_complaint(text):
+    assert extract_pairs(text) == {("food", "improve")}
+
+
+def test_firm_complaint_after_a_contrast_outweighs_praise():
+    assert extract_pairs("The burger was tasty but cold.") == {("food", "improve")}
+
+
+def test_quoted_praise_is_a_complaint():
+    assert extract_pairs("The “fresh” fish.", stars=2) == {("food", "improve")}
+
+
+@pytest.mark.parametrize(("stars", "expected"), [(5, set()), (3, {("noise", "improve")})])
+def test_stars_decide_a_dismissed_complaint(stars, expected):
+    assert extract_pairs("A bit noisy, but who cares.", stars) == expected
+
+
+@pytest.mark.parametrize(
+    ("stars", "expected"),
+    [(5, {("food", "praise")}), (3, set()), (1, {("food", "improve")})],
+)
+def test_stars_decide_a_dish_without_an_opinion(stars, expected):
+    assert extract_pairs("That lasagne!", stars) == expected
+
+
+def test_explicit_complaint_survives_five_stars():
+    assert extract_pairs("The music was deafening.", stars=5) == {("noise", "improve")}
+
+
+def test_low_stars_do_not_blame_a_dish_when_the_review_names_another_cause():
+    assert extract_pairs("We ordered pizza. The waiter was rude.", stars=1) == {
+        ("service", "improve")
+    }
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Great pizza, unlike the soggy stuff at the chains.",
+        "Great pizza despite the reviews about rude staff.",
+        "I thought it would be greasy. Great pizza.",
+    ],
+)
+def test_complaint_that_is_not_the_guests_own_is_ignored(text):
+    assert extract_pairs(text) == {("food", "praise")}
