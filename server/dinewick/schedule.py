@@ -10,6 +10,7 @@ from dinewick.loyalty import tasks as loyalty_tasks
 from dinewick.notifications import tasks as notification_tasks
 from dinewick.reviews import tasks as review_tasks
 from dinewick.reviews.reply_style import tasks as reply_style_tasks
+from dinewick.summaries import tasks as summary_tasks
 
 SCHEDULE: dict[AnyTask, timedelta] = {
     mail.enqueue_overdue_mails: timedelta(seconds=15),
@@ -22,6 +23,7 @@ SCHEDULE: dict[AnyTask, timedelta] = {
     review_tasks.delete_expired_authorizations: timedelta(minutes=15),
     feedback_tasks.enqueue_overdue_photo_jobs: timedelta(seconds=15),
     feedback_tasks.delete_orphan_uploads: timedelta(hours=1),
+    summary_tasks.enqueue_due_summaries: timedelta(minutes=1),
 }
 BULK_TASKS: list[AnyTask] = [
     mail.send_mail,
@@ -29,6 +31,7 @@ BULK_TASKS: list[AnyTask] = [
     notification_tasks.send_push,
     loyalty_tasks.process_update_batch,
     review_tasks.sync_location,
+    summary_tasks.send_weekly_summary,
     reply_style_tasks.refresh_suggestions,
     feedback_tasks.run_photo_job,
     feedback_tasks.delete_orphan_uploads,

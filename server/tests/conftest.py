@@ -29,6 +29,7 @@ pytest_plugins = [
     "tests.reputation.fixtures",
     "tests.feedback.fixtures",
     "tests.reviews.fixtures",
+    "tests.summaries.fixtures",
 ]
 
 PUBLIC_BASE_URL = "http://dinewick.test"

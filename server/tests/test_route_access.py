@@ -46,6 +46,7 @@ RESOURCE_FIXTURES = {
     "event_id": "stamp_event",
     "peer_id": "peer",
     "review_id": "review",
+    "summary_id": "weekly_summary",
 }
 
 

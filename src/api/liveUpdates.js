@@ -6,10 +6,12 @@ import { googleConnectionKeys } from './googleConnection';
 import { memberKeys } from './member';
 import { reviewKeys } from './reviews';
 import { teamKeys } from './team';
+import { weeklySummaryKeys } from './weeklySummaries';
 
 /** For each `resource` of a `change` event, the query keys that it makes stale. */
 const STALE_KEYS_BY_RESOURCE = {
   membership: ({ locationId }) => [memberKeys.all, teamKeys.list(locationId)],
+  weekly_summary: ({ locationId }) => [weeklySummaryKeys.detail(locationId)],
   google_connection: ({ locationId }) => [
     googleConnectionKeys.detail(locationId),
     reviewKeys.all(locationId),

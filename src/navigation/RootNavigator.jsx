@@ -11,6 +11,7 @@ import { ReviewDetailScreen } from '../screens/ReviewDetail';
 import { SettingsScreen } from '../screens/Settings';
 import { SignInScreen } from '../screens/SignIn';
 import { TeamScreen } from '../screens/Team';
+import { WeeklySummaryScreen } from '../screens/WeeklySummary';
 import { useCurrentLocation, useMember } from '../session';
 import { useTheme } from '../theme';
 import { LocationScope } from './LocationScope';
@@ -49,6 +50,7 @@ export function RootNavigator() {
               <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
               <Stack.Screen name="ReplyEditor" component={ReplyEditorScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="WeeklySummary" component={WeeklySummaryScreen} />
             </Stack.Group>
           )}
           {location?.isOwner && (

@@ -12,6 +12,7 @@ from dev.fakes.google import FakeGoogle, create_google_app
 from dev.fakes.serving import serve_wsgi_app
 from dev.seed.reputation import seed_peers
 from dev.seed.reviews import build_reviews
+from dev.seed.summaries import seed_weekly_summary
 from dinewick.accounts.models import Member, Role
 from dinewick.analysis import Tone
 from dinewick.core.clock import get_current_time
@@ -45,6 +46,8 @@ def seed_database(google_state_file: Path) -> None:
         _import_reviews(google, wharf, "3 Wharf Road, London", None)
     google.save_state()
     seed_peers(riverside, old_town)
+    for location in (riverside, old_town):
+        seed_weekly_summary(location)
     db.session.commit()
 
 

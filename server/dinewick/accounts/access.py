@@ -27,9 +27,9 @@ def init_authentication(app: Flask) -> None:
     login_manager.request_loader(_load_member)
 
 
-def create_member_blueprint(name: str, import_name: str) -> Blueprint:
+def create_member_blueprint(name: str, import_name: str, **options: str) -> Blueprint:
     """Return an API blueprint on which every route requires a session token."""
-    blueprint = Blueprint(name, import_name)
+    blueprint = Blueprint(name, import_name, **options)
     blueprint.before_request(_require_session)
     return blueprint
 

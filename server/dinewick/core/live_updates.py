@@ -20,6 +20,7 @@ class Resource(StrEnum):
     MEMBERSHIP = "membership"
     GOOGLE_CONNECTION = "google_connection"
     REVIEW = "review"
+    WEEKLY_SUMMARY = "weekly_summary"
     CARD = "card"
     HOLDER = "holder"
     CARD_UPDATE = "card_update"

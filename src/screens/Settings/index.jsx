@@ -25,6 +25,12 @@ export function SettingsScreen() {
           title={location.name}
           subtitle={ROLE_LABELS[location.role]}
         />
+        <ListRow
+          icon="calendar-outline"
+          title="Last week"
+          subtitle="Reviews, cases and stamps in one summary"
+          onPress={() => navigation.navigate('WeeklySummary')}
+        />
         {location.isOwner && (
           <ListRow
             icon="people-outline"

@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useApi } from './ApiProvider';
+import { buildLocationKey } from './queryKeys';
+
+/** @typedef {import('./schema').components['schemas']['WeeklySummary']} WeeklySummary */
+
+export const weeklySummaryKeys = {
+  detail: (locationId, summaryId = 'latest') =>
+    buildLocationKey(locationId, 'weekly-summary', summaryId),
+};
+
+/**
+ * Without `summaryId`, the location's latest summary, which is null before its first Monday.
+ *
+ * @returns {import('@tanstack/react-query').UseQueryResult<WeeklySummary | null>}
+ */
+export function useWeeklySummary(locationId, summaryId) {
+  const api = useApi();
+  return useQuery({
+    queryKey: weeklySummaryKeys.detail(locationId, summaryId),
+    queryFn: async ({ signal }) =>
+      summaryId
+        ? api.get(`/weekly-summaries/${summaryId}`, { signal })
+        : (await api.get(`/locations/${locationId}/weekly-summary`, { signal })).summary,
+  });
+}
