@@ -60,6 +60,7 @@ class SentenceEvidence:
     sentence: Sentence
     last_groups: list[NounGroup]
     """The nouns to which a pronoun in the next clause can refer."""
+    clause_groups: list[list[NounGroup]] = field(default_factory=list)
     items: dict[tuple[Topic, Term | None], Evidence] = field(default_factory=dict)
     attached_nouns: set[Term] = field(default_factory=set)
     general_score: float = 0.0
@@ -74,6 +75,7 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
     opinions: list[Opinion] = []
     for clause in sentence.clauses:
         groups = find_noun_groups(clause)
+        result.clause_groups.append(groups)
         antecedent = find_antecedent(clause, groups, result.last_groups)
         if clause.opener is Role.CONTRAST:
             contrast_start = clause.terms[0].start

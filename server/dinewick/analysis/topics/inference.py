@@ -2,9 +2,9 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.topics.attachment import find_noun_groups
 from dinewick.analysis.topics.clauses import Clause
 from dinewick.analysis.topics.entries import MENU_TOPICS, Role
 from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence
@@ -12,6 +12,14 @@ from dinewick.analysis.topics.terms import Term
 
 _NEGATIVE_MARKERS = frozenset({Role.NEGATOR, Role.COUNTERFACTUAL, Role.COMPARISON})
 _FIRST_PERSON = frozenset({"i", "me", "my", "we", "us", "our"})
+
+
+class _Candidate(NamedTuple):
+    noun: Term
+    topic: Topic
+    clause: Clause
+    is_incidental: bool
+    """True if the clause only reports the noun: "ordered the soup", "sat on the terrace"."""
 
 
 @dataclass(slots=True)
@@ -30,37 +38,42 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
     has_complaint = any(item.score < 0 for result in sentences for item in result.items.values())
     attached_nouns = {noun for result in sentences for noun in result.attached_nouns}
     for result in sentences:
-        clauses = result.sentence.clauses
-        context = _Context(
-            stars,
-            has_complaint,
-            result.general_score,
-            topic_score=sum(item.score for item in result.items.values()),
-            is_anecdote=any(term.phrase in _FIRST_PERSON for c in clauses for term in c.terms),
-        )
+        candidates = [item for item in _find_candidates(result) if item.noun not in attached_nouns]
+        if not candidates:
+            continue
+        context = _build_context(result, stars, has_complaint)
         covered_topics = {topic for topic, _ in result.items}
-        for clause in clauses:
-            for noun, topic, is_incidental in _find_inferable_nouns(clause):
-                if topic in covered_topics or noun in attached_nouns:
+        for noun, topic, clause, is_incidental in candidates:
+            if topic in MENU_TOPICS:
+                score = _infer_dish_score(context, clause, is_incidental)
+            else:
+                score = _infer_topic_score(context, clause, topic, is_incidental)
+            if topic not in covered_topics and (score > 0 or (score < 0 and stars not in (4, 5))):
+                covered_topics.add(topic)
+                yield Evidence(topic, noun, clause.terms[0].start, clause.terms[-1].end, score)
+
+
+def _find_candidates(result: SentenceEvidence) -> Iterator[_Candidate]:
+    for clause, groups in zip(result.sentence.clauses, result.clause_groups, strict=True):
+        for group in groups:
+            for noun in group.nouns:
+                noun_class = noun.entry.noun_class
+                if not (noun_class and noun_class.topic and noun_class.is_inferable):
                     continue
-                if topic in MENU_TOPICS:
-                    score = _infer_dish_score(context, clause, is_incidental)
-                else:
-                    score = _infer_topic_score(context, clause, topic, is_incidental)
-                if score > 0 or (score < 0 and stars not in (4, 5)):
-                    covered_topics.add(topic)
-                    yield Evidence(topic, noun, clause.terms[0].start, clause.terms[-1].end, score)
+                if Role.ATTRIBUTION not in clause.roles:
+                    is_incidental = group.is_oblique or Role.NARRATION in clause.roles
+                    yield _Candidate(noun, noun_class.topic, clause, is_incidental)
 
 
-def _find_inferable_nouns(clause: Clause) -> Iterator[tuple[Term, Topic, bool]]:
-    """Yield each noun, its topic, and whether it is incidental: "ordered X", "sat on the X"."""
-    if Role.ATTRIBUTION in clause.roles:
-        return
-    for group in find_noun_groups(clause):
-        for noun in group.nouns:
-            noun_class = noun.entry.noun_class
-            if noun_class and noun_class.topic and noun_class.is_inferable:
-                yield noun, noun_class.topic, group.is_oblique or Role.NARRATION in clause.roles
+def _build_context(result: SentenceEvidence, stars: int | None, has_complaint: bool) -> _Context:
+    phrases = [term.phrase for clause in result.sentence.clauses for term in clause.terms]
+    return _Context(
+        stars,
+        has_complaint,
+        result.general_score,
+        topic_score=sum(item.score for item in result.items.values()),
+        is_anecdote=not _FIRST_PERSON.isdisjoint(phrases),
+    )
 
 
 def _infer_dish_score(context: _Context, clause: Clause, is_incidental: bool) -> float:

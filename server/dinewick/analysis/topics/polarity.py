@@ -8,6 +8,7 @@ from dinewick.analysis.topics.lexicon import load_lexicon
 from dinewick.analysis.topics.terms import Term, get_role
 
 _OPINION_ROLES = frozenset({Role.OPINION, Role.VERDICT})
+_INERT_ROLES = frozenset({Role.NEUTRAL, Role.NOUN, Role.DETERMINER, Role.PREPOSITION, Role.PRONOUN})
 _DEGREE_ROLES = frozenset({Role.EXCESS, Role.DIMINISHER})
 _NEGATION_SCOPE_TERMS = 8
 # The factors of the word before an opinion, and of the word that opens its clause.
@@ -58,6 +59,8 @@ def find_opinions(clause: Clause) -> list[Opinion]:
     is_hedged = False
     for index, term in enumerate(terms):
         role = term.role
+        if role in _INERT_ROLES:
+            continue
         if role is Role.NEGATOR and _is_elliptical(terms, index):
             opinions.append(Opinion(index, {None: _IMPLIED_COMPLAINT}))
         elif role is Role.NEGATOR:
