@@ -31,7 +31,3 @@ def register_push_token(session: MemberSession, token: str, platform: Platform) 
         .values(session_id=session.id, **values)
         .on_conflict_do_update(index_elements=[PushToken.session_id], set_=values)
     )
-
-
-def unregister_push_token(session: MemberSession, token: str) -> None:
-    db.session.execute(delete(PushToken).filter_by(session_id=session.id, token=token))

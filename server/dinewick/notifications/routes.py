@@ -7,11 +7,7 @@ from dinewick.accounts.schemas import PrefsSchema
 from dinewick.core.database import db
 from dinewick.gateways.push import Platform
 from dinewick.notifications import push_tokens
-from dinewick.notifications.schemas import (
-    PrefsInputSchema,
-    PushRegistrationInputSchema,
-    PushTokenInputSchema,
-)
+from dinewick.notifications.schemas import PrefsInputSchema, PushTokenInputSchema
 
 blueprint = create_member_blueprint("notifications", __name__)
 
@@ -30,18 +26,9 @@ def update_prefs(changes: dict[str, bool]) -> dict[str, bool]:
 
 
 @blueprint.put("/me/push-token")
-@blueprint.arguments(PushRegistrationInputSchema, as_kwargs=True)
+@blueprint.arguments(PushTokenInputSchema, as_kwargs=True)
 @blueprint.response(204)
 def register_push_token(token: str, platform: Platform) -> None:
     """Send the member's alerts to this device until the session ends."""
     push_tokens.register_push_token(get_current_session(), token, platform)
-    db.session.commit()
-
-
-@blueprint.post("/me/push-token/unregister")
-@blueprint.arguments(PushTokenInputSchema, as_kwargs=True)
-@blueprint.response(204)
-def unregister_push_token(token: str) -> None:
-    """Stop alerts to this device. The token is in the body, because URLs are logged."""
-    push_tokens.unregister_push_token(get_current_session(), token)
     db.session.commit()

@@ -14,9 +14,6 @@ class PushTokenInputSchema(Schema):
             validate.Regexp(r"^[A-Za-z0-9_:-]+$", error="This is not an APNs or FCM token"),
         ],
     )
-
-
-class PushRegistrationInputSchema(PushTokenInputSchema):
     platform = fields.Enum(Platform, by_value=True, required=True)
 
 

@@ -23,7 +23,8 @@ class ReviewAlerter:
         if len(other_reviews) >= MIN_BATCH_SIZE and not self._has_queued_batch:
             self._has_queued_batch = True
             queue_alert(self._location.id, self._build_batch_alert(other_reviews, has_more_pages))
-        for review in sorted(arrivals, key=lambda review: review.created_at):
+        # The lowest rating goes last, which puts it on top on the phone.
+        for review in sorted(arrivals, key=lambda review: review.stars, reverse=True):
             if review.stars <= MAX_CRITICAL_STARS or not self._has_queued_batch:
                 queue_alert(self._location.id, self._build_review_alert(review))
 

@@ -125,3 +125,32 @@ def test_platform_without_credentials_gets_no_outbox_row(
     commit_alert()
 
     assert rows_session.scalars(select(OutgoingPush)).all() == []
+
+
+def read_alerts(socket):
+    return [payload for name, payload in socket.read_events() if name == "alert"]
+
+
+def test_socket_alert_equals_the_push_data(open_socket, owner, get_owner_pushes, commit_alert):
+    socket = open_socket(owner.token)
+
+    commit_alert()
+
+    [push] = get_owner_pushes()
+    assert read_alerts(socket) == [push.data]
+
+
+def test_socket_alert_needs_no_push_token(open_socket, owner, commit_alert):
+    socket = open_socket(owner.token)
+
+    commit_alert(AlertType.FEEDBACK)
+
+    assert [payload["type"] for payload in read_alerts(socket)] == ["feedback"]
+
+
+def test_socket_of_a_member_whose_toggle_is_off_gets_no_alert(open_socket, staff, commit_alert):
+    socket = open_socket(staff.token)
+
+    commit_alert()
+
+    assert read_alerts(socket) == []
