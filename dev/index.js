@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo';
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -6,6 +6,7 @@ import { App } from '../src/App';
 import { createServices } from '../src/services/createServices';
 import { browserExternalLinks } from './browserExternalLinks';
 import { browserNetworkStatus } from './browserNetworkStatus';
+import { FakePushGateway } from './FakePushGateway';
 
 const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
@@ -23,9 +24,16 @@ const browserServices = {
   networkStatus: browserNetworkStatus,
 };
 
+/** The end-to-end tests and the debugger's console reach the fake through these globals. */
+function createFakePushGateway(api) {
+  globalThis.DINEWICK_PUSH_GATEWAY = new FakePushGateway(api, globalThis.DINEWICK_PUSH_OPTIONS);
+  return globalThis.DINEWICK_PUSH_GATEWAY;
+}
+
 const services = {
   ...createServices(process.env.EXPO_PUBLIC_API_URL || getDevelopmentApiUrl()),
   ...(isBrowser && browserServices),
+  ...((isBrowser || isRunningInExpoGo()) && { createPushGateway: createFakePushGateway }),
 };
 
 registerRootComponent(() => <App services={services} />);

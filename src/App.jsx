@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider, ToastHost } from './components';
+import { PendingLinkProvider } from './navigation/links/PendingLinkProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/Crash';
 import { ServicesContext } from './services/ServicesContext';
@@ -27,11 +28,13 @@ export function App({ services }) {
         <ThemeProvider>
           <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
             <ServicesContext value={services}>
-              <SessionProvider>
-                <ConfirmProvider>
-                  <RootNavigator />
-                </ConfirmProvider>
-              </SessionProvider>
+              <PendingLinkProvider>
+                <SessionProvider>
+                  <ConfirmProvider>
+                    <RootNavigator />
+                  </ConfirmProvider>
+                </SessionProvider>
+              </PendingLinkProvider>
             </ServicesContext>
           </ErrorBoundary>
           <ToastHost />

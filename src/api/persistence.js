@@ -60,7 +60,8 @@ export function createPersistOptions(memberId, isSessionActive) {
     buster: CACHE_VERSION,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state }) => state.data !== undefined && !state.error?.isGone,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && !state.error?.isGone && !meta?.isTransient,
     },
   };
 }

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
 
 import { ForgotPasswordScreen } from '../screens/ForgotPassword';
 import { InviteMemberScreen } from '../screens/InviteMember';
@@ -12,8 +13,11 @@ import { SettingsScreen } from '../screens/Settings';
 import { SignInScreen } from '../screens/SignIn';
 import { TeamScreen } from '../screens/Team';
 import { WeeklySummaryScreen } from '../screens/WeeklySummary';
-import { useCurrentLocation, useMember } from '../session';
+import { useCurrentLocation, useMember, usePushRegistration } from '../session';
 import { useTheme } from '../theme';
+import { useAlerts } from './alerts/useAlerts';
+import { OpenLinkScreen } from './links/OpenLinkScreen';
+import { LocationOverlays } from './LocationOverlays';
 import { LocationScope } from './LocationScope';
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
@@ -27,14 +31,18 @@ export function RootNavigator() {
   const theme = useTheme();
   const member = useMember();
   const location = useCurrentLocation();
+  const [isReady, setIsReady] = useState(false);
   useRevokedLocationNotice();
+  usePushRegistration();
+  useAlerts();
+
+  function handleReady() {
+    setIsReady(true);
+    SplashScreen.hide();
+  }
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme.navigation}
-      onReady={() => SplashScreen.hide()}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme.navigation} onReady={handleReady}>
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {!member && (
@@ -45,6 +53,13 @@ export function RootNavigator() {
           )}
           {member && !location && <Stack.Screen name="NoLocation" component={NoLocationScreen} />}
           {location && <Stack.Screen name="Tabs" component={TabNavigator} />}
+          {location && (
+            <Stack.Screen
+              name="OpenLink"
+              component={OpenLinkScreen}
+              options={{ animation: 'none' }}
+            />
+          )}
           {location && (
             <Stack.Group screenLayout={renderLocationScope}>
               <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
@@ -60,6 +75,7 @@ export function RootNavigator() {
             </Stack.Group>
           )}
         </Stack.Navigator>
+        {isReady && location && <LocationOverlays />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

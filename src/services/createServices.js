@@ -1,8 +1,11 @@
 import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
 import { Share } from 'react-native';
 import { io } from 'socket.io-client';
 
+import { incomingLinks } from './incomingLinks';
 import { networkStatus } from './networkStatus';
+import { PushGateway } from './PushGateway';
 
 /** Builds the real implementations of everything that `App` takes as `services`. */
 export function createServices(apiUrl) {
@@ -13,6 +16,8 @@ export function createServices(apiUrl) {
     externalLinks: { openUrl: Linking.openURL, openSettings: Linking.openSettings },
     // Android shares only `message`.
     sharing: { shareUrl: (url) => Share.share({ message: url }) },
+    incomingLinks,
+    createPushGateway: (api) => new PushGateway(api, Notifications),
     createSocket: (token) =>
       io(apiUrl, { transports: ['websocket'], auth: { token }, autoConnect: false }),
   };

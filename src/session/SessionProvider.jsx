@@ -3,11 +3,22 @@ import PropTypes from 'prop-types';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { ApiProvider } from '../api/ApiProvider';
+import { ApiProvider, useApi } from '../api/ApiProvider';
 import { createQueryClient } from '../api/queryClient';
+import { useServices } from '../services/ServicesContext';
 import { MemberProvider } from './MemberProvider';
+import { PushGatewayContext } from './push';
 import { expireSession } from './session';
 import { createStores, StoresContext } from './stores';
+
+function PushGatewayProvider({ children }) {
+  const { createPushGateway } = useServices();
+  const api = useApi();
+  const [pushGateway] = useState(() => createPushGateway(api));
+  return <PushGatewayContext value={pushGateway}>{children}</PushGatewayContext>;
+}
+
+PushGatewayProvider.propTypes = { children: PropTypes.node };
 
 /** Restores the stored session, then provides the API client and the member's query cache. */
 export function SessionProvider({ children }) {
@@ -31,13 +42,15 @@ export function SessionProvider({ children }) {
   return (
     <StoresContext value={stores}>
       <ApiProvider getToken={getToken} onUnauthorized={handleUnauthorized}>
-        {session ? (
-          <MemberProvider key={session.token} session={session}>
-            {children}
-          </MemberProvider>
-        ) : (
-          <QueryClientProvider client={signedOutQueryClient}>{children}</QueryClientProvider>
-        )}
+        <PushGatewayProvider>
+          {session ? (
+            <MemberProvider key={session.token} session={session}>
+              {children}
+            </MemberProvider>
+          ) : (
+            <QueryClientProvider client={signedOutQueryClient}>{children}</QueryClientProvider>
+          )}
+        </PushGatewayProvider>
       </ApiProvider>
     </StoresContext>
   );

@@ -21,6 +21,9 @@ export function createStores() {
       session: null,
       expiredEmail: null,
       locationIdByMember: {},
+      // The device's token, from its registration until it is unregistered.
+      pushToken: null,
+      isPushPromptAnswered: false,
     }),
     // Separate, so that a keystroke does not rewrite the token.
     draftStore: createPersistedStore('drafts', { draftsByMember: {} }),

@@ -35,6 +35,11 @@ export function createFakeServer({
   api.onGet('/me/counts').reply(() => [200, { items: server.counts }]);
   api.onPost('/auth/login').reply(() => [200, { token: 'token-2', member: server.member }]);
   api.onPost('/auth/logout').reply(204);
+  api.onPut('/me/push-token').reply(204);
+  api.onPatch('/me/prefs').reply(({ data }) => {
+    server.member = { ...server.member, prefs: { ...server.member.prefs, ...JSON.parse(data) } };
+    return [200, server.member.prefs];
+  });
   api.onPost(/\/read$/).reply(204);
 
   for (const { id: locationId } of member.locations) {

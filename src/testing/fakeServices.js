@@ -1,3 +1,5 @@
+import { PushGateway } from '../services/PushGateway';
+
 class FakeSocket {
   listeners = [];
 
@@ -42,8 +44,22 @@ class FakeNetworkStatus {
   }
 }
 
+class FakeIncomingLinks {
+  constructor(initialUrl) {
+    this.initialUrl = initialUrl;
+  }
+
+  subscribe(listener) {
+    this.openUrl = listener;
+    if (this.initialUrl) {
+      listener(this.initialUrl);
+    }
+    return () => {};
+  }
+}
+
 /** The fake counterpart of `createServices`. Requests fail while the device or `server` is offline. */
-export function createFakeServices(server, isOnline) {
+export function createFakeServices(server, { isOnline, notifications, initialUrl }) {
   const socket = new FakeSocket();
   const networkStatus = new FakeNetworkStatus(isOnline);
   const sendRequest = server.api.adapter();
@@ -56,6 +72,8 @@ export function createFakeServices(server, isOnline) {
     networkStatus,
     externalLinks: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     sharing: { shareUrl: jest.fn(async () => {}) },
+    incomingLinks: new FakeIncomingLinks(initialUrl),
+    createPushGateway: (api) => new PushGateway(api, notifications),
     createSocket: () => socket,
   };
 }

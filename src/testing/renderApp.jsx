@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
 
@@ -12,14 +13,24 @@ async function storeSession(member) {
   await AsyncStorage.setItem('dinewick.session', JSON.stringify({ state, version: 0 }));
 }
 
-async function startApp({ server, isOnline = true, services: serviceOverrides }) {
-  const services = { ...createFakeServices(server, isOnline), ...serviceOverrides };
+async function startApp({
+  server,
+  isOnline = true,
+  notifications = createFakeNotifications(),
+  initialUrl,
+  services: serviceOverrides,
+}) {
+  const services = {
+    ...createFakeServices(server, { isOnline, notifications, initialUrl }),
+    ...serviceOverrides,
+  };
   render(<App services={services} />);
   await screen.findAllByRole('heading');
 
   return {
     server,
     services,
+    notifications,
     setOnline: (isConnected) => act(async () => services.networkStatus.setConnected(isConnected)),
     /** Delivers a socket event, such as `('change', {locationId, resource, id})`. */
     receiveEvent: (eventName, payload) =>
@@ -28,7 +39,7 @@ async function startApp({ server, isOnline = true, services: serviceOverrides })
     async restart(options) {
       await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_THROTTLE_MS));
       screen.unmount();
-      return startApp({ server, services: serviceOverrides, ...options });
+      return startApp({ server, notifications, services: serviceOverrides, ...options });
     },
   };
 }

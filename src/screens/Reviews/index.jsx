@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useGoogleConnection } from '../../api/googleConnection';
@@ -35,7 +36,7 @@ const IMPORTING_EMPTY_STATE = {
 
 export function ReviewsScreen() {
   const location = useCurrentLocation();
-  const [filter, setFilter] = useState('all');
+  const [filter, setFilter] = useState(useRoute().params?.filter ?? 'all');
   const reviewsQuery = useReviews(location.id, { filter });
   const counts = useLocationCounts(location.id);
   const connectionStatus = useGoogleConnection(location.id).data?.status ?? 'connected';

@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { Avatar, ListCard, ListRow, Screen, Text } from '../../components';
 import { useCurrentLocation, useMember } from '../../session';
 import { ROLE_LABELS } from '../../utils/roles';
+import { NotificationSettings } from './NotificationSettings';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
@@ -19,6 +20,7 @@ export function SettingsScreen() {
           subtitle={member.email}
         />
       </ListCard>
+      <NotificationSettings />
       <ListCard label="This location">
         <ListRow
           icon="storefront-outline"

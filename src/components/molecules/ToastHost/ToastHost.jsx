@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { TONES } from '../../../theme';
 import { Button } from '../../atoms/Button/Button';
+import { Icon } from '../../atoms/Icon/Icon';
 import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
@@ -15,15 +16,19 @@ const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
 
 /**
+ * `action` adds a button. `onPress` makes the whole toast one, and `detail` is a second line.
+ *
  * @param {string} message
- * @param {{tone?: keyof TONES, action?: {label: string, onPress: () => void}}} [options]
+ * @param {{tone?: keyof TONES, icon?: string, detail?: string, onPress?: () => void,
+ *   action?: {label: string, onPress: () => void}}} [options]
  */
-export function showToast(message, { tone = 'success', action } = {}) {
-  AccessibilityInfo.announceForAccessibility(message);
+export function showToast(message, { tone = 'success', ...options } = {}) {
+  const spokenText = [message, options.detail].filter(Boolean).join(', ');
+  AccessibilityInfo.announceForAccessibility(spokenText);
   Toast.show({
     type: 'message',
-    props: { message, tone, action },
-    visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    props: { message, spokenText, tone, ...options },
+    visibilityTime: options.action || options.onPress ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
 }
 
@@ -31,28 +36,62 @@ export function showErrorToast(error) {
   showToast(error.message, { tone: 'error' });
 }
 
-function ToastCard({ message, tone, action }) {
+function ToastCard({
+  message,
+  spokenText,
+  tone,
+  icon = TONES[tone].icon,
+  detail,
+  action,
+  onPress,
+}) {
   const styles = useStyles();
 
-  function handleAction() {
+  function hideAndCall(callback) {
     Toast.hide();
-    action.onPress();
+    callback();
   }
 
+  const content = (
+    <>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.message}>
+        <Text variant="label">{message}</Text>
+        {detail && <Text variant="caption">{detail}</Text>}
+      </View>
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Pressable
+        role="button"
+        aria-label={spokenText}
+        onPress={() => hideAndCall(onPress)}
+        style={({ pressed }) => [styles.toast, pressed && styles.pressed]}
+      >
+        {content}
+        <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
+      </Pressable>
+    );
+  }
   return (
     <View style={styles.toast}>
-      <IconTile icon={TONES[tone].icon} tone={tone} />
-      <Text variant="label" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="text" label={action.label} onPress={handleAction} />}
+      {content}
+      {action && (
+        <Button variant="text" label={action.label} onPress={() => hideAndCall(action.onPress)} />
+      )}
     </View>
   );
 }
 
 ToastCard.propTypes = {
   message: PropTypes.string.isRequired,
+  spokenText: PropTypes.string.isRequired,
   tone: PropTypes.oneOf(Object.keys(TONES)).isRequired,
+  icon: PropTypes.string,
+  detail: PropTypes.string,
+  onPress: PropTypes.func,
   action: PropTypes.shape({ label: PropTypes.string, onPress: PropTypes.func }),
 };
 

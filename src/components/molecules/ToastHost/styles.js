@@ -13,5 +13,6 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px -8px ${colors.backdrop}`,
   },
+  pressed: { backgroundColor: colors.background },
   message: { flex: 1 },
 }));

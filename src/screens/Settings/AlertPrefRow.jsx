@@ -1,0 +1,45 @@
+import PropTypes from 'prop-types';
+import { Switch } from 'react-native-paper';
+
+import { useUpdatePref } from '../../api/notifications';
+import { ListRow, showErrorToast } from '../../components';
+import { useMember } from '../../session';
+import { useIsOnline } from '../../utils/useIsOnline';
+
+export function AlertPrefRow({ name, icon, title, subtitle }) {
+  const { prefs } = useMember();
+  const isOnline = useIsOnline();
+  const updatePref = useUpdatePref(name, { onError: showErrorToast });
+  const isOn = updatePref.isPending ? updatePref.variables : prefs[name];
+  const togglePref = () => updatePref.mutate(!isOn);
+
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <Switch
+          accessibilityLabel={title}
+          accessibilityState={{ disabled: !isOnline }}
+          value={isOn}
+          disabled={!isOnline}
+          onValueChange={togglePref}
+        />
+      }
+      // The row enlarges the switch's touch target. Screen readers use the switch itself.
+      onPress={isOnline ? togglePref : undefined}
+      role="none"
+      aria-label={undefined}
+      accessible={false}
+      focusable={false}
+    />
+  );
+}
+
+AlertPrefRow.propTypes = {
+  name: PropTypes.string.isRequired,
+  icon: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string.isRequired,
+};
