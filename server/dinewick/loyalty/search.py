@@ -93,7 +93,7 @@ def _search_names(location_id: UUID, name: str, cursor: str | None, limit: int) 
 
 def _match_prefix(column: InstrumentedAttribute[str], prefix: str) -> ColumnElement[bool]:
     """A range instead of LIKE, which a prepared statement cannot serve from an index."""
-    return column.between(prefix, prefix + chr(sys.maxunicode))
+    return (column >= prefix) & (column < prefix + chr(sys.maxunicode))
 
 
 def _split_words(text: str) -> list[str]:
