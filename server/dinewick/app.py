@@ -24,6 +24,7 @@ from dinewick.core.tasks import init_tasks
 from dinewick.feedback import pages as feedback_pages
 from dinewick.feedback import routes as feedback_routes
 from dinewick.locations import cli as location_cli
+from dinewick.loyalty import card_pages, join_pages
 from dinewick.loyalty import cli as loyalty_cli
 from dinewick.loyalty import routes as loyalty_routes
 from dinewick.notifications import routes as notification_routes
@@ -54,6 +55,8 @@ PAGE_BLUEPRINTS = (
     core_pages.blueprint,
     account_pages.blueprint,
     google_pages.blueprint,
+    join_pages.blueprint,
+    card_pages.blueprint,
     feedback_pages.blueprint,
 )
 COMMAND_GROUPS = (

@@ -10,6 +10,7 @@ from dev import fixtures
 from dev.environment import FAKES_PORT, REPOSITORY_DIRECTORY
 from dev.fakes.google import FakeGoogle, create_google_app
 from dev.fakes.serving import serve_wsgi_app
+from dev.seed.loyalty import seed_loyalty
 from dev.seed.reputation import seed_peers
 from dev.seed.reviews import build_reviews
 from dev.seed.summaries import seed_weekly_summary
@@ -45,6 +46,7 @@ def seed_database(google_state_file: Path) -> None:
         _import_reviews(google, old_town, "48 Town Square, London", "old_town")
         _import_reviews(google, wharf, "3 Wharf Road, London", None)
     google.save_state()
+    seed_loyalty(riverside, old_town)
     seed_peers(riverside, old_town)
     for location in (riverside, old_town):
         seed_weekly_summary(location)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
-from dinewick.core.context import get_settings
+from dinewick.core.context import build_public_url
 from dinewick.core.database import db
 from dinewick.core.errors import NotFoundError
 from dinewick.core.live_updates import Resource, announce_change
@@ -50,8 +50,8 @@ def adjust_counts(location_id: UUID, *, holder_delta: int = 0, recipient_delta: 
 
 
 def build_join_url(location_id: UUID) -> str:
-    return f"{get_settings().public_base_url}/join/{location_id}"
+    return build_public_url("loyalty_join.join_card", location_id=location_id)
 
 
 def build_card_url(token: str) -> str:
-    return f"{get_settings().public_base_url}/cards/{token}/"
+    return build_public_url("loyalty_card.show_card", token=token)

@@ -34,8 +34,9 @@ def lock_holder(holder_id: UUID | None) -> CardHolder:
     return holder
 
 
-def find_holder_by_token(token: str) -> CardHolder | None:
-    return db.session.scalar(select(CardHolder).filter_by(token_hash=hash_token(token)))
+def find_holder_by_token(token: str, *, lock: bool = False) -> CardHolder | None:
+    statement = select(CardHolder).filter_by(token_hash=hash_token(token))
+    return db.session.scalar(statement.with_for_update(key_share=True) if lock else statement)
 
 
 def create_holder(location_id: UUID, name: str, email: str | None, token: str) -> CardHolder | None:

@@ -28,6 +28,22 @@ def get_balance(client, holder):
     return body["stamps"], body["rewardsAvailable"]
 
 
+def get_events(client, holder):
+    return client.get(f"/holders/{holder.id}/events").json["items"]
+
+
+def get_card(client, location):
+    return client.get(f"/locations/{location.id}/card").json["card"]
+
+
+def get_error(response):
+    return response.status_code, response.json["code"]
+
+
+def post_update(client, location, title="New menu", body="Come and try it."):
+    return client.post(f"/locations/{location.id}/updates", json={"title": title, "body": body})
+
+
 @pytest.fixture
 def save_card(app, location):
     def save(stamps_required=10, reward_name="Free pizza", location_id=location.id):
@@ -68,3 +84,22 @@ def holder(create_holder):
 @pytest.fixture
 def stamp_event(owner, holder):
     return rows_session.get(StampEvent, post_stamps(owner, holder).json["event"]["id"])
+
+
+@pytest.fixture
+def web_push(app, fake_servers):
+    return fake_servers.fakes.web_push
+
+
+@pytest.fixture
+def subscribe(client, web_push, fake_servers):
+    """Return a function that turns a holder's notifications on and returns the endpoint."""
+
+    def save_subscription(holder):
+        subscription = web_push.create_subscription(fake_servers.base_url)
+        keys = {"p256dh": subscription.p256dh, "auth": subscription.auth}
+        body = {"endpoint": subscription.endpoint, "expirationTime": None, "keys": keys}
+        assert client.put(f"{holder.path}subscription", json=body).status_code == 204
+        return subscription.endpoint
+
+    return save_subscription
