@@ -1,4 +1,4 @@
-"""The development entry point for `flask -A dev.app` and `celery -A dev.app`."""
+"""The development entry point for `flask -A dev.app` and `celery -A dev.app:celery`."""
 
 from dataclasses import replace
 

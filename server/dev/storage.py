@@ -18,10 +18,14 @@ def create_database(settings: Settings) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
 
-def delete_storage(settings: Settings) -> None:
+def drop_database(settings: Settings) -> None:
     with _connect_to_server(settings) as connection:
         name = sql.Identifier(_get_database_name(settings))
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def delete_storage(settings: Settings) -> None:
+    drop_database(settings)
     delete_redis_keys(settings)
     shutil.rmtree(get_state_directory(settings), ignore_errors=True)
 

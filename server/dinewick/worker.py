@@ -6,8 +6,9 @@ from dinewick.core.logs import configure_logging
 from dinewick.core.settings import load_settings
 from dinewick.core.tasks import celery
 
-__all__ = ["app", "celery"]
+__all__ = ["application", "celery"]
 
 configure_logging()
 _settings = load_settings()
-app = create_app(_settings, build_gateways(_settings))
+# Not named `app`, which `celery -A` would take for the Celery instance.
+application = create_app(_settings, build_gateways(_settings))

@@ -1,7 +1,9 @@
 """Socket.IO events. They name what changed and carry no content; the app refetches."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
@@ -44,6 +46,17 @@ def init_live_updates(app: Flask, settings: Settings) -> None:
     app.extensions["socket_emitter"] = RedisManager(
         settings.redis_url, channel=channel, write_only=True, redis_options=REDIS_TIMEOUTS
     )
+    app.wsgi_app = _disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+
+
+def _disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """WebSocket compression costs about 80 kB of memory per socket, for events of 150 bytes."""
+
+    def call_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return call_app
 
 
 def get_location_room(location_id: UUID) -> str:
