@@ -1,4 +1,4 @@
-"""The OAuth consent page and the token and revoke endpoints. Any client id is accepted."""
+"""The OAuth consent page and the token endpoint. Any client id is accepted."""
 
 from urllib.parse import urlencode
 
@@ -80,15 +80,5 @@ def create_oauth_blueprint(google: FakeGoogle) -> Blueprint:
                     return build_oauth_error_response(400, "invalid_grant", "Token is revoked.")
                 return build_token_body()
         return build_oauth_error_response(400, "unsupported_grant_type", "Invalid grant_type")
-
-    @blueprint.post("/revoke")
-    def revoke_grant() -> ResponseReturnValue:
-        """As at Google, revoking one token revokes every token of the user."""
-        raise_configured_failure()
-        token = request.values["token"]
-        if token not in google.tokens.refresh_tokens and token not in google.tokens.access_tokens:
-            return build_oauth_error_response(400, "invalid_token", "Token expired or revoked")
-        google.revoke_all_tokens()
-        return {}
 
     return blueprint

@@ -66,7 +66,7 @@ class FakeGoogle(GoogleStore):
                 )
 
     def set_token_failure(self, status: int | None) -> None:
-        """Answer requests to the token and revoke endpoints with HTTP `status`."""
+        """Answer requests to the token endpoint with HTTP `status`."""
         self.token_failure_status = status
 
     def set_response_delay(self, seconds: float) -> None:

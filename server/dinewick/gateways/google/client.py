@@ -1,10 +1,8 @@
 from collections.abc import Callable, Iterator
-from contextlib import suppress
 from functools import partial
 from urllib.parse import quote, urlencode
 
 from dinewick.gateways.google import parsing
-from dinewick.gateways.google.errors import GrantRevokedError
 from dinewick.gateways.google.parsing import JsonObject
 from dinewick.gateways.google.resources import (
     GoogleReply,
@@ -74,16 +72,6 @@ class GoogleClient:
             {"grant_type": "refresh_token", "refresh_token": refresh_token},
             lambda body: parsing.parse_tokens({"refresh_token": refresh_token, **body}),
         )
-
-    def revoke_token(self, token: str) -> None:
-        """Revoke the Google user's whole grant, including the tokens of their other listings.
-
-        A token that is already invalid is not an error.
-        """
-        with suppress(GrantRevokedError):
-            self._transport.send_request(
-                "POST", self._urls.revoke, dict, self._timeout_seconds, data={"token": token}
-            )
 
     def list_listings(self, access_token: str) -> list[Listing]:
         """Return the listings of every account. One that several accounts share appears once."""

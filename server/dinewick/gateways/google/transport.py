@@ -95,7 +95,7 @@ def classify_error(response: httpx.Response) -> errors.GoogleError:
         return errors.QuotaExceededError(message, retry_after_seconds)
     if not response.is_client_error:
         return errors.UnavailableError(message)
-    if is_oauth_error and reason in ("invalid_grant", "invalid_token"):
+    if is_oauth_error and reason == "invalid_grant":
         return errors.GrantRevokedError(message)
     if is_oauth_error:
         return errors.InvalidRequestError(message)

@@ -8,7 +8,6 @@ class GoogleUrls:
 
     authorization: str = "https://accounts.google.com/o/oauth2/v2/auth"
     token: str = "https://oauth2.googleapis.com/token"
-    revoke: str = "https://oauth2.googleapis.com/revoke"
     accounts: str = "https://mybusinessaccountmanagement.googleapis.com/v1"
     business_information: str = "https://mybusinessbusinessinformation.googleapis.com/v1"
     reviews: str = "https://mybusiness.googleapis.com/v4"
@@ -20,7 +19,6 @@ class GoogleUrls:
         return cls(
             authorization=f"{root}/o/oauth2/v2/auth",
             token=f"{root}/token",
-            revoke=f"{root}/revoke",
             accounts=f"{root}/v1",
             business_information=f"{root}/v1",
             reviews=f"{root}/v4",
