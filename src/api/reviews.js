@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  QueryObserver,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from './ApiProvider';
@@ -70,6 +76,31 @@ export function usePrefetchReviews(locationId, rows) {
       });
     }
   }, [api, queryClient, locationId, rows]);
+}
+
+/**
+ * Returns a function that resolves to a posting review once it has another state, or to undefined
+ * if the server refuses it. It keeps waiting after the calling screen has closed.
+ *
+ * @returns {(review: Review) => Promise<Review | undefined>}
+ */
+export function useWaitForPostingResult() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return ({ id, locationId }) =>
+    new Promise((resolve) => {
+      const observer = new QueryObserver(queryClient, {
+        ...buildReviewQuery(api, locationId, id),
+        refetchInterval: POSTING_REFETCH_INTERVAL_MS,
+      });
+      observer.subscribe(({ data, error }) => {
+        const isRefused = error && !error.isUnreachable;
+        if (isRefused || data?.state !== 'posting') {
+          observer.destroy();
+          resolve(isRefused ? undefined : data);
+        }
+      });
+    });
 }
 
 export function useMarkReviewRead(locationId) {

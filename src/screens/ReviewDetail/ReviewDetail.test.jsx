@@ -43,6 +43,18 @@ test('an approved review shows as posting, then published, in the list without a
   expect(await screen.findByRole('button', { name: /^Maya Keller.*Published/ })).toBeOnTheScreen();
 });
 
+test.each([
+  [{ state: 'published', reply: 'Thank you, Maya!' }, 'Your reply to Maya Keller is published'],
+  [FAILED, 'Your reply to Maya Keller wasn’t posted. Open the review to retry.'],
+])('the result of posting is announced after leaving the review (%#)', async (fields, message) => {
+  const { server } = await openReview();
+  await press('Approve & post');
+
+  server.reviews = [buildReview(fields)];
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
 test('a refused approval shows the server’s message', async () => {
   const { server } = await openReview();
   server.api
