@@ -1,4 +1,4 @@
-const { expect, getButton, getText, signIn, test } = require('./support/app');
+const { expect, getButton, getText, openInBrowser, signIn, test } = require('./support/app');
 const {
   addGoogleReview,
   callFakes,
@@ -119,12 +119,10 @@ test('an owner connects Google from the banner', async ({ page }) => {
   const location = await createLocation({ name, reviews: [MAYA_REVIEW], isConnected: false });
   await signIn(page, await createMember([location]));
 
-  await getButton(page, 'Connect').click();
-  await getButton(page, 'Allow').click();
-  await page.getByLabel(name).check();
-  await getButton(page, 'Connect this listing').click();
-  await getText(page, 'Google is connected').waitFor();
-  await page.goto(process.env.E2E_APP_URL);
+  const browserPage = await openInBrowser(page, getButton(page, 'Connect'));
+  await getButton(browserPage, 'Allow').click();
+  await browserPage.getByLabel(name).check();
+  await getButton(browserPage, 'Connect this listing').click();
 
   await expect(getButton(page, /^Maya Keller/)).toBeVisible();
 });

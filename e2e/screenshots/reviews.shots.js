@@ -1,5 +1,5 @@
 const [ownerAccount] = require('../../dev/accounts.json');
-const { getButton, getText, signIn, switchLocation } = require('../support/app');
+const { getButton, getText, openInBrowser, signIn, switchLocation } = require('../support/app');
 const { createLocation, createMember, setGoogleReplyFailure } = require('../support/backend');
 const { defineTour } = require('./capture');
 
@@ -95,8 +95,8 @@ defineTour('connecting Google', async ({ page, capture }) => {
   await getButton(page, 'Connect').waitFor();
   await capture('reviews-not-connected');
 
-  await getButton(page, 'Connect').click();
-  await getButton(page, 'Allow').click();
-  await page.getByLabel('Olivo Riverside').check();
-  await capture('page-google-listing');
+  const browserPage = await openInBrowser(page, getButton(page, 'Connect'));
+  await getButton(browserPage, 'Allow').click();
+  await browserPage.getByLabel('Olivo Riverside').check();
+  await capture('page-google-listing', { target: browserPage });
 });

@@ -22,6 +22,13 @@ function getText(page, text) {
   return page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
 }
 
+/** Presses a control that opens a link outside the app, and returns the page that it opens. */
+async function openInBrowser(page, control) {
+  const browserPage = page.context().waitForEvent('page');
+  await control.click();
+  return browserPage;
+}
+
 async function submitSignIn(page, { email, password }) {
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
@@ -38,4 +45,13 @@ async function switchLocation(page, name) {
   await getButton(page, new RegExp(`^${name}`)).click();
 }
 
-module.exports = { expect, getButton, getText, signIn, submitSignIn, switchLocation, test };
+module.exports = {
+  expect,
+  getButton,
+  getText,
+  openInBrowser,
+  signIn,
+  submitSignIn,
+  switchLocation,
+  test,
+};
