@@ -21,6 +21,7 @@ from dinewick.core.security import init_security
 from dinewick.core.settings import Settings
 from dinewick.core.smtp import init_smtp
 from dinewick.core.tasks import init_tasks
+from dinewick.feedback import cli as feedback_cli
 from dinewick.feedback import pages as feedback_pages
 from dinewick.feedback import routes as feedback_routes
 from dinewick.locations import cli as location_cli
@@ -63,6 +64,7 @@ COMMAND_GROUPS = (
     location_cli.commands,
     account_cli.commands,
     google_cli.commands,
+    feedback_cli.commands,
     loyalty_cli.commands,
     review_cli.commands,
 )

@@ -10,6 +10,7 @@ from dev import fixtures
 from dev.environment import FAKES_PORT, REPOSITORY_DIRECTORY
 from dev.fakes.google import FakeGoogle, create_google_app
 from dev.fakes.serving import serve_wsgi_app
+from dev.seed.feedback import seed_feedback
 from dev.seed.loyalty import seed_loyalty
 from dev.seed.reputation import seed_peers
 from dev.seed.reviews import build_reviews
@@ -48,6 +49,7 @@ def seed_database(google_state_file: Path) -> None:
     google.save_state()
     seed_loyalty(riverside, old_town)
     seed_peers(riverside, old_town)
+    seed_feedback(riverside, old_town)
     for location in (riverside, old_town):
         seed_weekly_summary(location)
     db.session.commit()

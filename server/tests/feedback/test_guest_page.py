@@ -170,3 +170,11 @@ def test_unconnected_location_offers_no_google_link(client, submit_feedback):
 
     assert "Thank you" in page.text
     assert "Google" not in page.text
+
+
+def test_thank_you_page_offers_the_loyalty_card(client, submit_feedback, location, save_card):
+    save_card()
+
+    page = client.get(submit_feedback().location)
+
+    assert f'href="http://dinewick.test/join/{location.id}"' in page.text
