@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { useServices } from '../services/ServicesContext';
+import { feedbackKeys } from './feedback';
 import { googleConnectionKeys } from './googleConnection';
 import { memberKeys } from './member';
 import { reviewKeys } from './reviews';
@@ -12,6 +13,11 @@ import { weeklySummaryKeys } from './weeklySummaries';
 const STALE_KEYS_BY_RESOURCE = {
   membership: ({ locationId }) => [memberKeys.all, teamKeys.list(locationId)],
   weekly_summary: ({ locationId }) => [weeklySummaryKeys.detail(locationId)],
+  feedback: ({ locationId, id }) => [
+    feedbackKeys.lists(locationId),
+    feedbackKeys.detail(locationId, id),
+    memberKeys.counts,
+  ],
   google_connection: ({ locationId }) => [
     googleConnectionKeys.detail(locationId),
     reviewKeys.all(locationId),

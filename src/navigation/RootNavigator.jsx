@@ -4,6 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
+import { FeedbackSync } from '../screens/Feedback/FeedbackSync';
+import { FeedbackDetailScreen } from '../screens/FeedbackDetail';
+import { FeedbackPhotoScreen } from '../screens/FeedbackPhoto';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword';
 import { InviteMemberScreen } from '../screens/InviteMember';
 import { NoLocationScreen } from '../screens/NoLocation';
@@ -43,6 +46,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} onReady={handleReady}>
+      {member && <FeedbackSync />}
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {!member && (
@@ -64,6 +68,12 @@ export function RootNavigator() {
             <Stack.Group screenLayout={renderLocationScope}>
               <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
               <Stack.Screen name="ReplyEditor" component={ReplyEditorScreen} />
+              <Stack.Screen name="FeedbackDetail" component={FeedbackDetailScreen} />
+              <Stack.Screen
+                name="FeedbackPhoto"
+                component={FeedbackPhotoScreen}
+                options={{ animation: 'fade' }}
+              />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="WeeklySummary" component={WeeklySummaryScreen} />
             </Stack.Group>

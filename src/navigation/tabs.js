@@ -1,4 +1,5 @@
 import { useLocationCounts } from '../api/member';
+import { FeedbackScreen } from '../screens/Feedback';
 import { ReviewsScreen } from '../screens/Reviews';
 
 /**
@@ -12,5 +13,12 @@ export const TABS = [
     icon: 'star',
     useBadgeCount: (locationId) => useLocationCounts(locationId)?.needsReplyCount,
     badgeLabel: 'to answer',
+  },
+  {
+    name: 'Feedback',
+    component: FeedbackScreen,
+    icon: 'chatbubble-ellipses',
+    useBadgeCount: (locationId) => useLocationCounts(locationId)?.openCaseCount,
+    badgeLabel: 'open',
   },
 ];

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useMember } from './member';
 import { useStores } from './stores';
@@ -34,6 +35,20 @@ export function useDraft(key) {
       clearDraft: () => setDrafts(omitKey(getDrafts(), key)),
     };
   }, [draftStore, memberId, key, hasDraft]);
+}
+
+/** Returns `select(draft)`, and re-renders the caller whenever that changes. */
+export function useDraftValue(key, select = (draft) => draft) {
+  const memberId = useMember().id;
+  return useStore(useStores().draftStore, (state) => select(state.draftsByMember[memberId]?.[key]));
+}
+
+export function useDraftKeys(keyPrefix) {
+  const memberId = useMember().id;
+  const selectKeys = useShallow((state) =>
+    Object.keys(state.draftsByMember[memberId] ?? {}).filter((key) => key.startsWith(keyPrefix)),
+  );
+  return useStore(useStores().draftStore, selectKeys);
 }
 
 export function useDraftCount() {

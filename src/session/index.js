@@ -1,6 +1,6 @@
-export { useDraft, useDraftCount } from './drafts';
+export { useDraft, useDraftCount, useDraftKeys, useDraftValue } from './drafts';
 export { useCurrentLocation, useMember, useSelectLocation, useSocket } from './member';
 export { usePushGateway, usePushPermission, usePushPromptState, usePushRegistration } from './push';
-export { useExpiredEmail, useSignIn, useSignOut } from './session';
+export { useExpiredEmail, useSessionToken, useSignIn, useSignOut } from './session';
 export { SessionProvider } from './SessionProvider';
 export { createPersistedStore } from './stores';

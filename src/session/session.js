@@ -18,6 +18,11 @@ export function useExpiredEmail() {
   return useStore(useStores().sessionStore, (state) => state.expiredEmail);
 }
 
+/** For requests that do not go through the API client, such as an image's. */
+export function useSessionToken() {
+  return useStore(useStores().sessionStore, (state) => state.session?.token);
+}
+
 /** Returns `signIn({email, password})`, which rejects with an ApiError. */
 export function useSignIn() {
   const { sessionStore } = useStores();

@@ -7,6 +7,7 @@ const brandColors = {
   // Not every camera app reads an inverted code.
   qrForeground: '#000000',
   qrBackground: '#FFFFFF',
+  photoBackground: '#000000',
 };
 
 export const lightColors = {
