@@ -5,24 +5,33 @@ import { useServices } from '../services/ServicesContext';
 import { feedbackKeys } from './feedback';
 import { googleConnectionKeys } from './googleConnection';
 import { memberKeys } from './member';
+import { replyStyleKeys } from './replyStyle';
+import { reputationKeys } from './reputation';
 import { reviewKeys } from './reviews';
 import { teamKeys } from './team';
 import { weeklySummaryKeys } from './weeklySummaries';
 
 /** For each `resource` of a `change` event, the query keys that it makes stale. */
 const STALE_KEYS_BY_RESOURCE = {
-  membership: ({ locationId }) => [memberKeys.all, teamKeys.list(locationId)],
   weekly_summary: ({ locationId }) => [weeklySummaryKeys.detail(locationId)],
   feedback: ({ locationId, id }) => [
     feedbackKeys.lists(locationId),
     feedbackKeys.detail(locationId, id),
     memberKeys.counts,
   ],
+  membership: ({ locationId }) => [
+    memberKeys.all,
+    teamKeys.list(locationId),
+    reputationKeys.all(locationId),
+  ],
   google_connection: ({ locationId }) => [
     googleConnectionKeys.detail(locationId),
     reviewKeys.all(locationId),
+    reputationKeys.all(locationId),
     memberKeys.counts,
   ],
+  reply_style: ({ locationId }) => [replyStyleKeys.detail(locationId)],
+  reputation: ({ locationId }) => [reputationKeys.all(locationId)],
   review: ({ locationId, id }) => [
     reviewKeys.lists(locationId),
     id ? reviewKeys.detail(locationId, id) : reviewKeys.all(locationId),

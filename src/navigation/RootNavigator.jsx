@@ -10,7 +10,10 @@ import { FeedbackPhotoScreen } from '../screens/FeedbackPhoto';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword';
 import { InviteMemberScreen } from '../screens/InviteMember';
 import { NoLocationScreen } from '../screens/NoLocation';
+import { PeerEditorScreen } from '../screens/PeerEditor';
+import { PeersScreen } from '../screens/Peers';
 import { ReplyEditorScreen } from '../screens/ReplyEditor';
+import { ReplyStyleScreen } from '../screens/ReplyStyle';
 import { ReviewDetailScreen } from '../screens/ReviewDetail';
 import { SettingsScreen } from '../screens/Settings';
 import { SignInScreen } from '../screens/SignIn';
@@ -74,12 +77,15 @@ export function RootNavigator() {
                 component={FeedbackPhotoScreen}
                 options={{ animation: 'fade' }}
               />
+              <Stack.Screen name="Peers" component={PeersScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="WeeklySummary" component={WeeklySummaryScreen} />
             </Stack.Group>
           )}
           {location?.isOwner && (
             <Stack.Group screenLayout={renderLocationScope}>
+              <Stack.Screen name="PeerEditor" component={PeerEditorScreen} />
+              <Stack.Screen name="ReplyStyle" component={ReplyStyleScreen} />
               <Stack.Screen name="Team" component={TeamScreen} />
               <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
             </Stack.Group>

@@ -1,5 +1,6 @@
 import { useLocationCounts } from '../api/member';
 import { FeedbackScreen } from '../screens/Feedback';
+import { ReputationScreen } from '../screens/Reputation';
 import { ReviewsScreen } from '../screens/Reviews';
 
 /**
@@ -21,4 +22,5 @@ export const TABS = [
     useBadgeCount: (locationId) => useLocationCounts(locationId)?.openCaseCount,
     badgeLabel: 'open',
   },
+  { name: 'Reputation', component: ReputationScreen, icon: 'stats-chart' },
 ];

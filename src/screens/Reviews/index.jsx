@@ -8,6 +8,8 @@ import { FilterPills, PagedList, Screen } from '../../components';
 import { useCurrentLocation } from '../../session';
 import { GoogleConnectionNotice } from './GoogleConnectionNotice';
 import { ReviewRow } from './ReviewRow';
+import { TopicFilterBar } from './TopicFilterBar';
+import { useTopicFilter } from './useTopicFilter';
 
 const EMPTY_STATES = {
   all: {
@@ -26,6 +28,11 @@ const EMPTY_STATES = {
     title: 'No published replies yet',
     message: 'Reviews move here once your reply is live on Google.',
   },
+  topic: {
+    icon: 'chatbubbles-outline',
+    title: 'No reviews mention this',
+    message: 'Remove the filter to see all your reviews.',
+  },
 };
 
 const IMPORTING_EMPTY_STATE = {
@@ -37,7 +44,11 @@ const IMPORTING_EMPTY_STATE = {
 export function ReviewsScreen() {
   const location = useCurrentLocation();
   const [filter, setFilter] = useState(useRoute().params?.filter ?? 'all');
-  const reviewsQuery = useReviews(location.id, { filter });
+  const [topicFilter, removeTopicFilter] = useTopicFilter(location.id);
+  const params = topicFilter
+    ? { filter: 'all', topic: topicFilter.topic, kind: topicFilter.kind }
+    : { filter };
+  const reviewsQuery = useReviews(location.id, params);
   const counts = useLocationCounts(location.id);
   const connectionStatus = useGoogleConnection(location.id).data?.status ?? 'connected';
   usePrefetchReviews(location.id, reviewsQuery.data?.pages[0].items);
@@ -52,21 +63,23 @@ export function ReviewsScreen() {
     { value: 'needs_reply', label: 'Needs reply', count: counts?.needsReplyCount },
     { value: 'published', label: 'Published' },
   ];
+  const toolbar = topicFilter ? (
+    <TopicFilterBar topic={params.topic} kind={params.kind} onRemove={removeTopicFilter} />
+  ) : (
+    <FilterPills options={filterOptions} value={filter} onChange={setFilter} />
+  );
+  const emptyState = EMPTY_STATES[topicFilter ? 'topic' : filter];
 
   return (
-    <Screen
-      isScrollable={false}
-      updatedAt={reviewsQuery.dataUpdatedAt}
-      toolbar={<FilterPills options={filterOptions} value={filter} onChange={setFilter} />}
-    >
+    <Screen isScrollable={false} updatedAt={reviewsQuery.dataUpdatedAt} toolbar={toolbar}>
       <PagedList
-        key={filter}
+        key={Object.values(params).join()}
         query={reviewsQuery}
         renderItem={renderItem}
         header={
           connectionStatus !== 'connected' && <GoogleConnectionNotice status={connectionStatus} />
         }
-        empty={connectionStatus === 'importing' ? IMPORTING_EMPTY_STATE : EMPTY_STATES[filter]}
+        empty={connectionStatus === 'importing' ? IMPORTING_EMPTY_STATE : emptyState}
       />
     </Screen>
   );

@@ -35,6 +35,14 @@ export function SettingsScreen() {
         />
         {location.isOwner && (
           <ListRow
+            icon="sparkles-outline"
+            title="Reply style"
+            subtitle="Tone and sign-off of suggested replies"
+            onPress={() => navigation.navigate('ReplyStyle')}
+          />
+        )}
+        {location.isOwner && (
+          <ListRow
             icon="people-outline"
             title="Team"
             subtitle="Invite and remove members"

@@ -1,0 +1,8 @@
+import { createStyles, layout, spacing } from '../../theme';
+
+export const useStyles = createStyles(() => ({
+  rating: { ...layout.row, gap: spacing.xs },
+  ratingValue: { minWidth: 24 },
+  chevron: { width: 18, marginRight: -spacing.xs },
+  note: { paddingHorizontal: spacing.xs },
+}));

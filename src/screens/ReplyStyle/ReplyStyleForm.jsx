@@ -1,0 +1,89 @@
+import PropTypes from 'prop-types';
+import { Controller, useForm } from 'react-hook-form';
+
+import inputRules from '../../api/inputRules.json';
+import { useSaveReplyStyle } from '../../api/replyStyle';
+import {
+  FormField,
+  Notice,
+  OnlineButton,
+  RadioList,
+  Screen,
+  showToast,
+  useDiscardGuard,
+} from '../../components';
+import { useCurrentLocation } from '../../session';
+import { buildTextRules, setServerErrors } from '../../utils/forms';
+import { ReplyExample } from './ReplyExample';
+import { REPLY_TONES } from './replyTones';
+
+export const TITLE = 'Reply style';
+const SIGN_OFF_RULES = buildTextRules(inputRules.ReplyStyleInput.signOff);
+
+export function ReplyStyleForm({ savedStyle, updatedAt }) {
+  const location = useCurrentLocation();
+  const saveStyle = useSaveReplyStyle(location.id);
+  const form = useForm({
+    mode: 'onChange',
+    values: savedStyle,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { dirtyFields, errors } = form.formState;
+  const goBackAfterSave = useDiscardGuard(Object.keys(dirtyFields).length > 0);
+
+  const submitForm = form.handleSubmit((style) =>
+    saveStyle.mutate(style, {
+      onSuccess() {
+        showToast('Saved. Suggested replies now use this style.');
+        goBackAfterSave();
+      },
+      onError: (error) => setServerErrors(form, error),
+    }),
+  );
+
+  return (
+    <Screen
+      title={TITLE}
+      updatedAt={updatedAt}
+      footer={
+        <>
+          {errors.root?.server && <Notice tone="error" message={errors.root.server.message} />}
+          <OnlineButton
+            label="Save"
+            offlineReason="Connect to save your reply style."
+            isLoading={saveStyle.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Controller
+        control={form.control}
+        name="tone"
+        render={({ field }) => (
+          <RadioList
+            label="Tone"
+            options={REPLY_TONES}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormField
+        control={form.control}
+        name="signOff"
+        rules={SIGN_OFF_RULES}
+        label="Sign-off"
+        hint="Ends every suggested reply. Leave it empty for none."
+        autoCapitalize="sentences"
+        returnKeyType="done"
+      />
+      <ReplyExample control={form.control} />
+    </Screen>
+  );
+}
+
+ReplyStyleForm.propTypes = {
+  savedStyle: PropTypes.object.isRequired,
+  updatedAt: PropTypes.number.isRequired,
+};
