@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import joinedload
 
 from dinewick.accounts.models import Member, MemberSession, Membership
@@ -57,7 +57,8 @@ def resume_session(token: str) -> MemberSession | None:
     parameters = {"token_hash": hash_token(token), "idle_cutoff": now - SESSION_IDLE_TIMEOUT}
     session = db.session.scalars(_SELECT_SESSION, parameters).unique().one_or_none()
     if session and now - session.last_used_at > LAST_USED_RESOLUTION:
-        session.last_used_at = now
+        # A statement instead of a flush, which raises if a concurrent sign-out deleted the row.
+        db.session.execute(update(MemberSession).filter_by(id=session.id).values(last_used_at=now))
         db.session.commit()
     return session
 

@@ -5,11 +5,14 @@ from typing import Any
 
 from flask import Flask, Response, jsonify, make_response, render_template, request
 from flask_limiter import RateLimitExceeded
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, UnprocessableEntity
 
-from dinewick.core.errors import InvalidFieldError, RefusalError
+from dinewick.core.errors import InvalidFieldError, NotFoundError, RefusalError
+from dinewick.core.log_format import describe_error
 
 logger = logging.getLogger(__name__)
 
@@ -30,6 +33,9 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, _handle_http_error)
     app.register_error_handler(OperationalError, _handle_database_outage)
     app.register_error_handler(PoolTimeoutError, _handle_database_outage)
+    app.register_error_handler(IntegrityError, _handle_integrity_error)
+    app.register_error_handler(StaleDataError, _handle_deleted_row)
+    app.register_error_handler(ObjectDeletedError, _handle_deleted_row)
 
 
 def _handle_refusal(error: RefusalError) -> Response:
@@ -74,8 +80,20 @@ def _handle_http_error(error: HTTPException) -> Response:
 
 
 def _handle_database_outage(error: Exception) -> Response:
-    logger.error("Database unavailable: %s", error)
+    logger.error("Database unavailable: %s", describe_error(error.__cause__ or error))
     return _build_response(503, "unavailable", "Dinewick is busy. Please try again in a moment.")
+
+
+def _handle_integrity_error(error: IntegrityError) -> Response:
+    if not isinstance(error.orig, ForeignKeyViolation):
+        raise error
+    return _handle_deleted_row(error.orig)
+
+
+def _handle_deleted_row(error: Exception) -> Response:
+    """Another transaction deleted a row between this request's read and its write."""
+    logger.warning("Row deleted during the request: %s", describe_error(error))
+    return _handle_refusal(NotFoundError())
 
 
 def _build_response(

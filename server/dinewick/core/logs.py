@@ -7,7 +7,25 @@ from typing import Any
 
 from flask import Flask, Response, g, has_app_context, request
 
+from dinewick.core.log_format import RedactingFormatter
+
 logger = logging.getLogger("dinewick.access")
+
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s [%(request_id)s] %(message)s"
+LIBRARY_LOG_LEVELS = {
+    # At INFO these log URLs, which hold device tokens and secret links, or rate-limit keys.
+    "httpx": logging.WARNING,
+    "werkzeug": logging.WARNING,
+    "flask-limiter": logging.WARNING,
+    "celery": logging.WARNING,
+    # It quotes a failed task's exception. `FlaskTask.on_failure` logs the failure instead.
+    "celery.app.trace": logging.CRITICAL,
+    # Without a level, these add a handler of their own.
+    "engineio.server": logging.ERROR,
+    "socketio.server": logging.ERROR,
+}
+# Gunicorn continues these messages with the request's URL or its malformed line.
+GUNICORN_REQUEST_MESSAGES = ("Error handling request", "Invalid request")
 
 
 class LoggingFlask(Flask):
@@ -19,15 +37,14 @@ class LoggingFlask(Flask):
 def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.addFilter(_add_request_id)
-    logging.basicConfig(
-        level=logging.INFO,
-        format="%(asctime)s %(levelname)s %(name)s [%(request_id)s] %(message)s",
-        handlers=[handler],
-    )
-    # At INFO, httpx and werkzeug log URLs, which hold device tokens and secret links; Celery logs
-    # every periodic task; flask-limiter logs its keys.
-    for name in ("httpx", "werkzeug", "celery", "flask-limiter"):
-        logging.getLogger(name).setLevel(logging.WARNING)
+    handler.setFormatter(RedactingFormatter(LOG_FORMAT))
+    logging.basicConfig(level=logging.INFO, handlers=[handler])
+    for name, level in LIBRARY_LOG_LEVELS.items():
+        logging.getLogger(name).setLevel(level)
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    gunicorn_logger.handlers = [handler]
+    gunicorn_logger.propagate = False
+    gunicorn_logger.addFilter(_remove_request_text)
 
 
 def init_access_log(app: Flask) -> None:
@@ -37,6 +54,13 @@ def init_access_log(app: Flask) -> None:
 
 def _add_request_id(record: logging.LogRecord) -> bool:
     record.request_id = g.get("request_id", "-") if has_app_context() else "-"
+    return True
+
+
+def _remove_request_text(record: logging.LogRecord) -> bool:
+    for message in GUNICORN_REQUEST_MESSAGES:
+        if str(record.msg).startswith(message):
+            record.msg, record.args = message, None
     return True
 
 

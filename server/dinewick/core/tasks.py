@@ -10,7 +10,7 @@ from datetime import timedelta
 from typing import TYPE_CHECKING, Any
 
 from celery import Celery, Task
-from flask import Flask
+from flask import Flask, g
 from kombu import Queue
 from kombu.exceptions import OperationalError
 
@@ -34,7 +34,11 @@ BULK_QUEUE = "bulk"
 class FlaskTask(AnyTask):
     def __call__(self, *args: Any, **kwargs: Any) -> Any:
         with self.app.conf["flask_app"].app_context():
+            g.request_id = self.request.id or "-"
             return self.run(*args, **kwargs)
+
+    def on_failure(self, exc: Exception, task_id: str, args: Any, kwargs: Any, einfo: Any) -> None:
+        logger.error("Task %s[%s] failed with args=%s", self.name, task_id, args, exc_info=exc)
 
 
 celery = Celery("dinewick", task_cls=FlaskTask)
