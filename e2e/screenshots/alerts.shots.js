@@ -22,6 +22,8 @@ defineTour('permission and Settings', async ({ page, context, capture }) => {
 
   await getButton(page, 'Allow notifications').click();
   await getText(page, 'Weekly summary').click();
+  await page.getByRole('switch', { name: 'Weekly summary', checked: false }).waitFor();
+  await getText(page, 'Settings').click();
   await capture('settings');
 
   await context.setOffline(true);

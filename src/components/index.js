@@ -14,7 +14,11 @@ export { Stars } from './atoms/Stars/Stars';
 export { StatusPill } from './atoms/StatusPill/StatusPill';
 export { Text } from './atoms/Text/Text';
 export { CardSkeleton } from './molecules/CardSkeleton/CardSkeleton';
-export { ConfirmProvider, useConfirm } from './molecules/ConfirmProvider/ConfirmProvider';
+export {
+  ConfirmProvider,
+  useCancelConfirm,
+  useConfirm,
+} from './molecules/ConfirmProvider/ConfirmProvider';
 export { useDiscardGuard } from './molecules/ConfirmProvider/useDiscardGuard';
 export { DetailHeader } from './molecules/DetailHeader/DetailHeader';
 export { EmptyState } from './molecules/EmptyState/EmptyState';

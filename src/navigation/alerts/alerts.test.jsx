@@ -188,6 +188,26 @@ describe('a tap on a notification', () => {
     expect(await findUptownReview()).toBeOnTheScreen();
   });
 
+  test('cancels an open question', async () => {
+    const app = await renderTwoLocations();
+    await press('Settings');
+    await press('Sign out');
+
+    await tapAlert(app, UPTOWN_ALERT);
+    await findUptownReview();
+
+    expect(screen.queryByText('Sign out of Dinewick?')).toBeNull();
+  });
+
+  test('for a weekly summary requests that summary', async () => {
+    const app = await renderTwoLocations();
+
+    await tapAlert(app, { ...UPTOWN_ALERT, type: 'weekly_summary', id: 's1' });
+
+    expect(await screen.findByText('This summary is no longer available')).toBeOnTheScreen();
+    expect(app.server.api.history.get.map(({ url }) => url)).toContain('/weekly-summaries/s1');
+  });
+
   test('of an unknown type changes nothing', async () => {
     const app = await renderTwoLocations();
     await press('Settings');

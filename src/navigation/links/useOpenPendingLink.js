@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useApi } from '../../api/ApiProvider';
+import { useCancelConfirm } from '../../components';
 import { navigationRef } from '../navigationRef';
 import { usePendingLink } from './PendingLinkProvider';
 
@@ -9,11 +10,14 @@ import { usePendingLink } from './PendingLinkProvider';
 export function useOpenPendingLink() {
   const api = useApi();
   const [link, setLink] = usePendingLink();
+  const cancelConfirm = useEffectEvent(useCancelConfirm());
 
   useEffect(() => {
     if (!link) {
       return;
     }
+    // A question about the earlier screen must not be answered above the new one.
+    cancelConfirm();
     Keyboard.dismiss();
     navigationRef.reset({ routes: [{ name: 'OpenLink', params: link }] });
 

@@ -20,8 +20,9 @@ export function AlertPrefRow({ name, icon, title, subtitle }) {
       subtitle={subtitle}
       trailing={
         <Switch
+          accessible
           accessibilityLabel={title}
-          accessibilityState={{ disabled: !isOnline }}
+          accessibilityState={{ checked: isOn, disabled: !isOnline }}
           value={isOn}
           disabled={!isOnline}
           onValueChange={togglePref}

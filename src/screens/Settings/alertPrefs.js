@@ -4,13 +4,13 @@ export const ALERT_PREFS = [
     name: 'newReview',
     icon: 'star-outline',
     title: 'New review',
-    subtitle: 'When a guest reviews you on Google',
+    subtitle: 'When a guest posts on Google',
   },
   {
     name: 'newFeedback',
     icon: 'chatbubble-ellipses-outline',
     title: 'New feedback',
-    subtitle: 'When a guest writes to you privately',
+    subtitle: 'When a guest writes privately',
   },
   {
     name: 'weekly',

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
@@ -14,7 +14,12 @@ const ConfirmContext = createContext(null);
  *   isDestructive?: boolean}) => Promise<boolean>} A function that asks the user in a dialog.
  */
 export function useConfirm() {
-  return useContext(ConfirmContext);
+  return useContext(ConfirmContext).confirm;
+}
+
+/** Returns a function that closes the open dialog, if any, as Cancel does. */
+export function useCancelConfirm() {
+  return useContext(ConfirmContext).cancel;
 }
 
 /** Hosts the app's one confirmation dialog. */
@@ -32,8 +37,16 @@ export function ConfirmProvider({ children }) {
     setRequest(null);
   }
 
+  const value = useMemo(() => {
+    function cancel() {
+      request?.resolve(false);
+      setRequest(null);
+    }
+    return { confirm, cancel };
+  }, [confirm, request]);
+
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={value}>
       {children}
       {request && (
         <Portal>
