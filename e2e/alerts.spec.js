@@ -15,6 +15,7 @@ const {
   createLocation,
   createMember,
 } = require('./support/backend');
+const { getNewestCase, openCase, postGuestFeedback } = require('./support/feedback');
 
 const JONAS_REVIEW = { reviewerName: 'Jonas Berg', stars: 2, text: 'The pizza arrived cold.' };
 const REVIEW_TOAST = 'New review, Trattoria Borgo';
@@ -26,7 +27,7 @@ async function signInAtAlba(page) {
   const owner = await createMember([alba, borgo]);
   await signIn(page, owner);
   await getButton(page, 'Switch location, Trattoria Alba').waitFor();
-  return { borgo, owner, token: await waitForRegistration(page) };
+  return { alba, borgo, owner, token: await waitForRegistration(page) };
 }
 
 async function receiveReviewPush(page) {
@@ -56,6 +57,37 @@ for (const platform of ['ios', 'android']) {
     await expectReviewAtBorgo(page);
   });
 }
+
+test('a tap opens feedback of the other location there', async ({ page }) => {
+  const { borgo, token } = await signInAtAlba(page);
+  await postGuestFeedback(borgo, { name: 'Daniel Roth', message: 'Ring me on 020 7946 0123.' });
+  const push = await waitForPush(token);
+
+  await tapNotification(page, push);
+
+  expect(push.body).toBe('Daniel Roth: Ring me on •••.');
+  await expect(getButton(page, 'Close case')).toBeVisible();
+  await expect(getText(page, 'Ring me on 020 7946 0123.')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Switch location, Trattoria Borgo')).toBeVisible();
+  await expect(getButton(page, /^Daniel Roth/)).toBeVisible();
+});
+
+test('a tap while typing notes loses none of them', async ({ page }) => {
+  const { alba, borgo, owner, token } = await signInAtAlba(page);
+  await addGoogleReview(borgo, JONAS_REVIEW);
+  const push = await waitForPush(token);
+  await postGuestFeedback(alba);
+  await openCase(page);
+  await page.getByLabel('Notes', { exact: true }).fill('Offered a new cake');
+
+  await tapNotification(page, push);
+
+  await expectReviewAtBorgo(page);
+  await expect
+    .poll(() => getNewestCase(alba, owner))
+    .toMatchObject({ notes: 'Offered a new cake' });
+});
 
 test('a tap opens the review from a cold start', async ({ page }) => {
   const { push } = await receiveReviewPush(page);
