@@ -6,6 +6,7 @@ import { App } from '../src/App';
 import { createServices } from '../src/services/createServices';
 import { browserExternalLinks } from './browserExternalLinks';
 import { browserNetworkStatus } from './browserNetworkStatus';
+import { fakeCamera } from './fakeCamera';
 import { FakePushGateway } from './FakePushGateway';
 
 const API_PORT = 8000;
@@ -20,6 +21,7 @@ function getDevelopmentApiUrl() {
 
 /** Replacements for the services that a browser lacks. */
 const browserServices = {
+  camera: fakeCamera,
   externalLinks: browserExternalLinks,
   networkStatus: browserNetworkStatus,
 };

@@ -11,6 +11,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/Crash';
 import { ServicesContext } from './services/ServicesContext';
 import { SessionProvider } from './session';
+import { StampQueueProvider, StampSync } from './stamp-queue';
 import { fontAssets, ThemeProvider } from './theme';
 
 // RootNavigator hides the splash screen once the session and the cache are restored.
@@ -29,11 +30,14 @@ export function App({ services }) {
           <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
             <ServicesContext value={services}>
               <PendingLinkProvider>
-                <SessionProvider>
-                  <ConfirmProvider>
-                    <RootNavigator />
-                  </ConfirmProvider>
-                </SessionProvider>
+                <StampQueueProvider>
+                  <SessionProvider>
+                    <StampSync />
+                    <ConfirmProvider>
+                      <RootNavigator />
+                    </ConfirmProvider>
+                  </SessionProvider>
+                </StampQueueProvider>
               </PendingLinkProvider>
             </ServicesContext>
           </ErrorBoundary>

@@ -4,6 +4,8 @@ import { useEffect, useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { feedbackKeys } from './feedback';
 import { googleConnectionKeys } from './googleConnection';
+import { cardKeys } from './loyaltyCard';
+import { holderKeys } from './loyaltyHolders';
 import { memberKeys } from './member';
 import { replyStyleKeys } from './replyStyle';
 import { reputationKeys } from './reputation';
@@ -14,6 +16,9 @@ import { weeklySummaryKeys } from './weeklySummaries';
 /** For each `resource` of a `change` event, the query keys that it makes stale. */
 const STALE_KEYS_BY_RESOURCE = {
   weekly_summary: ({ locationId }) => [weeklySummaryKeys.detail(locationId)],
+  card: ({ locationId }) => [cardKeys.detail(locationId)],
+  card_update: ({ locationId }) => [cardKeys.all(locationId)],
+  holder: ({ locationId }) => [holderKeys.all(locationId), cardKeys.detail(locationId)],
   feedback: ({ locationId, id }) => [
     feedbackKeys.lists(locationId),
     feedbackKeys.detail(locationId, id),

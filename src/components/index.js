@@ -36,5 +36,7 @@ export { QueryContent } from './molecules/QueryContent/QueryContent';
 export { RadioList } from './molecules/RadioList/RadioList';
 export { Screen } from './molecules/Screen/Screen';
 export { Sheet } from './molecules/Sheet/Sheet';
+export { StampDots } from './molecules/StampDots/StampDots';
+export { Stepper } from './molecules/Stepper/Stepper';
 export { TextField } from './molecules/TextField/TextField';
 export { showErrorToast, showToast, ToastHost } from './molecules/ToastHost/ToastHost';

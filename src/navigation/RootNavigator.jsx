@@ -4,9 +4,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
+import { CardEditorScreen } from '../screens/CardEditor';
+import { CardHolderScreen } from '../screens/CardHolder';
 import { FeedbackSync } from '../screens/Feedback/FeedbackSync';
 import { FeedbackDetailScreen } from '../screens/FeedbackDetail';
 import { FeedbackPhotoScreen } from '../screens/FeedbackPhoto';
+import { FindGuestScreen } from '../screens/FindGuest';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword';
 import { InviteMemberScreen } from '../screens/InviteMember';
 import { NoLocationScreen } from '../screens/NoLocation';
@@ -15,6 +18,8 @@ import { PeersScreen } from '../screens/Peers';
 import { ReplyEditorScreen } from '../screens/ReplyEditor';
 import { ReplyStyleScreen } from '../screens/ReplyStyle';
 import { ReviewDetailScreen } from '../screens/ReviewDetail';
+import { ScanScreen } from '../screens/Scan';
+import { SendUpdateScreen } from '../screens/SendUpdate';
 import { SettingsScreen } from '../screens/Settings';
 import { SignInScreen } from '../screens/SignIn';
 import { TeamScreen } from '../screens/Team';
@@ -71,6 +76,11 @@ export function RootNavigator() {
             <Stack.Group screenLayout={renderLocationScope}>
               <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
               <Stack.Screen name="ReplyEditor" component={ReplyEditorScreen} />
+              <Stack.Screen name="CardEditor" component={CardEditorScreen} />
+              <Stack.Screen name="Scan" component={ScanScreen} />
+              <Stack.Screen name="FindGuest" component={FindGuestScreen} />
+              <Stack.Screen name="CardHolder" component={CardHolderScreen} />
+              <Stack.Screen name="SendUpdate" component={SendUpdateScreen} />
               <Stack.Screen name="FeedbackDetail" component={FeedbackDetailScreen} />
               <Stack.Screen
                 name="FeedbackPhoto"

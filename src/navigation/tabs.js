@@ -1,7 +1,9 @@
 import { useLocationCounts } from '../api/member';
 import { FeedbackScreen } from '../screens/Feedback';
+import { LoyaltyScreen } from '../screens/Loyalty';
 import { ReputationScreen } from '../screens/Reputation';
 import { ReviewsScreen } from '../screens/Reviews';
+import { useQueuedStampCount } from '../stamp-queue';
 
 /**
  * The tabs, in order. `icon` is an Ionicon that has an `-outline` variant. A tab with a badge adds
@@ -21,6 +23,13 @@ export const TABS = [
     icon: 'chatbubble-ellipses',
     useBadgeCount: (locationId) => useLocationCounts(locationId)?.openCaseCount,
     badgeLabel: 'open',
+  },
+  {
+    name: 'Loyalty',
+    component: LoyaltyScreen,
+    icon: 'gift',
+    useBadgeCount: useQueuedStampCount,
+    badgeLabel: 'not sent',
   },
   { name: 'Reputation', component: ReputationScreen, icon: 'stats-chart' },
 ];

@@ -3,6 +3,8 @@ import * as Notifications from 'expo-notifications';
 import { Share } from 'react-native';
 import { io } from 'socket.io-client';
 
+import { camera } from './camera';
+import { haptics } from './haptics';
 import { incomingLinks } from './incomingLinks';
 import { networkStatus } from './networkStatus';
 import { PushGateway } from './PushGateway';
@@ -13,6 +15,8 @@ export function createServices(apiUrl) {
     apiUrl,
     httpAdapter: 'xhr',
     networkStatus,
+    camera,
+    haptics,
     externalLinks: { openUrl: Linking.openURL, openSettings: Linking.openSettings },
     // Android shares only `message`.
     sharing: { shareUrl: (url) => Share.share({ message: url }) },

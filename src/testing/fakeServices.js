@@ -1,4 +1,5 @@
 import { PushGateway } from '../services/PushGateway';
+import { FakeCamera } from './FakeCamera';
 
 class FakeSocket {
   listeners = [];
@@ -70,6 +71,13 @@ export function createFakeServices(server, { isOnline, notifications, initialUrl
         ? sendRequest(config)
         : Promise.reject(new Error('Network Error')),
     networkStatus,
+    camera: new FakeCamera(),
+    haptics: {
+      playScan: jest.fn(),
+      playStamp: jest.fn(),
+      playReward: jest.fn(),
+      playError: jest.fn(),
+    },
     externalLinks: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     sharing: { shareUrl: jest.fn(async () => {}) },
     incomingLinks: new FakeIncomingLinks(initialUrl),

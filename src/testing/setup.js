@@ -12,6 +12,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal: require('./FakeBottomSheetModal').FakeBottomSheetModal,
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));
 
 // FlashList renders no row without a measured layout, and its own jestSetup fails to load.

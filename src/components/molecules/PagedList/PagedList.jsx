@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
 import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Divider } from 'react-native-paper';
 
 import { CardSkeleton } from '../CardSkeleton/CardSkeleton';
 import { EmptyState } from '../EmptyState/EmptyState';
@@ -23,11 +23,15 @@ function Separator() {
 
 /**
  * The rows of an infinite `query` whose pages are `{items, nextCursor}`, with pull to refresh,
- * infinite scroll and every state. `empty` holds the props of the EmptyState.
+ * infinite scroll and every state. `empty` holds the props of the EmptyState. `items` replaces
+ * the query's rows, and `isGrouped` joins ListRow rows into one card.
  */
 export function PagedList({
   query,
+  items: itemsOverride,
   renderItem,
+  isGrouped = false,
+  onRefresh = () => query.refetch(),
   empty,
   header,
   skeleton = <CardSkeleton cardCount={5} />,
@@ -35,13 +39,29 @@ export function PagedList({
   const styles = useStyles();
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const items = useMemo(
+    () => itemsOverride ?? query.data?.pages.flatMap((page) => page.items) ?? [],
+    [itemsOverride, query.data],
+  );
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       query.fetchNextPage();
     }
   }
+
+  const renderGroupedItem = (row) => (
+    <View
+      style={[
+        styles.groupedRow,
+        row.index === 0 && styles.firstGroupedRow,
+        row.index === items.length - 1 && styles.lastGroupedRow,
+      ]}
+    >
+      {row.index > 0 && <Divider bold horizontalInset />}
+      {renderItem(row)}
+    </View>
+  );
 
   const getErrorNotice = (retry) => (
     <Notice
@@ -55,15 +75,15 @@ export function PagedList({
     <FlashList
       ref={listRef}
       data={items}
-      renderItem={renderItem}
+      renderItem={isGrouped ? renderGroupedItem : renderItem}
       keyExtractor={getItemKey}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl onRefresh={() => query.refetch()} />}
+      refreshControl={<RefreshControl onRefresh={onRefresh} />}
       contentContainerStyle={styles.content}
-      ItemSeparatorComponent={Separator}
+      ItemSeparatorComponent={isGrouped ? undefined : Separator}
       ListHeaderComponent={
         (header || query.isRefetchError) && (
           <View style={styles.header}>
@@ -89,7 +109,10 @@ export function PagedList({
 
 PagedList.propTypes = {
   query: PropTypes.object.isRequired,
+  items: PropTypes.array,
   renderItem: PropTypes.func.isRequired,
+  isGrouped: PropTypes.bool,
+  onRefresh: PropTypes.func,
   empty: PropTypes.object.isRequired,
   header: PropTypes.node,
   skeleton: PropTypes.node,
