@@ -1,22 +1,38 @@
 """Socket.IO connection handlers."""
 
+import logging
+
 from flask import request
 from flask_socketio import join_room
 from sqlalchemy import delete
+from sqlalchemy.exc import SQLAlchemyError
 
 from dinewick.accounts.models import SocketConnection
 from dinewick.accounts.rooms import get_rooms
 from dinewick.accounts.sessions import resume_session
 from dinewick.core.database import db
-from dinewick.core.live_updates import socket_server
+from dinewick.core.live_updates import NAMESPACE, socket_server
+
+logger = logging.getLogger(__name__)
 
 
 def register_socket_handlers() -> None:
-    socket_server.on_event("connect", _accept_socket)
+    socket_server.on_event("connect", _handle_connection)
     socket_server.on_event("disconnect", _forget_socket)
 
 
-def _accept_socket(auth: object = None) -> bool:
+def _handle_connection(auth: object = None) -> bool:
+    try:
+        return _accept_socket(auth)
+    except SQLAlchemyError:
+        # A client reconnects after a closed transport, but not after a refusal or no answer.
+        logger.exception("Could not accept a socket")
+        server = socket_server.server  # type: ignore[attr-defined]  # The stubs lack it.
+        server.eio.disconnect(server.manager.eio_sid_from_sid(_get_socket_id(), NAMESPACE))
+        return False
+
+
+def _accept_socket(auth: object) -> bool:
     token = auth.get("token") if isinstance(auth, dict) else None
     session = resume_session(token) if isinstance(token, str) else None
     if session is None:

@@ -4,7 +4,7 @@ from importlib.metadata import version
 
 import flask_smorest
 from flask import Flask, request
-from werkzeug.exceptions import BadRequest
+from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 
 from dinewick.core.errors import RefusalError
 from dinewick.core.schemas import ErrorSchema
@@ -23,10 +23,19 @@ def create_api(app: Flask) -> Api:
         OPENAPI_VERSION="3.1.0",
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
     )
+    app.before_request(_refuse_oversized_chunked_body)
     app.before_request(_parse_json_body)
     api = Api(app, spec_kwargs={"security": [{"sessionToken": []}]})
     api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
     return api
+
+
+def _refuse_oversized_chunked_body() -> None:
+    """Without Content-Length, Werkzeug truncates at the limit, except in its multipart parser."""
+    if "Transfer-Encoding" not in request.headers or request.mimetype == "multipart/form-data":
+        return
+    if len(request.get_data()) >= MAX_BODY_BYTES:
+        raise RequestEntityTooLarge
 
 
 def _parse_json_body() -> None:

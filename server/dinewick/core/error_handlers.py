@@ -67,8 +67,9 @@ def _handle_rate_limit(_error: RateLimitExceeded) -> Response:
 
 
 def _handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
-    limit_kilobytes = (request.max_content_length or 0) // 1024
-    return _build_response(413, "too_large", f"The request is larger than {limit_kilobytes} KB")
+    kilobytes = (request.max_content_length or 0) // 1024
+    limit = f"{kilobytes} KB" if kilobytes < 1024 else f"{kilobytes // 1024} MB"
+    return _build_response(413, "too_large", f"The request is larger than {limit}")
 
 
 def _handle_http_error(error: HTTPException) -> Response:

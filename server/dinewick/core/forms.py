@@ -3,13 +3,29 @@
 from collections.abc import Callable
 from typing import Any
 
+from flask import request
 from flask_wtf import FlaskForm
-from wtforms import StringField
+from werkzeug.datastructures import FileStorage
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
+from wtforms import FileField, StringField
 
 from dinewick.core.text import clean_text
 
 
-class PublicForm(FlaskForm):  # type: ignore[misc]
+class PageForm(FlaskForm):  # type: ignore[misc]
+    class Meta:
+        def wrap_formdata(self, form: FlaskForm, formdata: Any) -> Any:
+            """Refuse JSON, and a file for a text field: fields assume that they get strings."""
+            if request.is_json:
+                raise UnsupportedMediaType
+            values = FlaskForm.Meta.wrap_formdata(self, form, formdata)
+            text_names = [field.name for field in form if not isinstance(field, FileField)]
+            if values and any(isinstance(values.get(name), FileStorage) for name in text_names):
+                raise BadRequest
+            return values
+
+
+class PublicForm(PageForm):
     class Meta:
         csrf = False  # No cookie authorises these forms, so a forged request gains nothing.
 

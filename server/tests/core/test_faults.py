@@ -1,8 +1,11 @@
 """Requests and tasks during a Redis outage, and while another transaction deletes their row."""
 
+import json
+from contextlib import closing
 from datetime import timedelta
 
 import pytest
+import websocket
 from limits.storage import RedisStorage
 from redis import ConnectionError as RedisConnectionError
 from sqlalchemy import delete, event, update
@@ -13,6 +16,9 @@ from dinewick.core.database import db
 from dinewick.reviews import tasks as review_tasks
 from dinewick.reviews.models import Review
 from tests.factories import rows_session
+
+ENGINE_IO_CONNECT = "40"
+ENGINE_IO_CLOSE = "1"
 
 
 @pytest.fixture
@@ -81,3 +87,14 @@ def test_sign_out_while_a_push_token_is_registered_is_not_found(owner, delete_be
     response = owner.put("/me/push-token", json={"token": "aa11", "platform": "ios"})
 
     assert (response.status_code, response.json["code"]) == (404, "not_found")
+
+
+def test_database_error_closes_a_connecting_socket(owner, app_url, delete_before):
+    delete_before("INSERT INTO socket_connections", MemberSession)
+    url = f"{app_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
+
+    with closing(websocket.create_connection(url, timeout=10)) as connection:
+        connection.recv()
+        connection.send(ENGINE_IO_CONNECT + json.dumps({"token": owner.token}))
+
+        assert connection.recv() == ENGINE_IO_CLOSE

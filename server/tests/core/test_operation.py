@@ -23,6 +23,17 @@ def test_missing_required_setting_is_named(settings, monkeypatch, name):
         load_settings()
 
 
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("UPLOAD_DIRECTORY", ""), ("DATABASE_URL", ""), ("PUBLIC_BASE_URL", "dinewick.example.com")],
+)
+def test_invalid_setting_is_named(settings, monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(EnvValidationError, match=name):
+        load_settings()
+
+
 def test_postgres_scheme_is_accepted(settings, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "postgres://user@localhost/dinewick")
 

@@ -4,12 +4,12 @@ import logging
 
 from flask import Blueprint, redirect, render_template, request, session
 from flask.typing import ResponseReturnValue
-from flask_wtf import FlaskForm
 from wtforms import RadioField, SelectChoice
 
 from dinewick.core.context import build_public_url
 from dinewick.core.database import db
 from dinewick.core.errors import RefusalError
+from dinewick.core.forms import PageForm
 from dinewick.gateways.google import GoogleError
 from dinewick.reviews.google import authorization
 from dinewick.reviews.google.connections import connect_listing, find_connection, is_same_listing
@@ -19,7 +19,7 @@ logger = logging.getLogger(__name__)
 blueprint = Blueprint("google_pages", __name__, template_folder="templates")
 
 
-class ListingForm(FlaskForm):  # type: ignore[misc]
+class ListingForm(PageForm):
     listing = RadioField()
 
 
