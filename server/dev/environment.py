@@ -47,7 +47,7 @@ def load_dev_settings(suffix: str | None = None) -> Settings:
         "SECRET_KEY": "development-only-secret-key-0000000000",
         "ENCRYPTION_KEY": "development-only-encryption-key-000000",
         "PUBLIC_BASE_URL": f"http://{PUBLIC_HOST}:{API_PORT}",
-        "UPLOAD_DIRECTORY": "uploads",
+        "UPLOAD_DIRECTORY": "uploads",  # Always replaced below: the files belong to the database.
         "MAIL_HOST": "127.0.0.1",
         "MAIL_PORT": str(SMTP_PORT),
         "MAIL_SECURITY": "none",

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from dinewick.accounts.models import Member, Membership, Role
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
-from dinewick.feedback import cases, photos
+from dinewick.feedback import cases, photos, queries
 from dinewick.feedback.cases import Submission
 from dinewick.feedback.models import CaseStatus, PhotoJob
 from dinewick.locations.models import Location
@@ -104,7 +104,10 @@ TOWN_SQUARE_CASES = [
 def seed_feedback(riverside: Location, town_square: Location) -> None:
     for location, samples in [(riverside, RIVERSIDE_CASES), (town_square, TOWN_SQUARE_CASES)]:
         owner = db.session.scalars(
-            select(Member).join(Membership).filter_by(location_id=location.id, role=Role.OWNER)
+            select(Member)
+            .join(Membership)
+            .filter_by(location_id=location.id, role=Role.OWNER)
+            .order_by(Member.created_at)
         ).first()
         for sample in samples:
             _create_case(location, owner, **sample)
@@ -127,6 +130,8 @@ def _create_case(
     case.created_at = get_current_time() - age
     cases.save_notes(case, notes, case.notes_version, owner)
     cases.change_status(case, status, owner)
+    if status != CaseStatus.OPEN:
+        queries.mark_case_read(case, owner.id)
     if case.closed_at:
         case.closed_at = case.created_at + timedelta(hours=19)
 

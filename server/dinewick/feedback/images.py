@@ -1,17 +1,23 @@
 """Checking an uploaded image by its header, and re-encoding it without metadata."""
 
 import io
-import os
+import logging
+import re
+import signal
+import struct
+import subprocess
+import sys
 from typing import IO
 
-from pi_heif import register_heif_opener
-from PIL import Image, ImageOps
+from PIL import Image
+
+logger = logging.getLogger(__name__)
 
 MAX_PHOTO_MEGABYTES = 15
 MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024
 MAX_PHOTO_MEGAPIXELS = 60
-STORED_SIZE = (2048, 2048)
-FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+PILLOW_FORMATS = ("JPEG", "PNG", "WEBP")
+REENCODING_TIMEOUT_SECONDS = 60
 
 TOO_MANY_BYTES = f"This photo is larger than {MAX_PHOTO_MEGABYTES} MB. Choose a smaller one."
 TOO_MANY_PIXELS = (
@@ -19,39 +25,52 @@ TOO_MANY_PIXELS = (
 )
 NOT_AN_IMAGE = "This file isn’t a photo we can read. Choose a JPEG, PNG, WebP or HEIC photo."
 
-# What Pillow's plugins and libheif raise on malformed data.
-_DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
-
-register_heif_opener()
+# ISO/IEC 23008-12: the file type box with a HEIF brand, and the box of an image's dimensions.
+_HEIF_SIGNATURE = re.compile(rb".{4}ftyp(?:hei[cxms]|hev[cx]|mif1|msf1)", re.DOTALL)
+_HEIF_SIZE_BOX = re.compile(rb"\x00\x00\x00\x14ispe\x00{4}(.{8})", re.DOTALL)
 
 
 def check_image(file: IO[bytes]) -> None:
     """Raise ValueError with a message for the guest. No pixel is decoded."""
-    if file.seek(0, os.SEEK_END) > MAX_PHOTO_BYTES:
+    content = file.read(MAX_PHOTO_BYTES + 1)
+    file.seek(0)
+    if len(content) > MAX_PHOTO_BYTES:
         raise ValueError(TOO_MANY_BYTES)
     try:
-        width, height = Image.open(file, formats=FORMATS).size
+        pixel_count = _count_pixels(content)
     except Image.DecompressionBombError as error:
         raise ValueError(TOO_MANY_PIXELS) from error
-    except _DECODING_ERRORS as error:
+    except (OSError, ValueError) as error:
         raise ValueError(NOT_AN_IMAGE) from error
-    if width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
+    if pixel_count > MAX_PHOTO_MEGAPIXELS * 1_000_000:
         raise ValueError(TOO_MANY_PIXELS)
-    file.seek(0)
 
 
 def reencode_image(content: bytes) -> bytes | None:
-    """Return an upright JPEG within STORED_SIZE, or None if `content` cannot be decoded."""
+    """Return the output of the `reencoder` program, or None if it cannot decode `content`."""
     try:
-        with Image.open(io.BytesIO(content), formats=FORMATS) as image:
-            # Scaling first lets the JPEG decoder skip most of the pixels.
-            image.thumbnail(STORED_SIZE, reducing_gap=1.0)
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    except _DECODING_ERRORS:
+        result = subprocess.run(
+            [sys.executable, "-m", "dinewick.feedback.reencoder"],
+            input=content,
+            stdout=subprocess.PIPE,
+            timeout=REENCODING_TIMEOUT_SECONDS,
+        )
+    except subprocess.TimeoutExpired:
+        logger.warning("The reencoder timed out after %d s", REENCODING_TIMEOUT_SECONDS)
         return None
-    # A new image has no EXIF data, comment or transparency.
-    canvas = Image.new("RGB", upright_image.size, "white")
-    canvas.paste(upright_image, mask=upright_image)
-    output = io.BytesIO()
-    canvas.save(output, "JPEG", quality=85)
-    return output.getvalue()
+    if -result.returncode in (signal.SIGINT, signal.SIGTERM):
+        raise InterruptedError("The reencoder was stopped by a shutdown; its job will be retried")
+    return result.stdout if result.returncode == 0 else None
+
+
+def _count_pixels(content: bytes) -> int:
+    if not _HEIF_SIGNATURE.match(content):
+        image = Image.open(io.BytesIO(content), formats=PILLOW_FORMATS)
+        return image.width * image.height
+    # Not pi-heif, which a damaged header can crash, and the web process with it.
+    sizes: list[tuple[int, int]] = [
+        struct.unpack(">II", box) for box in _HEIF_SIZE_BOX.findall(content)
+    ]
+    if not sizes:
+        raise ValueError("The HEIF file has no ispe box")
+    return max(width * height for width, height in sizes)

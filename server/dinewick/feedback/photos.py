@@ -22,7 +22,7 @@ from dinewick.feedback.models import FeedbackCase, PhotoJob, PhotoStatus
 logger = logging.getLogger(__name__)
 
 MAX_JOB_AGE = timedelta(days=1)
-"""Ends the retries of a photo that kills the worker on every attempt."""
+"""Ends the retries of a job that fails on every attempt, as when its upload is missing."""
 ORPHAN_UPLOAD_AGE = timedelta(hours=1)
 
 

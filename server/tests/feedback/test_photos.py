@@ -1,4 +1,5 @@
 import io
+import struct
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
@@ -10,6 +11,8 @@ from tests.feedback.support import encode_image, load_cases
 
 # Plain red, 64 by 32 pixels, with a quarter turn in its metadata.
 HEIC_FILE = Path(__file__).parent / "red.heic"
+# The same file with two header bytes changed. Opening it crashes pi-heif 1.4.
+DAMAGED_HEIC_FILE = Path(__file__).parent / "damaged.heic"
 
 
 def list_files(directory):
@@ -51,6 +54,15 @@ def test_photo_is_stored_without_metadata(fetch_stored_image):
     image = fetch_stored_image(encode_camera_photo())
 
     assert [marker for marker, _content in image.applist] == ["APP0"]
+
+
+def test_photo_with_a_malformed_exif_tag_is_stored_upright(fetch_stored_image):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Renames the Make tag to XResolution, whose value must be a number.
+    exif_bytes = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    assert fetch_stored_image(encode_image(exif=exif_bytes)).size == (20, 40)
 
 
 def test_large_photo_is_scaled_down(fetch_stored_image):
@@ -98,6 +110,23 @@ def test_undecodable_photo_keeps_the_case_and_no_file(upload_photo, upload_direc
 
     assert [case.photo_status for case in load_cases()] == ["failed"]
     assert list_files(upload_directory) == []
+
+
+def test_photo_that_crashes_the_decoder_keeps_the_case(upload_photo, task_queue):
+    upload_photo(DAMAGED_HEIC_FILE.read_bytes())
+
+    task_queue.run_all()
+
+    assert [case.photo_status for case in load_cases()] == ["failed"]
+
+
+def test_heic_photo_past_the_pixel_limit_is_refused(submit_feedback):
+    size_box = b"ispe" + struct.pack(">III", 0, 64, 64)
+    huge_size_box = b"ispe" + struct.pack(">III", 0, 9000, 9000)
+
+    response = submit_feedback(photo=HEIC_FILE.read_bytes().replace(size_box, huge_size_box))
+
+    assert "more than 60 megapixels" in response.text
 
 
 def test_storage_error_keeps_the_case(upload_photo, upload_directory):
