@@ -19,7 +19,7 @@ defineTour('feedback of the seed', async ({ page, capture }) => {
   await getButton(page, /^Daniel Roth/).waitFor();
   await capture('feedback');
 
-  await getButton(page, /^Ask a guest/).click();
+  await getButton(page, /^Ask for feedback/).click();
   await capture('feedback-qr-code');
 
   await page.reload();

@@ -43,14 +43,13 @@ export function useCases(locationId, filter) {
   });
 }
 
-/** @returns {import('@tanstack/react-query').UseQueryResult<FeedbackCase>} */
-export function useCase(locationId, caseId) {
-  return useQuery(buildCaseQuery(useApi(), locationId, caseId));
-}
-
-/** @returns {FeedbackCase | undefined} The cached case as of this render, without a request. */
-export function useCachedCase(locationId, caseId) {
-  return useQuery({ ...buildCaseQuery(useApi(), locationId, caseId), enabled: false }).data;
+/**
+ * With `isEnabled` false, it follows the cache and sends no request.
+ *
+ * @returns {import('@tanstack/react-query').UseQueryResult<FeedbackCase>}
+ */
+export function useCase(locationId, caseId, { isEnabled = true } = {}) {
+  return useQuery({ ...buildCaseQuery(useApi(), locationId, caseId), enabled: isEnabled });
 }
 
 /**

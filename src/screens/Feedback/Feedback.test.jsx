@@ -47,7 +47,7 @@ test('a new case replaces the empty state after a socket event', async () => {
 test('the guest page’s link can be shared', async () => {
   const { services } = await openFeedbackTab();
 
-  await press(/^Ask a guest for feedback/);
+  await press(/^Ask for feedback/);
   await press('Share');
 
   expect(services.sharing.shareUrl).toHaveBeenCalledWith('https://example.com/f/l1');

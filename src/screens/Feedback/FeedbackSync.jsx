@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useChangeCase } from '../../api/feedback';
+import { useCase, useChangeCase } from '../../api/feedback';
 import { showToast } from '../../components';
 import { useDraft, useDraftKeys, useDraftValue } from '../../session';
 import { useIsOnline } from '../../utils/useIsOnline';
@@ -62,6 +63,20 @@ function NotesSender({ draftKey }) {
   const draft = useDraftValue(draftKey);
   const { getDraft, saveDraft, clearDraft } = useDraft(draftKey);
   const mutation = useChangeCase(draft.locationId, draft.caseId);
+  const rootNavigation = useNavigation();
+  const isSendable = !draft.hasConflict && !getNotesError(draft);
+  // A draft that is not being sent learns of the case's deletion from this query.
+  const caseQuery = useCase(draft.locationId, draft.caseId, { isEnabled: !isSendable });
+  const isCaseGone = Boolean(mutation.error?.isGone || caseQuery.error?.isGone);
+  const failureMessage = `Your notes about ${draft.guestName} weren’t saved`;
+
+  useEffect(() => {
+    if (isCaseGone) {
+      clearDraft();
+      showToast(`${failureMessage}: the case is no longer available.`, { tone: 'error' });
+    }
+  }, [isCaseGone, clearDraft, failureMessage]);
+
   const settleRequest = (changes) =>
     saveDraft({ ...getDraft(), sentText: undefined, hasFailed: false, ...changes });
 
@@ -74,13 +89,12 @@ function NotesSender({ draftKey }) {
   }
 
   function handleError(error) {
-    const subject = `Your notes about ${draft.guestName} weren’t saved`;
-    if (error.isGone) {
-      clearDraft();
-      showToast(`${subject}: the case is no longer available.`, { tone: 'error' });
-    } else if (error.code === 'notes_changed') {
+    if (error.code === 'notes_changed') {
       settleRequest({ hasConflict: true });
-      showToast(`${subject}: someone else changed them.`, { tone: 'warning' });
+      // On the case's own screen, a toast would cover the choice that resolves the conflict.
+      if (rootNavigation.getCurrentRoute()?.params?.caseId !== draft.caseId) {
+        showToast(`${failureMessage}: someone else changed them.`, { tone: 'warning' });
+      }
     } else if (error.code === 'invalid_input') {
       settleRequest({ refusal: error.message });
     } else {
@@ -99,7 +113,6 @@ function NotesSender({ draftKey }) {
     );
   }
 
-  const isSendable = !draft.hasConflict && !getNotesError(draft);
   useSendDraft({ draft, isSendable, mutation, delayMs: TYPING_DEBOUNCE_MS, send });
   return null;
 }

@@ -15,13 +15,13 @@ export function GuestPageCard() {
       <ListCard>
         <ListRow
           icon="qr-code-outline"
-          title="Ask a guest for feedback"
-          subtitle={url ? 'Show or share the code' : 'The code hasn’t loaded yet'}
+          title="Ask for feedback"
+          subtitle={url ? 'Show or share your code' : 'The code hasn’t loaded yet'}
           onPress={url && (() => setIsSheetOpen(true))}
         />
       </ListCard>
       <QrCodeSheet
-        title="Ask for feedback"
+        title="Your feedback code"
         message={`Guests scan this code to write privately to ${location.name}.`}
         url={url}
         isOpen={isSheetOpen}

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { useCachedCase } from '../../api/feedback';
+import { useCase } from '../../api/feedback';
 import { Card, SectionLabel, Text } from '../../components';
 import { useDraft, useDraftValue } from '../../session';
 import { useTheme } from '../../theme';
@@ -32,7 +32,8 @@ function getSaveState(draft, savedNotes, isOnline) {
 export function NotesCard({ feedbackCase }) {
   const { id: caseId, locationId, guestName } = feedbackCase;
   // A save clears the draft one render before the prop has the saved notes.
-  const { notes, notesVersion } = useCachedCase(locationId, caseId) ?? feedbackCase;
+  const cachedCase = useCase(locationId, caseId, { isEnabled: false }).data;
+  const { notes, notesVersion } = cachedCase ?? feedbackCase;
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);

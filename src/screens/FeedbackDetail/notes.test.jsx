@@ -126,6 +126,26 @@ test('an unresolved conflict is marked in the list', async () => {
   expect(await screen.findByText('Your notes aren’t saved yet')).toBeOnTheScreen();
 });
 
+test('a conflict that arises on another screen is announced', async () => {
+  const { storedCase } = await openCase();
+  await enterText('Notes', 'Ask the kitchen');
+  await press('Back');
+
+  Object.assign(storedCase, COLLEAGUE_NOTES);
+
+  expect(await screen.findByText(/about Daniel Roth weren’t saved: someone/)).toBeOnTheScreen();
+});
+
+test('a draft in conflict is discarded when the case is deleted', async () => {
+  const { server, receiveEvent } = await causeConflict();
+  await press('Back');
+
+  server.cases = [];
+  await receiveEvent('change', { locationId: 'l1', resource: 'feedback', id: 'c1' });
+
+  expect(await screen.findByText(/weren’t saved: the case is no longer/)).toBeOnTheScreen();
+});
+
 test('notes past the limit are kept, with the number of characters to remove', async () => {
   await openCase();
 
