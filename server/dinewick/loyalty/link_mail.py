@@ -42,7 +42,7 @@ def queue_link_mail(card: LoyaltyCard, email: str) -> None:
             links=[_describe_link(holder) for holder in holders],
             footnote=(
                 "Anyone with the link can use or delete the card, so keep it to yourself. "
-                "If you didn’t ask for this card, open it and choose Delete my card."
+                "If you never joined, open it and choose Delete my card."
             ),
         )
 

@@ -97,7 +97,14 @@ class HolderNameWord(Model):
 
     __tablename__ = "holder_name_words"
     __table_args__ = (
-        Index("ix_holder_name_words_search", "location_id", "word", "sort_name", "holder_id"),
+        Index(
+            "ix_holder_name_words_search",
+            "location_id",
+            "word",
+            "sort_name",
+            "holder_id",
+            postgresql_include=["previous_word"],
+        ),
     )
 
     holder_id: Mapped[UUID] = mapped_column(
@@ -108,6 +115,7 @@ class HolderNameWord(Model):
     """The name's preceding word in sort order, or "". A search lists only the first match."""
     location_id: Mapped[UUID]
     sort_name: Mapped[str] = mapped_column(CodePointText)
+    """All of the name's words, separated by spaces."""
 
 
 class StampEventType(StrEnum):

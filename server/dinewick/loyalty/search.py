@@ -6,8 +6,7 @@ import unicodedata
 from itertools import pairwise
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
-from sqlalchemy.orm import InstrumentedAttribute, aliased
+from sqlalchemy import func, select
 
 from dinewick.core.pagination import Page, paginate
 from dinewick.loyalty.codes import normalize_code
@@ -15,7 +14,6 @@ from dinewick.loyalty.models import CardHolder, HolderNameWord
 
 # Normalisation can expand text, and an index entry has a size limit.
 MAX_NORMALIZED_LENGTH = 200
-MAX_QUERY_WORD_COUNT = 5
 
 # Letters that have no Unicode decomposition.
 _BASE_LETTERS = str.maketrans(
@@ -39,17 +37,17 @@ _HOLDER_COLUMNS = (
 
 def build_name_words(holder: CardHolder) -> list[HolderNameWord]:
     """Return the holder's search rows. "O'Brien" is indexed as "obrien", "o" and "brien"."""
-    joined_words = _split_words(holder.name)
     separate_words = _split_words(_APOSTROPHE.sub(" ", holder.name))
+    words = dict.fromkeys([*_split_words(holder.name), *separate_words])
     return [
         HolderNameWord(
             holder_id=holder.id,
             location_id=holder.location_id,
             word=word,
             previous_word=previous_word,
-            sort_name=" ".join(joined_words),
+            sort_name=" ".join(words),
         )
-        for previous_word, word in pairwise(["", *sorted({*joined_words, *separate_words})])
+        for previous_word, word in pairwise(["", *sorted(words)])
     ]
 
 
@@ -65,35 +63,27 @@ def list_holders(
 
 
 def _search_names(location_id: UUID, name: str, cursor: str | None, limit: int) -> Page:
-    # The longest prefix is usually the most selective, so it gives the index range.
-    prefixes = sorted(_split_words(name), key=len, reverse=True)[:MAX_QUERY_WORD_COUNT]
+    prefixes = _split_words(name)
     if not prefixes:
         return Page([], next_cursor=None)
+    # The longest prefix is usually the most selective, so it gives the index range.
+    longest_prefix, *other_prefixes = sorted(prefixes, key=len, reverse=True)
     sort_columns = (HolderNameWord.word, HolderNameWord.sort_name, HolderNameWord.holder_id)
     statement = (
         select(*_HOLDER_COLUMNS, *sort_columns)
         .join_from(HolderNameWord, CardHolder)
         .where(
             HolderNameWord.location_id == location_id,
-            _match_prefix(HolderNameWord.word, prefixes[0]),
-            HolderNameWord.previous_word < prefixes[0],
+            # A range instead of LIKE, which a prepared statement cannot serve from an index.
+            HolderNameWord.word >= longest_prefix,
+            HolderNameWord.word < longest_prefix + chr(sys.maxunicode),
+            HolderNameWord.previous_word < longest_prefix,
         )
     )
-    for prefix in prefixes[1:]:
-        other_word = aliased(HolderNameWord)
-        statement = statement.where(
-            exists().where(
-                other_word.location_id == location_id,
-                other_word.holder_id == HolderNameWord.holder_id,
-                _match_prefix(other_word.word, prefix),
-            )
-        )
+    for prefix in other_prefixes:
+        # `sort_name` is in the index, so rows that fail this filter cost no table access.
+        statement = statement.where(func.strpos(" " + HolderNameWord.sort_name, f" {prefix}") > 0)
     return paginate(statement, sort_columns, cursor, limit, is_descending=False)
-
-
-def _match_prefix(column: InstrumentedAttribute[str], prefix: str) -> ColumnElement[bool]:
-    """A range instead of LIKE, which a prepared statement cannot serve from an index."""
-    return (column >= prefix) & (column < prefix + chr(sys.maxunicode))
 
 
 def _split_words(text: str) -> list[str]:

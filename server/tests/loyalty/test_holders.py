@@ -58,6 +58,7 @@ def test_lookup_excludes_other_locations(save_card, create_holder, find_names):
         ("Jürgen Straße", "strass"),
         ("Siobhán O’Connor", "o'con"),
         ("Siobhán O’Connor", "connor"),
+        ("Siobhán O’Connor", "siobhan con"),
         ("Fatima Al-Sayed", "sayed"),
         ("Anna Adams Anna", "a"),
         ("Ελένη Παππά", "ελενη"),
@@ -72,7 +73,7 @@ def test_name_search_lists_holder_once(create_holder, find_names, name, query):
     assert find_names(name=query) == [name]
 
 
-@pytest.mark.parametrize("query", ["riya", "priya smith", "%", "_"])
+@pytest.mark.parametrize("query", ["riya", "priya smith", "priya air", "%", "_"])
 def test_name_search_matches_only_word_prefixes(holder, find_names, query):
     assert find_names(name=query) == []
 

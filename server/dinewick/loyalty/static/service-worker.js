@@ -5,6 +5,7 @@ const ASSET_PATHS = [
   '/assets/pages.css',
   '/assets/plus-jakarta-sans.ttf',
   '/assets/loyalty/loyalty.css',
+  '/assets/loyalty/card.css',
   '/assets/loyalty/card.js',
   '/assets/loyalty/notifications.js',
 ];
@@ -13,7 +14,8 @@ const NETWORK_TIMEOUT_MS = 3000;
 
 async function fetchAndStore(request) {
   const response = await fetch(request);
-  if (response.ok) {
+  // The cache is gone once the card is removed, and must not be created again.
+  if (response.ok && (await caches.has(CARD_URL))) {
     const cache = await caches.open(CARD_URL);
     await cache.put(request.url, response.clone());
   } else if (response.status === 404 && request.url === CARD_URL) {

@@ -147,6 +147,7 @@ def upgrade() -> None:
         "holder_name_words",
         ["location_id", "word", "sort_name", "holder_id"],
         unique=False,
+        postgresql_include=["previous_word"],
     )
     op.create_table(
         "stamp_events",

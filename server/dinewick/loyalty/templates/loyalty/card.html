@@ -2,6 +2,7 @@
 {% from "loyalty/parts.html" import format_count, render_dots, render_icon %}
 {% block head %}
   {{ super() }}
+  <link rel="stylesheet" href="{{ url_for('loyalty_join.static', filename='card.css') }}" />
   <link rel="manifest" href="{{ url_for('.get_manifest', token=token) }}" />
   <link rel="apple-touch-icon" href="{{ url_for('core.static', filename='icon-512.png') }}" />
   <meta name="apple-mobile-web-app-title" content="{{ card.location.name }}" />
