@@ -101,7 +101,7 @@ export function PeerEditorScreen() {
         inputMode="decimal"
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={savePeer.isPending ? undefined : submitForm}
       />
       {serverError && <Notice tone="error" message={serverError.message} />}
       {peer && (

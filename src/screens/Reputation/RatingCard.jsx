@@ -1,10 +1,12 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Stars, StatusPill, Text } from '../../components';
 import { formatCount } from '../../utils/text';
 import { formatAverage, formatMonth } from './figures';
-import { useStyles } from './styles';
+import { RATING_DETAILS_MIN_WIDTH, useStyles } from './styles';
+
+const MIN_WIDTH_FOR_THREE_COLUMNS = 384;
 
 function getTrend(difference) {
   const amount = formatAverage(Math.abs(difference));
@@ -17,7 +19,7 @@ function getTrend(difference) {
   return { label: 'Steady', spoken: 'steady', tone: 'neutral', icon: 'remove' };
 }
 
-function RatingChange({ fromMonth, toMonth, difference, firstChartMonth }) {
+function RatingChange({ fromMonth, toMonth, difference, firstChartMonth, isInline }) {
   const styles = useStyles();
   const { spoken, ...pill } = getTrend(difference);
   const template = fromMonth >= firstChartMonth ? 'MMM' : 'MMM YYYY';
@@ -25,7 +27,7 @@ function RatingChange({ fromMonth, toMonth, difference, firstChartMonth }) {
     <View
       accessible
       aria-label={`Monthly average ${spoken} from ${formatMonth(fromMonth)} to ${formatMonth(toMonth)}`}
-      style={styles.change}
+      style={isInline ? styles.inlineChange : styles.change}
     >
       <StatusPill {...pill} />
       <Text variant="caption">
@@ -40,21 +42,26 @@ RatingChange.propTypes = {
   toMonth: PropTypes.string.isRequired,
   difference: PropTypes.number.isRequired,
   firstChartMonth: PropTypes.string.isRequired,
+  isInline: PropTypes.bool.isRequired,
 };
 
 export function RatingCard({ rating, reviewCount, change, months }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS;
   return (
     <Card style={styles.ratingRow}>
       <Text variant="display" aria-hidden>
         {formatAverage(rating)}
       </Text>
-      <View style={styles.ratingDetails}>
+      <View style={[styles.ratingDetails, { flexBasis: RATING_DETAILS_MIN_WIDTH * fontScale }]}>
         <View style={styles.ratingTotals}>
           <Stars rating={rating} size={18} />
           <Text variant="caption">{formatCount(reviewCount, 'Google review')}</Text>
         </View>
-        {change && <RatingChange {...change} firstChartMonth={months[0].month} />}
+        {change && (
+          <RatingChange {...change} firstChartMonth={months[0].month} isInline={isNarrow} />
+        )}
       </View>
     </Card>
   );

@@ -58,15 +58,15 @@ test('a month without reviews has no value in the chart', async () => {
 test('the latest month with reviews is selected at first', async () => {
   await openReputation({ stats: buildStats({ months: TWO_MONTHS }) });
 
-  expect(await screen.findByText('5.0 average from 1 review')).toBeOnTheScreen();
+  expect(await screen.findByText('5.0 average · 1 review')).toBeOnTheScreen();
 });
 
 test('tapping a month shows its average and count', async () => {
   await openReputation({ stats: buildStats({ months: TWO_MONTHS }) });
 
-  await press('October 2026: 4.3 average from 4 reviews');
+  await press('October 2026: 4.3 average · 4 reviews');
 
-  expect(screen.getByText('4.3 average from 4 reviews')).toBeOnTheScreen();
+  expect(screen.getByText('4.3 average · 4 reviews')).toBeOnTheScreen();
 });
 
 test('Previous month steps to a month without reviews', async () => {

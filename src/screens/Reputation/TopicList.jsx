@@ -11,6 +11,11 @@ import { TopicRow } from './TopicRow';
 const SUMMARY_TOPIC_COUNT = 3;
 const EMPTY_MESSAGES = { praise: 'No praise mentioned', improve: 'No complaints mentioned' };
 
+/** A quotation is one clause, so an ellipsis marks one that starts inside a sentence. */
+function formatQuotation(quotation) {
+  return `“${/^\p{Ll}/u.test(quotation) ? '…' : ''}${quotation}”`;
+}
+
 /** The `topics` of one `kind`: the top three, or with `isDetailed` all of them with a quotation. */
 export function TopicList({ topics, kind, isDetailed = false, onSelect }) {
   const styles = useStyles();
@@ -37,7 +42,11 @@ export function TopicList({ topics, kind, isDetailed = false, onSelect }) {
             kind={kind}
             mentions={mentions}
             maxMentions={matches[0].mentions}
-            detail={isDetailed ? `“${quotation}” · ${formatDay(quotedAt, timezone)}` : undefined}
+            detail={
+              isDetailed
+                ? `${formatQuotation(quotation)} · ${formatDay(quotedAt, timezone)}`
+                : undefined
+            }
             onPress={() => onSelect(topic, kind)}
             style={insetStyle}
           />

@@ -22,7 +22,7 @@ export function formatMonth(month, template = 'MMMM YYYY') {
 export function describeMonth({ avgRating, reviewCount }) {
   return reviewCount === 0
     ? 'No reviews'
-    : `${formatAverage(avgRating)} average from ${formatCount(reviewCount, 'review')}`;
+    : `${formatAverage(avgRating)} average · ${formatCount(reviewCount, 'review')}`;
 }
 
 /** Returns the y-axis labels, lowest first: half stars down to 3, and whole stars for a wider range. */

@@ -2,6 +2,7 @@ import { createStyles, layout, radii, sizes, spacing, typography } from '../../t
 
 export const PLOT_HEIGHT = 120;
 export const AXIS_LABEL_WIDTH = 30;
+export const RATING_DETAILS_MIN_WIDTH = 130;
 export const TOPIC_COLUMN_MIN_WIDTH = 132;
 
 const spreadRow = { ...layout.row, flexWrap: 'wrap', justifyContent: 'space-between' };
@@ -13,10 +14,11 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     columnGap: spacing.lg,
   },
-  ratingDetails: { ...spreadRow, flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: spacing.sm },
+  ratingDetails: { ...spreadRow, flexGrow: 1, flexShrink: 1, gap: 6 },
   ratingPlaceholder: { flex: 1, gap: spacing.sm },
   ratingTotals: { gap: 2, flexShrink: 1 },
   change: { alignItems: 'center', gap: 2 },
+  inlineChange: { ...layout.row, flexWrap: 'wrap', width: '100%', columnGap: 6 },
 
   chartCard: { padding: 0, gap: 0, overflow: 'hidden' },
   chartContent: { padding: spacing.lg, paddingBottom: spacing.md, gap: spacing.sm },
