@@ -27,6 +27,8 @@ def count_by_location(member_id: UUID) -> Sequence[RowMapping]:
     cases = (
         select(FeedbackCase.id)
         .where(FeedbackCase.location_id == Membership.location_id)
+        # Without the index's order, the limit makes the planner scan other locations' rows.
+        .order_by(FeedbackCase.created_at.desc())
         .correlate(Membership)
     )
     unread_cases = cases.where(
