@@ -30,10 +30,17 @@ Scanner.propTypes = {
   onError: PropTypes.func.isRequired,
 };
 
+/** @returns {CameraPermission} */
+function toPermission({ granted, canAskAgain }) {
+  if (granted) {
+    return 'granted';
+  }
+  // Android reports an expired one-time grant as denied, although it can prompt again.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 export const camera = {
-  /** @returns {Promise<CameraPermission>} */
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-  /** @returns {Promise<CameraPermission>} */
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  getPermission: () => Camera.getCameraPermissionsAsync().then(toPermission),
+  requestPermission: () => Camera.requestCameraPermissionsAsync().then(toPermission),
   Scanner,
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CardSkeleton, EmptyState, PagedList, Screen, SectionLabel } from '../../components';
 import { useCurrentLocation } from '../../session';
 import { CARD_NOT_FOUND, formatCode } from '../../utils/cardCodes';
+import { useIsOnline } from '../../utils/useIsOnline';
 import { QueuePill } from '../Loyalty/QueuePill';
 import { RefusedEntryNotices } from '../Loyalty/RefusedEntryNotices';
 import { BalanceCard, UnknownBalanceCard } from './BalanceCard';
@@ -28,6 +29,7 @@ export function CardHolderScreen() {
   const navigation = useNavigation();
   const { code } = useRoute().params;
   const location = useCurrentLocation();
+  const isOnline = useIsOnline();
   const holderState = useHolderState(code);
   const actions = useCounterActions(code, holderState);
   const { holder, holderQuery, eventsQuery, card, balance, entries, history } = holderState;
@@ -81,7 +83,8 @@ export function CardHolderScreen() {
       updatedAt={holderQuery.dataUpdatedAt}
       headerAccessory={
         <View style={styles.accessory}>
-          <QueuePill />
+          {/* Online, the pill would flash at every stamp. */}
+          {!isOnline && <QueuePill />}
           {holder && location.isOwner && <OwnerMenu holder={holder} />}
         </View>
       }

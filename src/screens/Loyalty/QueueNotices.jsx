@@ -23,6 +23,7 @@ export function QueueNotices() {
           message="Stamps given on this phone while it was offline may be missing from guests’ cards."
           action={{
             label: 'Dismiss',
+            variant: 'text',
             onPress: () => queue.dismissUnreadableData().catch(showErrorToast),
           }}
         />

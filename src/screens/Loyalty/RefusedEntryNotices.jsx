@@ -19,6 +19,7 @@ export function RefusedEntryNotices({ code }) {
       message={`${entry.refusal}\n${formatCode(entry.code)} · ${formatDateTime(entry.at, location.timezone)}`}
       action={{
         label: 'Dismiss',
+        variant: 'text',
         onPress: () => queue.removeEntry(entry.clientId).catch(showErrorToast),
       }}
     />

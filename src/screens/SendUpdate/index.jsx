@@ -40,7 +40,10 @@ export function SendUpdateScreen() {
 
   const submitForm = form.handleSubmit(async ({ title, body }) => {
     const isConfirmed = await confirm({
-      title: `Send to ${formatCount(card.recipientCount, 'card holder')}?`,
+      title:
+        card.recipientCount > 0
+          ? `Send to ${formatCount(card.recipientCount, 'card holder')}?`
+          : 'Show this update on every card?',
       message: 'An update can’t be taken back, and you can send one every 24 hours.',
       confirmLabel: 'Send now',
       cancelLabel: 'Keep editing',
