@@ -7,7 +7,7 @@ const brandColors = {
   // Not every camera app reads an inverted code.
   qrForeground: '#000000',
   qrBackground: '#FFFFFF',
-  cameraBackground: '#0E1325',
+  cameraBackground: '#000000',
   cameraOverlay: 'rgba(37, 44, 85, 0.85)',
   photoBackground: '#000000',
 };

@@ -81,6 +81,22 @@ test('a second tap right after a redemption redeems no second reward', async () 
   expect(listEvents(server)).toEqual(['redeem 1']);
 });
 
+test('a retry after a lost response redeems no second reward', async () => {
+  const { server } = await openHolderWithRewards(2);
+  server.api.onPost('/holders/h1/redeem').reply((request) => {
+    server.acceptRedemption(request);
+    return [500];
+  });
+  await press('Redeem reward');
+  await screen.findByText(/^Something went wrong/);
+  server.api.onPost('/holders/h1/redeem').reply(server.acceptRedemption);
+
+  await press('Redeem reward');
+
+  await screen.findByRole('button', { name: 'Undo last action' });
+  expect(listEvents(server)).toEqual(['redeem 1']);
+});
+
 test('a later tap redeems the second reward', async () => {
   await openHolderWithRewards(2);
   await press('Redeem reward');

@@ -4,8 +4,8 @@ export const useStyles = createStyles(({ colors }) => ({
   accessory: { ...layout.row, gap: spacing.sm },
 
   balanceCard: { overflow: 'hidden' },
-  balanceHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  name: { flex: 1 },
+  balanceHeader: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  name: { flexGrow: 1, flexShrink: 1 },
 
   celebration: {
     ...layout.centered,

@@ -16,7 +16,7 @@ function getColumnCount(dotCount) {
   return Math.ceil(dotCount / rowCount);
 }
 
-function Dot({ isFilled, isLast, isOnBrand }) {
+function Dot({ isFilled, isLast, isOnBrand, iconSize }) {
   const styles = useStyles();
   const scale = useSharedValue(isFilled ? 1 : 0);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -27,16 +27,21 @@ function Dot({ isFilled, isLast, isOnBrand }) {
   return (
     <View style={styles.dot}>
       <View style={[styles.outline, isOnBrand && styles.outlineOnBrand]}>
-        {isLast && <Icon name="gift" color={isOnBrand ? 'onBrand' : 'primary'} />}
+        {isLast && <Icon name="gift" size={iconSize} color={isOnBrand ? 'onBrand' : 'primary'} />}
       </View>
       <Animated.View style={[styles.fill, fillStyle]}>
-        <Icon name="checkmark" color="onPrimary" />
+        <Icon name="checkmark" size={iconSize} color="onPrimary" />
       </Animated.View>
     </View>
   );
 }
 
-Dot.propTypes = { isFilled: PropTypes.bool, isLast: PropTypes.bool, isOnBrand: PropTypes.bool };
+Dot.propTypes = {
+  isFilled: PropTypes.bool,
+  isLast: PropTypes.bool,
+  isOnBrand: PropTypes.bool,
+  iconSize: PropTypes.number,
+};
 
 /** `dotCount` stamp positions, of which the first `filledCount` are stamped. */
 export function StampDots({ dotCount, filledCount = 0, isOnBrand = false, label }) {
@@ -58,6 +63,7 @@ export function StampDots({ dotCount, filledCount = 0, isOnBrand = false, label 
                   isFilled={index < filledCount}
                   isLast={index === dotCount - 1}
                   isOnBrand={isOnBrand}
+                  iconSize={columnCount > MIN_COLUMN_COUNT ? 16 : 22}
                 />
               )}
             </View>
