@@ -5,10 +5,10 @@ from uuid import UUID
 
 from flask import Flask, Request, g, request
 from flask_login import LoginManager, current_user
-from flask_smorest import Blueprint
 
 from dinewick.accounts.models import Member, MemberSession, Membership, Role
 from dinewick.accounts.sessions import resume_session
+from dinewick.core.api import Blueprint
 from dinewick.core.database import db
 from dinewick.core.errors import ForbiddenError, NotFoundError, UnauthorizedError
 

@@ -1,5 +1,3 @@
-from flask_smorest import Blueprint
-
 from dinewick.accounts import password_links, rate_limits, sessions
 from dinewick.accounts.access import (
     create_member_blueprint,
@@ -13,6 +11,7 @@ from dinewick.accounts.schemas import (
     MemberSchema,
     PasswordResetInputSchema,
 )
+from dinewick.core.api import Blueprint
 from dinewick.core.database import db
 
 public_blueprint = Blueprint("auth", __name__)

@@ -1,19 +1,26 @@
 """The flask-smorest API object, which writes the OpenAPI file, and JSON body parsing."""
 
 from importlib.metadata import version
+from typing import Any
 
 import flask_smorest
 from flask import Flask, request
 from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 
 from dinewick.core.errors import RefusalError
-from dinewick.core.schemas import ErrorSchema
+from dinewick.core.schemas import ErrorSchema, Schema
 
 MAX_BODY_BYTES = 64 * 1024
 
 
 class Api(flask_smorest.Api):  # type: ignore[misc]
     ERROR_SCHEMA = ErrorSchema
+
+
+class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        """Given a class, webargs would instantiate it for every request."""
+        return super().arguments(schema(), **options)
 
 
 def create_api(app: Flask) -> Api:

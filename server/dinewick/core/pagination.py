@@ -1,6 +1,6 @@
 """Keyset pagination with signed cursors."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -46,6 +46,7 @@ def paginate(
     sort_columns: SortColumns,
     cursor: str | None,
     limit: int,
+    parameters: Mapping[str, Any] | None = None,
     *,
     is_descending: bool = True,
 ) -> Page:
@@ -58,10 +59,11 @@ def paginate(
         sort_key, last_key = tuple_(*sort_columns), _decode_cursor(cursor, sort_columns)
         statement = statement.where(sort_key < last_key if is_descending else sort_key > last_key)
     order = [column.desc() if is_descending else column.asc() for column in sort_columns]
-    rows = db.session.execute(statement.order_by(*order).limit(limit + 1)).mappings().all()
+    statement = statement.order_by(*order).limit(limit + 1)
+    rows = db.session.execute(statement, parameters).mappings().all()
     if len(rows) <= limit:
         return Page(rows, next_cursor=None)
-    last_values = [str(rows[limit - 1][column]) for column in sort_columns]
+    last_values = [str(rows[limit - 1][column.key]) for column in sort_columns]
     return Page(rows[:limit], next_cursor=_build_serializer(sort_columns).dumps(last_values))
 
 

@@ -6,12 +6,13 @@ from typing import IO
 from sqlalchemy.dialects.postgresql import insert
 
 from dinewick.accounts.models import Member
+from dinewick.accounts.unread import mark_unread, set_resolved
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.errors import ConflictError
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.tokens import hash_token
-from dinewick.feedback.models import CaseStatus, FeedbackCase, PhotoStatus
+from dinewick.feedback.models import CaseStatus, FeedbackCase, PhotoStatus, UnreadCase
 from dinewick.feedback.photos import store_upload
 from dinewick.feedback.tasks import queue_photo_job
 from dinewick.locations.models import Location
@@ -49,6 +50,7 @@ def create_case(
     if photo is not None:
         case.photo_status = store_upload(case.id, photo)
         queue_photo_job(case.id)
+    mark_unread(UnreadCase, location.id, [case.id])
     _announce_case(case)
     title = f"New {case.rating}-star private feedback · {location.name}"
     body = f"{case.guest_name}: {case.message}"
@@ -66,6 +68,7 @@ def change_status(case: FeedbackCase, status: CaseStatus, member: Member) -> Non
         case.status, case.closed_at, case.closing_member = status, None, None
     else:
         return
+    set_resolved(UnreadCase, case.id, case.status == CaseStatus.CLOSED)
     _announce_case(case)
 
 

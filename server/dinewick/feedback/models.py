@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dinewick.accounts.models import Member
+from dinewick.accounts.unread import UnreadMark
 from dinewick.core.database import CreationTime, Model, UuidPrimaryKey
 from dinewick.core.outbox import OutboxRow
 from dinewick.feedback.phone_numbers import format_phone_number, format_whatsapp_number
@@ -95,16 +96,11 @@ class FeedbackCase(Model):
         return self.notes_editor.display_name if self.notes_editor else None
 
 
-class FeedbackRead(Model):
-    """The member has opened the case."""
+class UnreadCase(UnreadMark, Model):
+    __tablename__ = "unread_cases"
 
-    __tablename__ = "feedback_reads"
-
-    case_id: Mapped[UUID] = mapped_column(
+    item_id: Mapped[UUID] = mapped_column(
         ForeignKey(FeedbackCase.id, ondelete="CASCADE"), primary_key=True
-    )
-    member_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Member.id, ondelete="CASCADE"), primary_key=True
     )
 
 

@@ -10,12 +10,13 @@ from dinewick.accounts.access import (
     require_membership,
 )
 from dinewick.accounts.models import Role
+from dinewick.accounts.unread import mark_read
 from dinewick.core.database import db
 from dinewick.core.errors import NotFoundError
 from dinewick.core.pagination import Page
 from dinewick.feedback import cases, queries
 from dinewick.feedback.links import build_feedback_url
-from dinewick.feedback.models import CaseStatus, FeedbackCase, PhotoStatus
+from dinewick.feedback.models import CaseStatus, FeedbackCase, PhotoStatus, UnreadCase
 from dinewick.feedback.photos import get_photo_path
 from dinewick.feedback.schemas import (
     FeedbackCaseSchema,
@@ -83,7 +84,7 @@ def delete_case(case_id: UUID) -> None:
 @blueprint.response(204)
 def mark_case_read(case_id: UUID) -> None:
     """Record that the member has opened the case."""
-    queries.mark_case_read(load_resource(FeedbackCase, case_id, lock=True), get_current_member().id)
+    mark_read(UnreadCase, load_resource(FeedbackCase, case_id).id, get_current_member().id)
     db.session.commit()
 
 

@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dinewick.accounts.models import Member
+from dinewick.accounts.unread import UnreadMark
 from dinewick.analysis import MentionKind, Tone, Topic
 from dinewick.core.database import CreationTime, Model, UuidPrimaryKey
 from dinewick.core.outbox import OutboxRow
@@ -36,7 +37,8 @@ class Review(Model):
             "(state IN ('posting', 'failed')) = (pending_reply IS NOT NULL)", "pending_reply"
         ),
         CheckConstraint("state <> 'published' OR reply IS NOT NULL", "reply"),
-        Index(None, "location_id", "created_at", "id"),
+        # With `stars`, monthly averages read only the index.
+        Index(None, "location_id", "created_at", "id", postgresql_include=["stars"]),
         Index(None, "location_id", "suggested_at"),
         Index(
             "ix_reviews_unanswered",
@@ -48,7 +50,6 @@ class Review(Model):
         Index(
             "ix_reviews_published", "location_id", "created_at", "id", postgresql_where=IS_PUBLISHED
         ),
-        Index("ix_reviews_arrived", "location_id", "arrived_at", postgresql_where=IS_UNANSWERED),
         Index("ix_reviews_posting", "retry_at", postgresql_where=text("retry_at IS NOT NULL")),
         Index(
             "ix_reviews_in_moderation",
@@ -127,16 +128,11 @@ class ReviewTopic(Model):
     review_created_at: Mapped[datetime]
 
 
-class ReviewRead(Model):
-    """The member has opened the review since it last arrived."""
+class UnreadReview(UnreadMark, Model):
+    __tablename__ = "unread_reviews"
 
-    __tablename__ = "review_reads"
-
-    review_id: Mapped[UUID] = mapped_column(
+    item_id: Mapped[UUID] = mapped_column(
         ForeignKey(Review.id, ondelete="CASCADE"), primary_key=True
-    )
-    member_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Member.id, ondelete="CASCADE"), primary_key=True
     )
 
 

@@ -8,13 +8,14 @@ from dinewick.accounts.access import (
     require_membership,
 )
 from dinewick.accounts.models import Role
+from dinewick.accounts.unread import mark_read
 from dinewick.core.database import db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.pagination import Page
 from dinewick.core.tasks import enqueue_after_commit
 from dinewick.locations.service import get_location
 from dinewick.reviews import queries, replies, suggestions, tasks
-from dinewick.reviews.models import Review
+from dinewick.reviews.models import Review, UnreadReview
 from dinewick.reviews.schemas import (
     ReplyInputSchema,
     ReviewPageSchema,
@@ -45,7 +46,7 @@ def get_review(review_id: UUID) -> Review:
 @blueprint.response(204)
 def mark_review_read(review_id: UUID) -> None:
     """Record that the member has opened the review."""
-    queries.mark_review_read(load_resource(Review, review_id), get_current_member().id)
+    mark_read(UnreadReview, load_resource(Review, review_id).id, get_current_member().id)
     db.session.commit()
 
 

@@ -2,9 +2,10 @@
 
 from datetime import timedelta
 
+from dinewick.accounts.unread import set_resolved
 from dinewick.core.clock import get_current_time
 from dinewick.gateways.google import GoogleReply, ReplyState
-from dinewick.reviews.models import Review, ReviewState
+from dinewick.reviews.models import Review, ReviewState, UnreadReview
 
 POSTING_RETRY_DELAY = timedelta(seconds=10)
 
@@ -56,6 +57,9 @@ def set_live_reply(review: Review, reply: GoogleReply | None) -> None:
 def _set_state(
     review: Review, state: ReviewState, pending_reply: str | None = None, error: str | None = None
 ) -> None:
+    is_published = state == ReviewState.PUBLISHED
+    if review.arrived_at and is_published != (review.state == ReviewState.PUBLISHED):
+        set_resolved(UnreadReview, review.id, is_published)
     review.state = state
     review.pending_reply = pending_reply
     review.error = error

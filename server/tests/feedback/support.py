@@ -4,7 +4,8 @@ import factory
 from PIL import Image
 from sqlalchemy import select
 
-from dinewick.feedback.models import FeedbackCase
+from dinewick.accounts.models import Membership
+from dinewick.feedback.models import CaseStatus, FeedbackCase, UnreadCase
 from tests.factories import RowFactory, rows_session
 
 
@@ -16,6 +17,22 @@ class FeedbackCaseFactory(RowFactory):
     guest_name = "Daniel Roth"
     rating = 2
     message = "The cake we ordered never came."
+
+    @factory.post_generation
+    def add_unread_marks(self, _create, _extracted):
+        rows_session.add_all(
+            UnreadCase(
+                item_id=self.id,
+                member_id=membership.member_id,
+                location_id=self.location_id,
+                arrived_at=self.created_at,
+                is_resolved=self.status == CaseStatus.CLOSED,
+            )
+            for membership in rows_session.scalars(
+                select(Membership).filter_by(location_id=self.location_id)
+            ).all()
+        )
+        rows_session.commit()
 
 
 def encode_image(image=None, image_format="JPEG", **options):

@@ -190,3 +190,24 @@ def test_case_from_before_the_member_joined_is_not_unread(owner, location):
     (row,) = owner.get(f"/locations/{location.id}/feedback").json["items"]
 
     assert row["isUnread"] is False
+
+
+def test_submitted_case_is_unread_in_the_list(owner, location, submit_feedback):
+    submit_feedback()
+
+    (row,) = owner.get(f"/locations/{location.id}/feedback").json["items"]
+
+    assert row["isUnread"] is True
+
+
+def test_closed_case_is_not_unread(owner, case):
+    owner.patch(f"/feedback/{case.id}", json={"status": "closed"})
+
+    assert get_counts(owner)["unreadCount"] == 0
+
+
+def test_reopened_case_that_was_never_opened_is_unread_again(owner, case):
+    owner.patch(f"/feedback/{case.id}", json={"status": "closed"})
+    owner.patch(f"/feedback/{case.id}", json={"status": "open"})
+
+    assert get_counts(owner)["unreadCount"] == 1

@@ -230,3 +230,16 @@ def test_holder_who_opts_out_before_retry_gets_nothing(
     run_retries()
 
     assert web_push.messages == []
+
+
+def test_updates_are_listed_in_pages(owner, location, card, clock):
+    post_update(owner, location, "First", "News")
+    clock.shift(timedelta(days=1))
+    post_update(owner, location, "Second", "News")
+    path = f"/locations/{location.id}/updates?limit=1"
+
+    cursor = owner.get(path).json["nextCursor"]
+
+    assert [each["title"] for each in owner.get(f"{path}&cursor={cursor}").json["items"]] == [
+        "First"
+    ]

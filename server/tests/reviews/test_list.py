@@ -108,6 +108,16 @@ def test_answered_review_is_not_unread(owner, review, listing, google):
     assert get_counts(owner)["unreadCount"] == 0
 
 
+def test_unopened_review_is_unread_again_when_its_reply_is_rejected(owner, review, listing, google):
+    google.set_reply(review.external_id, "Thanks")
+    listing.sync()
+
+    google.moderate_reply(review.external_id, "REJECTED")
+    listing.sync()
+
+    assert get_counts(owner)["unreadCount"] == 1
+
+
 def test_review_from_before_a_member_joined_is_not_unread(sign_in, location, review):
     new_member = sign_in(MemberFactory(roles={location: Role.STAFF}))
 

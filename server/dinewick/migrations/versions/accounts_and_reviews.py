@@ -245,13 +245,6 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_reviews_arrived",
-        "reviews",
-        ["location_id", "arrived_at"],
-        unique=False,
-        postgresql_where=sa.text("state <> 'published'"),
-    )
-    op.create_index(
         "ix_reviews_in_moderation",
         "reviews",
         ["location_id"],
@@ -263,6 +256,7 @@ def upgrade() -> None:
         "reviews",
         ["location_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["stars"],
     )
     op.create_index(
         op.f("ix_reviews_location_id_suggested_at"),
@@ -328,22 +322,29 @@ def upgrade() -> None:
         op.f("ix_reply_approvals_review_id"), "reply_approvals", ["review_id"], unique=False
     )
     op.create_table(
-        "review_reads",
-        sa.Column("review_id", sa.Uuid(), nullable=False),
+        "unread_reviews",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_resolved", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["reviews.id"], name=op.f("fk_unread_reviews_item_id"), ondelete="CASCADE"
+        ),
         sa.ForeignKeyConstraint(
             ["member_id"],
             ["members.id"],
-            name=op.f("fk_review_reads_member_id"),
+            name=op.f("fk_unread_reviews_member_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["review_id"],
-            ["reviews.id"],
-            name=op.f("fk_review_reads_review_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("review_id", "member_id", name=op.f("pk_review_reads")),
+        sa.PrimaryKeyConstraint("item_id", "member_id", name=op.f("pk_unread_reviews")),
+    )
+    op.create_index(
+        op.f("ix_unread_reviews_member_id_location_id_arrived_at"),
+        "unread_reviews",
+        ["member_id", "location_id", "arrived_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_resolved"),
     )
     op.create_table(
         "review_topics",
@@ -403,7 +404,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index("ix_review_topics_filter", table_name="review_topics")
     op.drop_table("review_topics")
-    op.drop_table("review_reads")
+    op.drop_table("unread_reviews")
     op.drop_index(op.f("ix_reply_approvals_review_id"), table_name="reply_approvals")
     op.drop_table("reply_approvals")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
@@ -427,9 +428,6 @@ def downgrade() -> None:
         "ix_reviews_in_moderation",
         table_name="reviews",
         postgresql_where=sa.text("is_reply_in_moderation"),
-    )
-    op.drop_index(
-        "ix_reviews_arrived", table_name="reviews", postgresql_where=sa.text("state <> 'published'")
     )
     op.drop_table("reviews")
     op.drop_table("reply_styles")

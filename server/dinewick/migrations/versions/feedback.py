@@ -110,27 +110,37 @@ def upgrade() -> None:
         postgresql_where=sa.text("feedback_cases.status <> 'closed'"),
     )
     op.create_table(
-        "feedback_reads",
-        sa.Column("case_id", sa.Uuid(), nullable=False),
+        "unread_cases",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_resolved", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["case_id"],
+            ["item_id"],
             ["feedback_cases.id"],
-            name=op.f("fk_feedback_reads_case_id"),
+            name=op.f("fk_unread_cases_item_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["member_id"],
             ["members.id"],
-            name=op.f("fk_feedback_reads_member_id"),
+            name=op.f("fk_unread_cases_member_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("case_id", "member_id", name=op.f("pk_feedback_reads")),
+        sa.PrimaryKeyConstraint("item_id", "member_id", name=op.f("pk_unread_cases")),
+    )
+    op.create_index(
+        op.f("ix_unread_cases_member_id_location_id_arrived_at"),
+        "unread_cases",
+        ["member_id", "location_id", "arrived_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_resolved"),
     )
 
 
 def downgrade() -> None:
-    op.drop_table("feedback_reads")
+    op.drop_table("unread_cases")
     op.drop_index(
         "ix_feedback_cases_unclosed",
         table_name="feedback_cases",

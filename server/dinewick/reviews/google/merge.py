@@ -5,8 +5,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
+from dinewick.accounts.unread import mark_unread
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.live_updates import Resource, announce_change
@@ -14,7 +15,7 @@ from dinewick.gateways.google import GoogleReply, GoogleReview, ReplyState
 from dinewick.reviews import transitions
 from dinewick.reviews.google.connections import increment_analysis_version
 from dinewick.reviews.google.models import GoogleConnection
-from dinewick.reviews.models import Review, ReviewRead, ReviewState
+from dinewick.reviews.models import Review, ReviewState, UnreadReview
 from dinewick.reviews.suggestions import ReviewAnalyser
 
 # Google can omit a reply from its responses for a while after accepting it.
@@ -60,11 +61,13 @@ def merge_reviews(
             if db.session.is_modified(review):
                 changed_reviews.append(review)
             result.reviews.append(review)
-    if analyser.has_analysed:
-        increment_analysis_version(connection.location_id)
+    if result.arrivals:
+        mark_unread(UnreadReview, connection.location_id, {each.id for each in result.arrivals})
     if changed_reviews:
         review_id = changed_reviews[0].id if len(changed_reviews) == 1 else None
         announce_change(connection.location_id, Resource.REVIEW, review_id)
+    if analyser.has_analysed:
+        increment_analysis_version(connection.location_id)
     return result
 
 
@@ -117,7 +120,6 @@ def _update_review(review: Review, fetched: GoogleReview, analyser: ReviewAnalys
         transitions.mark_needs_reply(review)
     else:
         transitions.mark_failed(review, EDITED_BEFORE_POSTING_MESSAGE)
-    db.session.execute(delete(ReviewRead).filter_by(review_id=review.id))
     return True
 
 
