@@ -8,11 +8,12 @@ from PIL import Image, ImageDraw, ImageFilter
 from sqlalchemy import select
 
 from dinewick.accounts.models import Member, Membership, Role
+from dinewick.accounts.unread import mark_read
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
-from dinewick.feedback import cases, photos, queries
+from dinewick.feedback import cases, photos
 from dinewick.feedback.cases import Submission
-from dinewick.feedback.models import CaseStatus, PhotoJob
+from dinewick.feedback.models import CaseStatus, PhotoJob, UnreadCase
 from dinewick.locations.models import Location
 
 RIVERSIDE_CASES = [
@@ -131,7 +132,7 @@ def _create_case(
     cases.save_notes(case, notes, case.notes_version, owner)
     cases.change_status(case, status, owner)
     if status != CaseStatus.OPEN:
-        queries.mark_case_read(case, owner.id)
+        mark_read(UnreadCase, case.id, owner.id)
     if case.closed_at:
         case.closed_at = case.created_at + timedelta(hours=19)
 
