@@ -23,7 +23,14 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['server/', '**/dist/', '**/.expo/', 'screenshots/', 'test-results/', '**/*.d.ts']),
+  globalIgnores([
+    '**/.venv/',
+    '**/dist/',
+    '**/.expo/',
+    'screenshots/',
+    'test-results/',
+    '**/*.d.ts',
+  ]),
   expoConfig,
   { rules: { 'react/prop-types': 'error' } },
   {
