@@ -57,6 +57,8 @@ def init_tasks(
         broker_transport_options={
             **REDIS_TIMEOUTS,
             "max_retries": 0,
+            # With it, a worker that holds a message exits when the connection to Redis is lost.
+            "ack_emulation": False,
             "global_keyprefix": f"{settings.redis_key_prefix}:",
         },
         task_publish_retry=False,
