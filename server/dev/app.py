@@ -10,6 +10,7 @@ from dev.fakes.push.senders import build_web_push_sender
 from dinewick.app import create_app
 from dinewick.core.gateways import Gateways, build_gateways
 from dinewick.core.logs import configure_logging
+from dinewick.core.migrations import init_migrations
 from dinewick.core.settings import Settings
 from dinewick.core.tasks import celery
 from dinewick.gateways.google import GoogleClient, GoogleUrls
@@ -36,5 +37,6 @@ def build_dev_gateways(settings: Settings) -> Gateways:
 configure_logging()
 settings = load_dev_settings()
 app = create_app(settings, build_dev_gateways(settings))
+init_migrations(app)
 # The browser preview runs on Expo's port, which is another origin.
 CORS(app, max_age=600)

@@ -18,6 +18,7 @@ from dinewick.accounts.models import Role
 from dinewick.app import create_app
 from dinewick.core.database import Model, db
 from dinewick.core.gateways import build_gateways
+from dinewick.core.migrations import init_migrations
 from dinewick.core.tasks import FlaskTask
 from tests.factories import LocationFactory, MemberFactory, rows_session
 from tests.support import ApiClient, TaskQueue
@@ -67,6 +68,7 @@ def migrated_app(settings, fake_servers):
         push_senders=build_push_senders(fake_servers.base_url),
     )
     app = create_app(settings, gateways)
+    init_migrations(app)
     with app.app_context():
         upgrade()
         rows_session.configure(bind=db.engine)

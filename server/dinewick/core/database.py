@@ -7,19 +7,15 @@ import uuid
 from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
-from pathlib import Path
 from typing import Annotated, Any, ClassVar
 
 from flask import Flask
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, event
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from dinewick.core.clock import get_current_time
 from dinewick.core.settings import Settings
-
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -61,7 +57,6 @@ def init_database(app: Flask, settings: Settings) -> None:
         "pool_size": 10,
     }
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
