@@ -2,11 +2,13 @@
 
 import re
 import threading
+import time
 from collections import deque
 from concurrent.futures import ThreadPoolExecutor
 from urllib.parse import urlsplit
 
 from flask.testing import FlaskClient
+from sqlalchemy import text
 
 from dinewick.accounts.models import MemberSession
 from dinewick.core.tokens import generate_token, hash_token
@@ -60,3 +62,20 @@ def run_concurrently(functions):
 def find_link_path(mail):
     """Return the path of the first link in the mail's text."""
     return urlsplit(re.search(r"http\S+", mail.text)[0]).path
+
+
+def wait_until(is_satisfied, timeout_seconds=10):
+    deadline = time.monotonic() + timeout_seconds
+    while not is_satisfied():
+        assert time.monotonic() < deadline, f"{is_satisfied} was false for {timeout_seconds} s"
+        time.sleep(0.01)
+
+
+def is_any_transaction_blocked():
+    rows_session.execute(text("SELECT pg_stat_clear_snapshot()"))
+    return rows_session.scalar(
+        text(
+            "SELECT count(*) > 0 FROM pg_stat_activity "
+            "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
+    )

@@ -6,6 +6,7 @@ from uuid import UUID
 from flask import Flask, Request, g, request
 from flask_login import LoginManager, current_user
 
+from dinewick.accounts.memberships import accept_invitation
 from dinewick.accounts.models import Member, MemberSession, Membership, Role
 from dinewick.accounts.sessions import resume_session
 from dinewick.core.api import Blueprint
@@ -31,6 +32,7 @@ def create_member_blueprint(name: str, import_name: str, **options: str) -> Blue
     """Return an API blueprint on which every route requires a session token."""
     blueprint = Blueprint(name, import_name, **options)
     blueprint.before_request(_require_session)
+    blueprint.before_request(_accept_invitation)
     return blueprint
 
 
@@ -75,3 +77,14 @@ def _load_member(incoming_request: Request) -> Member | None:
 def _require_session() -> None:
     if request.method != "OPTIONS" and not current_user.is_authenticated:
         raise UnauthorizedError("session_expired", "Your session has expired. Sign in again.")
+
+
+def _accept_invitation() -> None:
+    """A member accepts an invitation by opening its location in the app."""
+    location_id = (request.view_args or {}).get("location_id")
+    if location_id is None or request.method == "OPTIONS":
+        return
+    membership = get_current_member().find_membership(location_id)
+    if membership and membership.is_invited:
+        accept_invitation(membership)
+        db.session.commit()

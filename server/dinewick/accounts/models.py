@@ -34,10 +34,6 @@ class Member(UserMixin, Model):  # type: ignore[misc]
     )
 
     @property
-    def is_invited(self) -> bool:
-        return self.password_hash is None
-
-    @property
     def prefs(self) -> dict[str, bool]:
         """The notification toggles. They start on for an owner and off for staff."""
         is_owner = any(membership.role == Role.OWNER for membership in self.memberships)
@@ -71,10 +67,23 @@ class Membership(Model):
         ForeignKey(Location.id, ondelete="CASCADE"), primary_key=True, index=True
     )
     role: Mapped[Role]
+    invited_name: Mapped[str | None]
+    """The name that the inviter typed. None once the member has accepted.
+
+    The team sees only this until then, so that an invitation discloses nothing about an account.
+    """
     created_at: Mapped[CreationTime]
 
     member: Mapped[Member] = relationship(back_populates="memberships")
     location: Mapped[Location] = relationship()
+
+    @property
+    def is_invited(self) -> bool:
+        return self.invited_name is not None
+
+    @property
+    def display_name(self) -> str:
+        return self.invited_name or self.member.display_name
 
 
 class MemberSession(Model):

@@ -38,10 +38,13 @@ def find_member(email: str) -> Member | None:
 
 def authenticate_member(email: str, password: str) -> Member:
     member = find_member(email)
-    is_valid = verify_password(member.password_hash if member else None, password)
-    if member is None or not is_valid:
-        raise UnauthorizedError("invalid_credentials", "Email or password is wrong")
-    return member
+    password_hash = member.password_hash if member else None
+    if verify_password(password_hash, password) and member:
+        # A reset during the hashing has ended every session, and must refuse this one too.
+        db.session.refresh(member, ["password_hash"], with_for_update={"read": True})
+        if member.password_hash == password_hash:
+            return member
+    raise UnauthorizedError("invalid_credentials", "Email or password is wrong")
 
 
 def create_session(member: Member) -> str:
@@ -52,7 +55,7 @@ def create_session(member: Member) -> str:
 
 
 def resume_session(token: str) -> MemberSession | None:
-    """Load the token's session with its member, roles and locations, and extend its life."""
+    """Load the token's session with its member, roles and locations. Commits `last_used_at`."""
     now = get_current_time()
     parameters = {"token_hash": hash_token(token), "idle_cutoff": now - SESSION_IDLE_TIMEOUT}
     session = db.session.scalars(_SELECT_SESSION, parameters).unique().one_or_none()

@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 def register_socket_handlers() -> None:
     socket_server.on_event("connect", _handle_connection)
-    socket_server.on_event("disconnect", _forget_socket)
+    socket_server.on_event("disconnect", _delete_socket_connection)
 
 
 def _handle_connection(auth: object = None) -> bool:
@@ -46,7 +46,7 @@ def _accept_socket(auth: object) -> bool:
     return True
 
 
-def _forget_socket(_reason: object = None) -> None:
+def _delete_socket_connection(_reason: object = None) -> None:
     db.session.execute(delete(SocketConnection).filter_by(socket_id=_get_socket_id()))
     db.session.commit()
 

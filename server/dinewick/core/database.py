@@ -1,6 +1,7 @@
 """The SQLAlchemy session, the model base class and after-commit callbacks.
 
-Services change the session. The route, task or command that calls them commits it.
+Services change the session. The route, task or command that calls them commits it. A function
+that commits by itself says so in its docstring.
 """
 
 import uuid
@@ -51,7 +52,7 @@ db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": Fa
 def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+        "connect_args": {"options": "-c timezone=UTC -c lock_timeout=30s", "connect_timeout": 5},
         "hide_parameters": True,
         "pool_pre_ping": True,
         "pool_size": 10,

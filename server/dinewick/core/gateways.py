@@ -1,4 +1,4 @@
-"""The clients of external services, which an entry point hands to `create_app`."""
+"""The clients of external services, which an entry point passes to `create_app`."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass

@@ -1,8 +1,13 @@
 from uuid import UUID
 
+from blinker import Signal
+
 from dinewick.core.database import db
 from dinewick.core.errors import NotFoundError
 from dinewick.locations.models import Location
+
+name_or_language_changed = Signal()
+"""Sent with the location after the commit, for the higher packages whose text depends on them."""
 
 
 def get_location(location_id: UUID) -> Location:

@@ -1,4 +1,4 @@
-"""Decides which alerts new and edited reviews cause, and words them."""
+"""Decides which alerts new and edited reviews cause, and builds their text."""
 
 from collections.abc import Sequence
 

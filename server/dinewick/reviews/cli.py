@@ -6,7 +6,7 @@ from sqlalchemy import select
 from dinewick.core.commands import CommandGroup
 from dinewick.core.database import db
 from dinewick.locations.models import Location
-from dinewick.locations.service import get_location
+from dinewick.locations.service import get_location, name_or_language_changed
 from dinewick.reviews.reanalysis import reanalyse_in_batches
 
 commands = CommandGroup("reviews", help="Maintain stored reviews.")
@@ -21,8 +21,14 @@ def reanalyse_reviews(location_id: UUID | None) -> None:
     else:
         locations = list(db.session.scalars(select(Location).order_by(Location.name)))
     for location in locations:
-        review_count = 0
-        for batch_review_count in reanalyse_in_batches(location):
-            db.session.commit()
-            review_count += batch_review_count
-        click.echo(f"{location.name}: {review_count} re-analysed")
+        click.echo(f"{location.name}: {reanalyse_location(location)} re-analysed")
+
+
+@name_or_language_changed.connect
+def reanalyse_location(location: Location) -> int:
+    """Commit each batch, and return the review count."""
+    review_count = 0
+    for batch_review_count in reanalyse_in_batches(location):
+        db.session.commit()
+        review_count += batch_review_count
+    return review_count

@@ -70,7 +70,7 @@ class Review(Model):
     created_at: Mapped[datetime]
     edited_at: Mapped[datetime | None]
     arrived_at: Mapped[datetime | None]
-    """When the review last became news. None for a review of the first import."""
+    """When the review last caused an alert. None for a review of the first import."""
     confirmed_at: Mapped[CreationTime]
     """When a full pass or a direct request last found the review at Google."""
     version: Mapped[int] = mapped_column(default=1)

@@ -29,6 +29,7 @@ TIMEOUT_MESSAGE = "Google is too busy to take the reply. Try again in a few minu
 UNAVAILABLE_MESSAGE = "Google isn’t responding right now. Your reply is saved, so try again soon."
 ERROR_MESSAGES: dict[type[google.GoogleError], str] = {
     google.GrantRevokedError: DISCONNECTED_MESSAGE,
+    google.ClientRejectedError: "Dinewick can’t sign in to Google. Please contact support.",
     google.PermissionDeniedError: "Your Google account isn’t allowed to reply for this listing.",
     google.NotFoundError: "Google can’t find this review. The guest may have deleted it.",
     google.InvalidRequestError: "Google didn’t accept this reply. Edit it and post it again.",
@@ -58,7 +59,7 @@ def approve_reply(review: Review, member: Member, text: str, version: int) -> bo
 
 
 def publish_reply(review_id: UUID) -> None:
-    """Send the pending reply. The row lock keeps a duplicate task and the sync out meanwhile."""
+    """Send the pending reply. The row lock blocks a duplicate task and the sync."""
     review = lock_review(review_id)
     if review is None or review.state != ReviewState.POSTING:
         return

@@ -39,6 +39,12 @@ def find_due_summaries() -> list[tuple[UUID, date]]:
 def create_summary(location: Location, week_start: date) -> WeeklySummary | None:
     """Return None if the week already has one. The unique constraint decides between processes."""
     previous_figures = _compute_figures(location, week_start - WEEK)
+    previous_summary = db.session.scalar(
+        select(WeeklySummary).filter_by(location_id=location.id, week_start=week_start - WEEK)
+    )
+    if previous_summary:
+        # Reopening or deleting a case has since changed the rows that the count came from.
+        previous_figures["open_case_count"] = previous_summary.open_case_count
     return db.session.scalar(
         insert(WeeklySummary)
         .values(

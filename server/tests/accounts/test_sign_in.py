@@ -1,10 +1,12 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
 
 from dinewick.accounts.models import Role
-from tests.factories import PASSWORD, MemberFactory
+from tests.factories import PASSWORD, MemberFactory, rows_session
+from tests.support import is_any_transaction_blocked, wait_until
 
 
 @pytest.fixture
@@ -126,3 +128,15 @@ def test_use_extends_a_session(owner):
 
     with travel_days(58):
         assert owner.get("/me").status_code == 200
+
+
+def test_sign_in_during_a_password_reset_is_refused(client, member):
+    member.password_hash = "pbkdf2:sha256:1$another$hash"
+    rows_session.flush()
+
+    with ThreadPoolExecutor() as executor:
+        sign_in = executor.submit(post_login, client)
+        wait_until(is_any_transaction_blocked)
+        rows_session.commit()
+
+    assert sign_in.result().status_code == 401

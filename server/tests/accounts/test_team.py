@@ -1,8 +1,11 @@
-import pytest
+from concurrent.futures import ThreadPoolExecutor
 
-from dinewick.accounts.models import Role
-from tests.factories import MemberFactory
-from tests.support import run_concurrently
+import pytest
+from sqlalchemy import delete
+
+from dinewick.accounts.models import Membership, Role
+from tests.factories import MemberFactory, rows_session
+from tests.support import is_any_transaction_blocked, run_concurrently, wait_until
 
 INVITATION = {"email": "lea@example.com", "displayName": "Léa Petit", "role": "staff"}
 
@@ -91,3 +94,51 @@ def test_staff_cannot_manage_the_team(staff, team_path):
     ]
 
     assert {response.status_code for response in responses} == {403}
+
+
+def test_invitation_discloses_nothing_about_an_existing_account(owner, other_owner, team_path):
+    body = owner.post(team_path, json={**INVITATION, "email": other_owner.member.email}).json
+
+    assert (body["displayName"], body["isInvited"]) == ("Léa Petit", True)
+
+
+def test_opening_the_location_accepts_the_invitation(
+    owner, sign_in, location, team_path, list_team
+):
+    invitee = sign_in(MemberFactory(email="lea@example.com", display_name="Léa P."))
+    owner.post(team_path, json=INVITATION)
+
+    invitee.get(f"/locations/{location.id}/reviews")
+
+    assert list_team()[-1] == ("Léa P.", "staff", False)
+
+
+def test_second_invitation_corrects_the_name(owner, team_path, mailbox, task_queue):
+    owner.post(team_path, json={**INVITATION, "displayName": "Lae"})
+
+    owner.post(team_path, json=INVITATION)
+    task_queue.run_all()
+
+    assert mailbox.messages[-1].text.startswith("Hi Léa Petit,")
+
+
+def test_invited_owner_does_not_replace_the_last_owner(owner, team_path):
+    owner.post(team_path, json={**INVITATION, "role": "owner"})
+
+    assert owner.delete(f"{team_path}/{owner.member.id}").json["code"] == "last_owner"
+
+
+def test_role_change_during_a_removal_does_not_restore_the_member(
+    owner, staff, location, team_path
+):
+    rows_session.refresh(location, with_for_update=True)
+    rows_session.execute(delete(Membership).filter_by(member_id=staff.member.id))
+
+    with ThreadPoolExecutor() as executor:
+        change = executor.submit(
+            owner.patch, f"{team_path}/{staff.member.id}", json={"role": "owner"}
+        )
+        wait_until(is_any_transaction_blocked)
+        rows_session.commit()
+
+    assert change.result().status_code == 404

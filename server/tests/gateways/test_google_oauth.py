@@ -7,10 +7,10 @@ import time_machine
 
 from dinewick.gateways.google import (
     AccessTokenExpiredError,
+    ClientRejectedError,
     GoogleClient,
     GoogleUrls,
     GrantRevokedError,
-    InvalidRequestError,
     UnavailableError,
 )
 
@@ -119,5 +119,5 @@ def test_token_endpoint_outage_is_not_a_revoked_grant(google, google_client):
 def test_rejected_client_secret_is_not_an_expired_token(google, google_urls):
     client = GoogleClient("client-id", "", google_urls)
 
-    with pytest.raises(InvalidRequestError, match="HTTP 401 invalid_client"):
+    with pytest.raises(ClientRejectedError, match="HTTP 401 invalid_client"):
         client.refresh_tokens(google.issue_refresh_token())

@@ -241,3 +241,12 @@ def test_reply_without_a_connection_is_refused(post_reply, google, listing):
     listing.sync()
 
     assert post_reply().json["code"] == "google_not_connected"
+
+
+def test_rejected_client_credentials_do_not_blame_the_reply(publish_reply, get_review, google):
+    google.expire_access_tokens()
+    google.set_token_failure(401)
+
+    publish_reply()
+
+    assert get_review()["error"] == "Dinewick can’t sign in to Google. Please contact support."

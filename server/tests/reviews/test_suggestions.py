@@ -38,3 +38,9 @@ def test_fifty_identical_reviews_get_different_suggestions(owner, listing):
     reviews = [listing.add_review(text="Great food!") for _ in range(50)]
 
     assert len({review.suggestion for review in reviews}) == 50
+
+
+def test_renaming_the_location_rewrites_the_default_sign_off(owner, review, location, run_command):
+    run_command("locations", "update", location.id, "--name", "Bella Vista")
+
+    assert owner.get(f"/reviews/{review.id}").json["suggestion"].endswith("Bella Vista")

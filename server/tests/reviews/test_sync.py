@@ -198,3 +198,45 @@ def test_failed_listing_deletes_nothing(large_listing, google, failure):
         large_listing.sync()
 
     assert count_reviews() == 120
+
+
+def test_edit_that_also_drops_the_reply_is_unread(owner, answered_review, listing, google):
+    google.edit_review(answered_review.external_id, stars=1, reply=None)
+
+    with travel(minutes=11):
+        listing.sync()
+
+    assert owner.get("/me/counts").json["items"][0]["unreadCount"] == 1
+
+
+def test_copy_older_than_an_edit_is_ignored(review, listing, get_review, google):
+    old_copy = google.get_review(review.external_id)
+    google.edit_review(review.external_id, stars=1)
+    listing.sync()
+
+    with time_machine.travel(datetime.fromisoformat(old_copy.updated_at), tick=False):
+        google.edit_review(review.external_id, stars=5)
+    listing.sync()
+
+    assert get_review(review)["stars"] == 1
+
+
+def test_translation_without_its_original_is_not_an_edit(listing, get_review, google):
+    review = listing.add_review(text="Sehr gut", translated_text="Very good", reply="Danke")
+
+    google.edit_review(
+        review.external_id, text="(Translated by Google) Very good", translated_text=None
+    )
+    listing.sync()
+
+    assert (get_review(review)["state"], get_review(review)["text"]) == ("published", "Sehr gut")
+
+
+def test_old_review_polled_during_the_import_is_not_unread(owner, large_listing, google):
+    google.set_failure(429, only_later_pages=True, count=1)
+    large_listing.connect()
+    google.delete_review(large_listing.external_ids[0])
+
+    large_listing.sync()
+
+    assert owner.get("/me/counts").json["items"][0]["unreadCount"] == 0

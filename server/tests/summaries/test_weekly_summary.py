@@ -165,3 +165,16 @@ def test_summary_is_readable_by_its_id(staff, weekly_summary):
     body = staff.get(f"/weekly-summaries/{weekly_summary.id}").json
 
     assert (body["weekStart"], body["weekEnd"]) == ("2026-06-01", "2026-06-07")
+
+
+def test_reopened_case_does_not_change_the_week_before(owner, location, run_beat, get_summary):
+    with travel_to("2026-10-15T12:00Z"):
+        case = FeedbackCaseFactory(location_id=location.id)
+        owner.patch(f"/feedback/{case.id}", json={"status": "closed"})
+    run_beat("2026-10-19T08:00Z")
+    with travel_to("2026-10-22T12:00Z"):
+        owner.patch(f"/feedback/{case.id}", json={"status": "open"})
+
+    summary = get_summary()
+
+    assert (summary["openCaseCount"], summary["previousOpenCaseCount"]) == (1, 0)

@@ -33,8 +33,9 @@ def invite_member(location_id: UUID, email: str, display_name: str, role: Role) 
     """Add a member and mail an invitation, or mail an unused invitation again. Owners only."""
     location = require_membership(location_id, Role.OWNER).location
     member = find_member(email)
-    if member and not member.is_invited and member.find_membership(location_id):
-        raise InvalidFieldError("email", f"{member.display_name} is already on this team")
+    membership = member.find_membership(location_id) if member else None
+    if membership and not membership.is_invited:
+        raise InvalidFieldError("email", f"{membership.display_name} is already on this team")
     membership = memberships.invite_member(location, email, display_name, role)
     db.session.commit()
     return membership
@@ -46,7 +47,7 @@ def invite_member(location_id: UUID, email: str, display_name: str, role: Role) 
 def change_role(location_id: UUID, member_id: UUID, role: Role) -> Membership:
     """Change a member's role. 409 `last_owner` for the only owner. Owners only."""
     membership = _load_membership(location_id, member_id)
-    membership = memberships.grant_role(membership.location, membership.member, role)
+    membership = memberships.change_role(membership.location, membership.member, role)
     db.session.commit()
     return membership
 

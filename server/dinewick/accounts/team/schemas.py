@@ -16,8 +16,8 @@ class InvitationInputSchema(RoleInputSchema):
 class TeamMemberSchema(ResponseSchema):
     id = fields.UUID(attribute="member.id")
     email = fields.String(attribute="member.email")
-    display_name = fields.String(attribute="member.display_name")
-    is_invited = fields.Boolean(attribute="member.is_invited")
+    display_name = fields.String()
+    is_invited = fields.Boolean()
     role = fields.Enum(Role, by_value=True)
 
 

@@ -3,6 +3,7 @@
 from dinewick.gateways.google.client import GoogleClient
 from dinewick.gateways.google.errors import (
     AccessTokenExpiredError,
+    ClientRejectedError,
     GoogleError,
     GrantRevokedError,
     InvalidRequestError,
@@ -23,6 +24,7 @@ from dinewick.gateways.google.urls import GoogleUrls
 
 __all__ = [
     "AccessTokenExpiredError",
+    "ClientRejectedError",
     "GoogleClient",
     "GoogleError",
     "GoogleReply",

@@ -13,6 +13,10 @@ class GrantRevokedError(GoogleError):
     """OAuth `invalid_grant`: the refresh token or authorization code is no longer valid."""
 
 
+class ClientRejectedError(GoogleError):
+    """Any other OAuth error: the client id, secret or redirect URI is misconfigured."""
+
+
 class PermissionDeniedError(GoogleError):
     """HTTP 403: the API is disabled, or the account lost access to the listing."""
 
@@ -34,4 +38,4 @@ class UnavailableError(GoogleError):
 
 
 class InvalidRequestError(GoogleError):
-    """Any other HTTP 4xx, including rejected client credentials. A retry cannot succeed."""
+    """Any other HTTP 4xx. A retry cannot succeed."""

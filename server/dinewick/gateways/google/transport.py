@@ -98,5 +98,5 @@ def classify_error(response: httpx.Response) -> errors.GoogleError:
     if is_oauth_error and reason == "invalid_grant":
         return errors.GrantRevokedError(message)
     if is_oauth_error:
-        return errors.InvalidRequestError(message)
+        return errors.ClientRejectedError(message)
     return ERRORS_BY_STATUS.get(status, errors.InvalidRequestError)(message)

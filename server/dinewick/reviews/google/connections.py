@@ -12,6 +12,7 @@ from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.mail import queue_mail
 from dinewick.gateways.google import Listing
 from dinewick.reviews.google.models import GoogleConnection
+from dinewick.reviews.models import Review
 
 
 def find_connection(location_id: UUID) -> GoogleConnection | None:
@@ -36,7 +37,7 @@ def connect_listing(location_id: UUID, listing: Listing, refresh_token: str) -> 
     connection.access_token = None
     connection.access_token_expires_at = None
     connection.lost_at = None
-    connection.sync_failure_count = 0
+    connection.reset_failures()
     connection.next_sync_at = get_current_time()
     announce_change(location_id, Resource.GOOGLE_CONNECTION)
     return connection
@@ -48,6 +49,8 @@ def disconnect_location(location_id: UUID) -> None:
     The grant is not revoked at Google, because that would also disconnect every other location of
     the same Google account.
     """
+    # Not left to the cascade: every transaction locks reviews before the connection row.
+    db.session.execute(delete(Review).filter_by(location_id=location_id))
     db.session.execute(delete(GoogleConnection).filter_by(location_id=location_id))
     announce_change(location_id, Resource.GOOGLE_CONNECTION)
     announce_change(location_id, Resource.REVIEW)

@@ -2,7 +2,7 @@
 
 import uuid
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import timedelta
 
 from sqlalchemy import select
@@ -31,13 +31,13 @@ class MergeResult:
     reviews: list[Review] = field(default_factory=list)
     created_count: int = 0
     arrivals: list[Review] = field(default_factory=list)
-    """Reviews that are news to the members: new ones, and answered ones that were edited."""
+    """Reviews that cause an alert and an unread mark: new ones, and edited answered ones."""
 
 
 def merge_reviews(
     connection: GoogleConnection, fetched_reviews: Sequence[GoogleReview], *, is_poll: bool
 ) -> MergeResult:
-    """Create or update the reviews. Outside a poll, one older than the connection is no news."""
+    """Create or update the reviews. Only a poll after the import alerts for an older one."""
     stored_reviews = _lock_reviews(connection, [fetched.id for fetched in fetched_reviews])
     analyser = ReviewAnalyser(connection.location)
     result = MergeResult()
@@ -51,11 +51,12 @@ def merge_reviews(
                 review = _create_review(connection, fetched, analyser)
                 stored_reviews[fetched.id] = review
                 result.created_count += 1
-                is_news = is_poll or fetched.created_at > connection.created_at
+                is_imported = connection.imported_at is not None
+                is_arrival = (is_poll and is_imported) or fetched.created_at > connection.created_at
             else:
-                is_news = _update_review(review, fetched, analyser)
+                is_arrival = _update_review(review, fetched, analyser)
                 analyser.refresh_outdated_suggestion(review)
-            if is_news and review.state != ReviewState.PUBLISHED:
+            if is_arrival and review.state != ReviewState.PUBLISHED:
                 review.arrived_at = get_current_time()
                 result.arrivals.append(review)
             if db.session.is_modified(review):
@@ -102,8 +103,14 @@ def _create_review(
 
 def _update_review(review: Review, fetched: GoogleReview, analyser: ReviewAnalyser) -> bool:
     """Return whether the guest edited a review that had been answered."""
+    if review.edited_at and fetched.updated_at < review.edited_at:
+        return False
+    was_answered = review.state != ReviewState.NEEDS_REPLY
+    previous_reply = review.reply
+    fetched = _restore_original_text(review, fetched)
     is_edited = (review.stars, review.text) != (fetched.stars, fetched.text)
-    was_answered_elsewhere = _merge_reply(review, fetched.reply)
+
+    _merge_reply(review, fetched.reply)
     is_first_translation = fetched.translated_text and not review.translated_text
     if is_edited or is_first_translation or review.reviewer_name != fetched.reviewer_name:
         _copy_content(review, fetched, analyser)
@@ -112,15 +119,21 @@ def _update_review(review: Review, fetched: GoogleReview, analyser: ReviewAnalys
 
     review.version += 1
     review.edited_at = fetched.updated_at
-    if was_answered_elsewhere and _is_reply_latest_change(fetched):
-        return False
-    if review.state == ReviewState.NEEDS_REPLY:
+    has_new_reply = review.reply not in (None, previous_reply)
+    if has_new_reply and _is_reply_latest_change(fetched):
         return False
     if review.state == ReviewState.PUBLISHED:
         transitions.mark_needs_reply(review)
-    else:
+    elif review.pending_reply is not None:
         transitions.mark_failed(review, EDITED_BEFORE_POSTING_MESSAGE)
-    return True
+    return was_answered or has_new_reply
+
+
+def _restore_original_text(review: Review, fetched: GoogleReview) -> GoogleReview:
+    """Google sometimes returns only the translation, which is not an edit."""
+    if fetched.text is not None and fetched.text == review.translated_text:
+        return replace(fetched, text=review.text, translated_text=review.translated_text)
+    return fetched
 
 
 def _copy_content(review: Review, fetched: GoogleReview, analyser: ReviewAnalyser) -> None:
@@ -132,10 +145,9 @@ def _copy_content(review: Review, fetched: GoogleReview, analyser: ReviewAnalyse
     analyser.analyse(review)
 
 
-def _merge_reply(review: Review, reply: GoogleReply | None) -> bool:
-    """Return whether Google has a live reply that differs from the last one seen."""
+def _merge_reply(review: Review, reply: GoogleReply | None) -> None:
     if review.state == ReviewState.POSTING or _is_outdated(review, reply):
-        return False
+        return
     if reply is None:
         transitions.set_live_reply(review, None)
         if review.state == ReviewState.PUBLISHED:
@@ -147,8 +159,6 @@ def _merge_reply(review: Review, reply: GoogleReply | None) -> bool:
         transitions.set_live_reply(review, reply)
     else:
         transitions.mark_published(review, reply)
-        return True
-    return False
 
 
 def _is_outdated(review: Review, reply: GoogleReply | None) -> bool:

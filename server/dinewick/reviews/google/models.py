@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from dinewick.accounts.models import Member
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import CreationTime, Model, UuidPrimaryKey
 from dinewick.core.encryption import EncryptedText
@@ -46,6 +47,8 @@ class GoogleConnection(Model):
     last_synced_at: Mapped[datetime | None]
     next_sync_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     sync_failure_count: Mapped[int] = mapped_column(default=0)
+    denial_count: Mapped[int] = mapped_column(server_default="0")
+    """Consecutive syncs for which Google answered 403 or 404 for the listing."""
     newest_update_at: Mapped[datetime | None]
     """The newest updateTime that a complete poll has seen. The next poll reads down to it."""
 
@@ -55,6 +58,10 @@ class GoogleConnection(Model):
     """None while a started pass has listed every page and is confirming deletions."""
 
     location: Mapped[Location] = relationship()
+
+    def reset_failures(self) -> None:
+        self.sync_failure_count = 0
+        self.denial_count = 0
 
     @property
     def status(self) -> ConnectionStatus:
@@ -70,6 +77,8 @@ class GoogleAuthorization(Model):
 
     id: Mapped[UuidPrimaryKey]
     location_id: Mapped[UUID] = mapped_column(ForeignKey(Location.id, ondelete="CASCADE"))
+    member_id: Mapped[UUID | None] = mapped_column(ForeignKey(Member.id, ondelete="CASCADE"))
+    """The owner who started it, or None for the operator's command."""
     state_hash: Mapped[str | None] = mapped_column(unique=True)
     """None once the callback has used the state."""
     refresh_token: Mapped[str | None] = mapped_column(EncryptedText)

@@ -1,6 +1,7 @@
 """The pages that follow Google's consent page."""
 
 import logging
+from uuid import UUID
 
 from flask import Blueprint, redirect, render_template, request, session
 from flask.typing import ResponseReturnValue
@@ -8,13 +9,16 @@ from wtforms import RadioField, SelectChoice
 
 from dinewick.core.context import build_public_url
 from dinewick.core.database import db
-from dinewick.core.errors import RefusalError
+from dinewick.core.errors import ExpiredLinkError, RefusalError
 from dinewick.core.forms import PageForm
 from dinewick.gateways.google import GoogleError
 from dinewick.reviews.google import authorization
 from dinewick.reviews.google.connections import connect_listing, find_connection, is_same_listing
 
 logger = logging.getLogger(__name__)
+
+SESSION_KEY = "google_authorization_ids"
+MAX_FLOWS_PER_BROWSER = 20
 
 blueprint = Blueprint("google_pages", __name__, template_folder="templates")
 
@@ -30,14 +34,17 @@ def receive_callback() -> ResponseReturnValue:
         raise RefusalError("consent_denied", message)
     redeemed = authorization.redeem_code(request.args.get("state", ""), request.args["code"])
     db.session.commit()
-    # Only the browser that gave consent may choose the listing.
-    session["google_authorization_id"] = redeemed.id
-    return redirect(build_public_url("google_pages.choose_listing"))
+    # Only the browser that gave consent may choose the listing. It can have several tabs open.
+    authorization_ids = [redeemed.id, *session.get(SESSION_KEY, [])]
+    session[SESSION_KEY] = authorization_ids[:MAX_FLOWS_PER_BROWSER]
+    return redirect(build_public_url("google_pages.choose_listing", authorization_id=redeemed.id))
 
 
-@blueprint.route("/google/listing", methods=["GET", "POST"])
-def choose_listing() -> ResponseReturnValue:
-    redeemed = authorization.lock_redeemed_authorization(session.get("google_authorization_id"))
+@blueprint.route("/google/listing/<uuid:authorization_id>", methods=["GET", "POST"])
+def choose_listing(authorization_id: UUID) -> ResponseReturnValue:
+    if authorization_id not in session.get(SESSION_KEY, []):
+        raise ExpiredLinkError(authorization.EXPIRED_MESSAGE)
+    redeemed = authorization.lock_redeemed_authorization(authorization_id)
     assert redeemed.refresh_token is not None, "redeem_code stores it"
     location = redeemed.location
     listings = {

@@ -35,7 +35,7 @@ def get_google_connection(location_id: UUID) -> object:
 @blueprint.response(200, GoogleLinkSchema)
 def create_google_link(location_id: UUID) -> dict[str, str]:
     """Create a single-use link to Google's consent page. Owners only."""
-    require_membership(location_id, Role.OWNER)
-    url = start_authorization(location_id)
+    membership = require_membership(location_id, Role.OWNER)
+    url = start_authorization(location_id, membership.member_id)
     db.session.commit()
     return {"url": url}

@@ -13,6 +13,7 @@ from dinewick.core.database import db
 from dinewick.gateways.google import (
     GoogleError,
     GrantRevokedError,
+    NotFoundError,
     PermissionDeniedError,
     QuotaExceededError,
 )
@@ -27,8 +28,8 @@ MAX_CLAIM_COUNT = 20
 CLAIM_DURATION = timedelta(seconds=90)
 """A claimed location becomes due again after this long, in case its run was lost."""
 MAX_BACKOFF = timedelta(minutes=15)
-MAX_DENIED_ATTEMPTS = 6
-"""A 403 can be temporary, so the connection counts as lost only after this many failures."""
+MAX_DENIAL_COUNT = 6
+"""A 403 or 404 can be temporary, so the connection is lost only after this many in a row."""
 
 
 def claim_due_locations() -> list[UUID]:
@@ -59,27 +60,29 @@ def sync_location(location_id: UUID) -> None:
     try:
         SyncRun(connection).execute()
     except RunLimitError:
-        connection.sync_failure_count = 0
+        connection.reset_failures()
         connection.next_sync_at = get_current_time()
     except GoogleError as error:
         logger.warning("Could not sync location_id=%s: %r", location_id, error)
         _record_failure(connection, error)
     else:
-        connection.sync_failure_count = 0
+        connection.reset_failures()
         connection.next_sync_at = started_at + _get_poll_interval()
     db.session.commit()
 
 
 def _record_failure(connection: GoogleConnection, error: GoogleError) -> None:
     failure_count = connection.sync_failure_count + 1
-    is_denied = isinstance(error, PermissionDeniedError) and failure_count >= MAX_DENIED_ATTEMPTS
-    if is_denied or isinstance(error, GrantRevokedError):
+    is_denial = isinstance(error, PermissionDeniedError | NotFoundError)
+    denial_count = connection.denial_count + 1 if is_denial else 0
+    if denial_count >= MAX_DENIAL_COUNT or isinstance(error, GrantRevokedError):
         mark_connection_lost(connection)
         return
     delay = min(_get_poll_interval() * 2 ** min(failure_count - 1, 10), MAX_BACKOFF)
     if isinstance(error, QuotaExceededError) and error.retry_after_seconds:
         delay = max(delay, timedelta(seconds=error.retry_after_seconds))
     connection.sync_failure_count = failure_count
+    connection.denial_count = denial_count
     connection.next_sync_at = get_current_time() + delay
 
 

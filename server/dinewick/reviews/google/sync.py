@@ -15,7 +15,8 @@ from dinewick.core.clock import get_current_time
 from dinewick.core.context import get_gateways
 from dinewick.core.database import db
 from dinewick.core.live_updates import Resource, announce_change
-from dinewick.gateways.google import InvalidRequestError, NotFoundError, ReviewPage
+from dinewick.gateways import google
+from dinewick.gateways.google import ReviewPage
 from dinewick.reviews.alerts import ReviewAlerter
 from dinewick.reviews.google import quota
 from dinewick.reviews.google.connections import increment_analysis_version
@@ -47,14 +48,14 @@ class SyncRun:
     def execute(self) -> None:
         connection = self._connection
         if connection.last_synced_at:
-            polled_ids = self._poll()
+            polled_ids = self._poll_reviews()
             self._check_moderation(polled_ids)
         if connection.full_pass_started_at or connection.next_full_pass_at <= get_current_time():
             self._list_all_reviews()
             self._confirm_deletions()
             self._finish_full_pass()
 
-    def _poll(self) -> list[str]:
+    def _poll_reviews(self) -> list[str]:
         """Read pages down to the newest update of the last poll. Return the external ids seen."""
         connection = self._connection
         first_page = page = self._fetch_page(None)
@@ -106,7 +107,7 @@ class SyncRun:
     def _fetch_full_pass_page(self) -> ReviewPage:
         try:
             return self._fetch_page(self._connection.full_pass_page_token)
-        except InvalidRequestError:
+        except google.InvalidRequestError:
             # The page token has expired. The next run starts the pass again.
             self._connection.full_pass_started_at = None
             self._connection.full_pass_page_token = None
@@ -131,8 +132,8 @@ class SyncRun:
 
     def _refetch_review(self, review: Review) -> None:
         try:
-            fetched = self._call(self._google.get_review, review.external_id)
-        except NotFoundError:
+            fetched = self._call_google(self._google.get_review, review.external_id)
+        except google.NotFoundError:
             db.session.delete(review)
             db.session.flush()  # Locks the review before the connection row.
             increment_analysis_version(review.location_id)
@@ -164,9 +165,9 @@ class SyncRun:
             connection.newest_update_at = max(review.updated_at for review in page.reviews)
 
     def _fetch_page(self, page_token: str | None) -> ReviewPage:
-        return self._call(self._google.list_reviews, page_token)
+        return self._call_google(self._google.list_reviews, page_token)
 
-    def _call(self, method: Callable[..., Result], argument: str | None) -> Result:
+    def _call_google(self, method: Callable[..., Result], argument: str | None) -> Result:
         # The scheduler has counted the first request against the quota.
         if self._request_count > 0 and (
             time.monotonic() > self._deadline

@@ -35,10 +35,12 @@ def call_google(
 def _refresh_tokens(connection: GoogleConnection) -> None:
     tokens = get_gateways().google.refresh_tokens(connection.refresh_token)
     values = {
-        "refresh_token": tokens.refresh_token,
         "access_token": tokens.access_token,
         "access_token_expires_at": tokens.expires_at,
     }
+    # An unchanged token is not written, because a concurrent reconnection may have replaced it.
+    if tokens.refresh_token != connection.refresh_token:
+        values["refresh_token"] = tokens.refresh_token
     # Its own transaction: the caller's can roll back, and must lock reviews before this row.
     with db.engine.begin() as transaction:
         transaction.execute(update(GoogleConnection).filter_by(id=connection.id).values(values))
