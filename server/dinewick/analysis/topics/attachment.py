@@ -12,6 +12,8 @@ _BEFORE_NOUN = frozenset(
     {Role.OPINION, Role.MODIFIER, Role.INTENSIFIER, Role.CONJUNCTION, Role.COMMA, Role.QUOTE}
 )
 _BETWEEN_NOUNS = frozenset({Role.CONJUNCTION, Role.COMMA, Role.ALTERNATIVE, Role.DETERMINER})
+_ATTRIBUTES = frozenset({Role.MODIFIER, Role.OPINION})
+_OBLIQUE_MARKERS = frozenset({Role.PREPOSITION, Role.ATTRIBUTION})
 _CONTINUATIONS = _DEGREES | {
     Role.ANAPHOR,
     Role.COPULA,
@@ -49,7 +51,7 @@ def find_noun_groups(clause: Clause) -> list[NounGroup]:
     is_coordinated = is_oblique = False
     for index, term in enumerate(clause.terms):
         role = term.role
-        if role is Role.NOUN:
+        if term.class_name and role is Role.NOUN:
             is_adjacent = bool(groups) and groups[-1].last_index == index - 1
             if is_coordinated and not is_adjacent:
                 groups[-1].nouns.append(term)
@@ -59,8 +61,8 @@ def find_noun_groups(clause: Clause) -> list[NounGroup]:
             is_coordinated = True
         elif role not in _BETWEEN_NOUNS:
             is_coordinated = False
-            if role is not Role.MODIFIER and role is not Role.OPINION:
-                is_oblique = role is Role.PREPOSITION or role is Role.ATTRIBUTION
+            if role not in _ATTRIBUTES:
+                is_oblique = role in _OBLIQUE_MARKERS
     return groups
 
 
@@ -87,12 +89,18 @@ def attach_opinion(
 ) -> Attachment:
     """Find the nouns that the opinion at `index` is about."""
     preceding = [group for group in groups if group.last_index < index]
+    if len(preceding) > 1 and _is_complement(terms, preceding[-1], index):
+        preceding.pop()
     following = next((group for group in groups if group.first_index > index), None)
     needs_object = terms[index].phrase.endswith(_TRANSITIVE_ENDINGS)
     subject = _select_last_subject(preceding) if preceding and not needs_object else None
     gap = terms[index + 1 : following.first_index] if following else []
 
     if subject and _is_predicate(terms, subject, index):
+        return Attachment(subject.nouns, is_direct=True)
+    if subject and following and _is_classification(terms, subject, index, following):
+        return Attachment(subject.nouns, is_direct=True)
+    if subject and gap and _is_transitive_verb(terms, subject, index):
         return Attachment(subject.nouns, is_direct=True)
     if following and _is_attribute_or_object(gap):
         return Attachment(following.nouns, is_direct=True)
@@ -130,6 +138,37 @@ def _is_predicate(terms: list[Term], group: NounGroup, index: int) -> bool:
         return roles == {Role.COPULA} and group.nouns[0].topic is not None
     # Without a copula, "terrible" in "great food terrible service" belongs to the next noun.
     return group.first_index == 0 and group.nouns[0].topic is not None
+
+
+def _is_classification(
+    terms: list[Term], subject: NounGroup, index: int, complement: NounGroup
+) -> bool:
+    """Return whether `complement` only renames `subject`: "the bill was a nasty surprise"."""
+    roles = {term.role for term in terms[subject.last_index + 1 : index]} - _DEGREES
+    return (
+        roles - {Role.OPINION} == {Role.COPULA, Role.DETERMINER}
+        and subject.nouns[0].topic is not None
+        and complement.nouns[0].topic in (None, subject.nouns[0].topic)
+        and not subject.is_oblique
+    )
+
+
+def _is_transitive_verb(terms: list[Term], subject: NounGroup, index: int) -> bool:
+    """Return whether the opinion at `index` has an object: "the music ruined the meal"."""
+    return (
+        subject.nouns[0].topic is not None
+        and not subject.is_oblique
+        and terms[index + 1].role is Role.DETERMINER
+        and all(
+            term.role in _DEGREES or term.phrase in _AUXILIARIES
+            for term in terms[subject.last_index + 1 : index]
+        )
+    )
+
+
+def _is_complement(terms: list[Term], group: NounGroup, index: int) -> bool:
+    """Return whether `group` modifies the opinion at `index`: "the pork was crackling heaven"."""
+    return group.last_index == index - 1 and terms[group.first_index - 1].role is Role.COPULA
 
 
 def _is_attribute_or_object(gap: list[Term]) -> bool:

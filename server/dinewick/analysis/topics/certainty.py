@@ -10,7 +10,11 @@ def find_certain_evidence(sentences: list[SentenceEvidence], stars: int | None) 
     complaints = [
         item for result in sentences for item in result.items.values() if item.has_complaint
     ]
-    certain_items = {item for item in complaints if item.has_explicit_complaint and item.score < 0}
+    certain_items = {
+        item
+        for item in complaints
+        if item.has_explicit_complaint and item.score < 0 and not item.is_dismissed
+    }
     criticised_nouns = {
         item.noun.phrase for item in complaints if item.noun and item.noun.topic is item.topic
     }
@@ -33,7 +37,7 @@ def find_certain_evidence(sentences: list[SentenceEvidence], stars: int | None) 
 def _is_sincere(sentences: list[SentenceEvidence], is_low_rating: bool) -> bool:
     """Judge the first of `sentences`. The second, if any, is the sentence that follows it."""
     sentence = sentences[0].sentence
-    if sentence.is_question or sentences[0].general_score < 0:
+    if sentence.terminator == "?" or sentences[0].general_score < 0:
         return False
     clauses = [clause for result in sentences for clause in result.sentence.clauses]
     if any(Role.DOUBT in clause.roles or clause.roles == {Role.NEGATOR} for clause in clauses):

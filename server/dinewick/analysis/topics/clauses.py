@@ -13,6 +13,7 @@ _MAX_LOOKAHEAD_TERMS = 8
 _BOUNDARIES = frozenset(
     {Role.CONTRAST, Role.CONCESSION, Role.SUBORDINATOR, Role.EXAMPLE, Role.EXCEPTION}
 )
+_TERMINATORS = frozenset({Role.TERMINATOR})
 _SEPARATORS = frozenset({Role.COMMA, Role.CONJUNCTION})
 _PREDICATES = frozenset({Role.COPULA, Role.OPINION, Role.VERDICT, Role.VERB, Role.NARRATION})
 _SUBJECT_STARTS = frozenset({Role.DETERMINER, Role.NOUN, Role.PRONOUN, Role.ANAPHOR})
@@ -33,16 +34,16 @@ class Clause:
 @dataclass(slots=True)
 class Sentence:
     clauses: list[Clause]
-    is_question: bool
+    terminator: str
+    """The mark that ends the sentence, or "" at the end of the text."""
 
 
 def split_sentences(terms: list[Term]) -> Iterator[Sentence]:
     start_index = 0
-    end_indexes = [index for index, term in enumerate(terms) if term.role is Role.TERMINATOR]
+    end_indexes = [index for index, term in enumerate(terms) if term.role in _TERMINATORS]
     for end_index in [*end_indexes, len(terms)]:
         if clauses := _split_clauses(terms[start_index:end_index]):
-            is_question = end_index < len(terms) and terms[end_index].phrase == "?"
-            yield Sentence(clauses, is_question)
+            yield Sentence(clauses, terms[end_index].phrase if end_index < len(terms) else "")
         start_index = end_index + 1
 
 

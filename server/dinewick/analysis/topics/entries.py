@@ -73,5 +73,7 @@ class Entry:
     spelling: str | None = None
     """The form to use in a subject, or None if the phrase cannot be part of one."""
     is_compounding: bool = False
+    is_guess: bool = False
+    """True for an unknown word whose noun class comes from its frame."""
     senses: dict[str | None, Sense] = field(default_factory=dict)
     """Keyed by noun class name. The key None holds the sense for all other nouns."""

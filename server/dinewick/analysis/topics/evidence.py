@@ -14,8 +14,8 @@ from dinewick.analysis.topics.attachment import (
 from dinewick.analysis.topics.clauses import Clause, Sentence
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.polarity import Opinion, find_opinions
-from dinewick.analysis.topics.senses import select_sense, select_topics
-from dinewick.analysis.topics.terms import Term
+from dinewick.analysis.topics.senses import select_implicit_sense, select_sense, select_topics
+from dinewick.analysis.topics.terms import Term, get_role
 
 _MIN_EXPLICIT_SCORE = 1.0
 _MAX_EXTENDED_QUOTATION_LENGTH = 200
@@ -37,6 +37,12 @@ class Evidence:
     """True if the last complaint is softened: "a bit loud", "not great"."""
     is_offset: bool = False
     """True if the sentence weighs the opinion against its opposite: "pricey but worth it"."""
+    is_dismissed: bool = False
+    """True if the guest withdraws the complaint: "took ages but we loved it"."""
+
+    @property
+    def is_explicit(self) -> bool:
+        return self.has_explicit_praise if self.score > 0 else self.has_explicit_complaint
 
     def add_score(self, score: float, opinion: Opinion, *, is_explicit: bool) -> None:
         is_mild = opinion.is_diminished or opinion.is_negated
@@ -65,34 +71,66 @@ class SentenceEvidence:
     attached_nouns: set[Term] = field(default_factory=set)
     general_score: float = 0.0
     """The sum of the opinions that have no topic: "lovely evening", "never again"."""
+    contrast_start: int = 0
+    """The offset of the text after the last "but", or 0 if the sentence has no contrast."""
 
 
 def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> SentenceEvidence:
     """Score `sentence`. `previous_groups` holds the last nouns of the previous sentence."""
     starts_with_anaphor = sentence.clauses[0].terms[0].role is Role.ANAPHOR
     result = SentenceEvidence(sentence, previous_groups if starts_with_anaphor else [])
-    contrast_start = 0
     opinions: list[Opinion] = []
     for clause in sentence.clauses:
         groups = find_noun_groups(clause)
         result.clause_groups.append(groups)
         antecedent = find_antecedent(clause, groups, result.last_groups)
         if clause.opener is Role.CONTRAST:
-            contrast_start = clause.terms[0].start
+            result.contrast_start = clause.terms[0].start
         previous_opinions, opinions = opinions, find_opinions(clause)
         if previous_opinions and groups and not opinions:
             _extend_opinion(result, clause, previous_opinions[-1], groups[0])
-        for opinion in opinions:
-            if clause.terms[opinion.index].role is Role.VERDICT:
-                result.general_score += opinion.compute_score(opinion.senses[None])
-            else:
-                attachment = attach_opinion(clause.terms, opinion.index, groups, antecedent)
-                _add_opinion(result, clause, opinion, attachment)
+        if opinions:
+            _add_opinions(result, clause, opinions, groups, antecedent)
         keeps_subject = antecedent and (not groups or groups[0].is_oblique)
         result.last_groups = [antecedent] if antecedent and keeps_subject else groups
-    if contrast_start:
-        _offset_complaints(result, contrast_start)
+    if result.contrast_start:
+        _offset_complaints(result)
+    if len(result.items) > 1:
+        _offset_weak_evidence(result)
     return result
+
+
+def _add_opinions(
+    result: SentenceEvidence,
+    clause: Clause,
+    opinions: list[Opinion],
+    groups: list[NounGroup],
+    antecedent: NounGroup | None,
+) -> None:
+    attachments = {}
+    for opinion in opinions:
+        if clause.terms[opinion.index].role is Role.VERDICT:
+            result.general_score += opinion.compute_score(opinion.senses[None])
+        else:
+            attachments[opinion] = attach_opinion(clause.terms, opinion.index, groups, antecedent)
+    if len(attachments) > 1:
+        _remove_descriptions(clause, attachments)
+    for opinion, attachment in attachments.items():
+        _add_opinion(result, clause, opinion, attachment)
+
+
+def _remove_descriptions(clause: Clause, attachments: dict[Opinion, Attachment]) -> None:
+    """Remove "cold" from "loved the cold salad". The praise can be ironic, and so is hedged."""
+    for opinion, attachment in list(attachments.items()):
+        sense = opinion.senses.get("dish")
+        is_fault = sense is not None and sense.score < 0 and sense.topic is Topic.FOOD
+        if not is_fault or get_role(clause.terms, opinion.index + 1) is not Role.NOUN:
+            continue
+        for other, other_attachment in list(attachments.items()):
+            is_praise = None in other.senses and other.compute_score(other.senses[None]) >= 1
+            if is_praise and other_attachment.nouns is attachment.nouns:
+                other.is_hedged = True
+                attachments.pop(opinion, None)
 
 
 def _extend_opinion(
@@ -106,8 +144,9 @@ def _extend_opinion(
         _add_opinion(result, clause, opposite, Attachment(group.nouns, is_direct=False))
 
 
-def _offset_complaints(result: SentenceEvidence, contrast_start: int) -> None:
+def _offset_complaints(result: SentenceEvidence) -> None:
     """Mark the complaints that the text after "but" plays down: "loud, but who cares"."""
+    contrast_start = result.contrast_start
     later_items = [item for item in result.items.values() if item.start >= contrast_start]
     praised_topics = {item.topic for item in later_items if item.score > 0}
     has_approval = result.general_score > 0 or any(
@@ -119,7 +158,17 @@ def _offset_complaints(result: SentenceEvidence, contrast_start: int) -> None:
         if later_items:
             item.is_offset |= item.is_mild and item.topic in praised_topics
         else:
+            item.is_dismissed = has_approval
             item.is_offset |= item.is_mild or has_approval
+
+
+def _offset_weak_evidence(result: SentenceEvidence) -> None:
+    """Mark the weak opinions that an explicit one about the same topic contradicts."""
+    items = result.items.values()
+    explicit_kinds = {(item.topic, item.score > 0) for item in items if item.is_explicit}
+    for item in items:
+        if not item.is_explicit and (item.topic, item.score < 0) in explicit_kinds:
+            item.is_offset = True
 
 
 def _add_opinion(
@@ -129,6 +178,12 @@ def _add_opinion(
     nouns: Sequence[Term | None] = attachment.nouns or (None,)
     for noun in nouns:
         target, sense = select_sense(opinion.senses, noun, clause)
+        if sense is None and noun is None and result.items:
+            previous = next(reversed(result.items.values()))
+            target, sense = (
+                previous.noun,
+                select_implicit_sense(opinion.senses, previous.topic, clause),
+            )
         is_guess = noun is not None and target is noun and not attachment.is_direct
         # A word such as "small" has a sense only for the noun that it describes.
         if sense is None or (is_guess and None not in opinion.senses):
@@ -143,7 +198,9 @@ def _add_opinion(
         if opinion.is_negated and score > 0 and not is_about_noun:
             continue  # "Not crowded" denies a complaint, but praises nothing.
         is_strong = min(abs(score), abs(sense.score)) >= _MIN_EXPLICIT_SCORE
-        is_explicit = is_strong and not (is_guess and is_about_noun)
+        # "Delicious" confirms that an unknown noun is a dish, and "great" does not.
+        is_topic_guess = target is not None and target.entry.is_guess and sense.topic is None
+        is_explicit = is_strong and not (is_guess and is_about_noun) and not is_topic_guess
         for topic in topics:
             evidence = _get_evidence(result, clause, topic, target)
             evidence.add_score(score, opinion, is_explicit=is_explicit)

@@ -5,12 +5,13 @@ from dinewick.analysis.topics.certainty import find_certain_evidence
 from dinewick.analysis.topics.clauses import split_sentences
 from dinewick.analysis.topics.entries import MENU_TOPICS, Role
 from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence, collect_evidence
+from dinewick.analysis.topics.frames import guess_nouns
 from dinewick.analysis.topics.inference import infer_evidence
+from dinewick.analysis.topics.lexicon import SCORES
 from dinewick.analysis.topics.terms import find_terms
 
 # A part of the room can be the subject of these topics too: "loud music", "dirty terrace".
 _ROOM_TOPICS = (Topic.NOISE, Topic.CLEANLINESS)
-_STRONG_COMPLAINT_SCORE = -1.5
 
 
 def extract_topics(text: str, stars: int | None = None) -> list[Mention]:
@@ -19,6 +20,7 @@ def extract_topics(text: str, stars: int | None = None) -> list[Mention]:
     `stars` is the rating from 1 to 5, or None if it is unknown.
     """
     terms = find_terms(text)
+    guess_nouns(text, terms)
     sentences: list[SentenceEvidence] = []
     for sentence in split_sentences(terms):
         sentences.append(collect_evidence(sentence, sentences[-1].last_groups if sentences else []))
@@ -52,7 +54,7 @@ def _is_credible(evidence: Evidence, stars: int | None) -> bool:
         return True
     if stars is not None:
         return stars < 5
-    return evidence.topic not in MENU_TOPICS or evidence.score <= _STRONG_COMPLAINT_SCORE
+    return evidence.topic not in MENU_TOPICS or evidence.score <= SCORES["probable_negative"]
 
 
 def _get_topic(evidence: Evidence, is_delivery: bool) -> Topic:

@@ -3,7 +3,7 @@
 import re
 import tomllib
 from collections.abc import Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from functools import cache
 from itertools import product
 from pathlib import Path
@@ -11,15 +11,16 @@ from typing import Any
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.entries import Entry, NounClass, Role, Sense
-from dinewick.analysis.topics.tokens import find_raw_tokens, normalise_token
+from dinewick.analysis.topics.tokens import TOKEN_PATTERN, normalise_token
 
 _DATA_DIRECTORY = Path(__file__).parent / "data"
-_SCORES = {
+SCORES = {
     "strong_positive": 2.0,
     "positive": 1.5,
     "weak_positive": 0.6,
     "neutral": 0.0,
     "weak_negative": -0.7,
+    "probable_negative": -0.95,
     "negative": -1.75,
     "strong_negative": -2.5,
 }
@@ -40,9 +41,8 @@ class Lexicon:
         self.vocabulary: set[str] = set()
         self.spellings: dict[str, str] = grammar["spellings"]
         self._macros: dict[str, str] = grammar["macros"]
-        self.often_mistyped = set(self.expand_phrases(grammar["typos"]["words"]))
-        self.comparatives = set(self.expand_phrases(grammar["comparatives"]["words"]))
-        self.cancellable_negators = set(self.expand_phrases(grammar["comparatives"]["negators"]))
+        self.word_lists: dict[str, frozenset[str]] = {}
+        self._words_by_text: dict[str, list[str]] = {}
 
     def expand_phrases(self, phrase_list: str) -> Iterator[str]:
         """Yield the phrases of a comma-separated list, with macros and "(a|b)" groups expanded."""
@@ -56,16 +56,32 @@ class Lexicon:
     def add_entry(self, phrase: str, entry: Entry) -> None:
         """Add `phrase`, or raise ValueError if it already has another meaning."""
         node = self.root
-        for token, _, _ in find_raw_tokens(phrase):
-            for word in normalise_token(token, self.spellings):
-                self.vocabulary.add(word)
-                node = node.children.setdefault(word, TrieNode())
-        known = node.entry = node.entry or entry
-        if (known.role, known.noun_class) != (entry.role, entry.noun_class):
-            raise ValueError(f"Phrase {phrase!r} is both {known.role} and {entry.role}")
-        for class_name, sense in entry.senses.items():
-            if known.senses.setdefault(class_name, sense) != sense:
-                raise ValueError(f"Phrase {phrase!r} has two senses for class {class_name!r}")
+        for part in phrase.split(" "):
+            for word in self._get_words(part):
+                if word not in node.children:
+                    node.children[word] = TrieNode()
+                node = node.children[word]
+        node.entry = _merge_entries(phrase, node.entry, entry) if node.entry else entry
+
+    def _get_words(self, text: str) -> list[str]:
+        """Return the normalised words of `text`, and add them to the vocabulary."""
+        if text not in self._words_by_text:
+            self._words_by_text[text] = [
+                word
+                for token in TOKEN_PATTERN.findall(text)
+                for word in normalise_token(token, self.spellings)
+            ]
+            self.vocabulary.update(self._words_by_text[text])
+        return self._words_by_text[text]
+
+
+def _merge_entries(phrase: str, known: Entry, entry: Entry) -> Entry:
+    if (known.role, known.noun_class) != (entry.role, entry.noun_class):
+        raise ValueError(f"Phrase {phrase!r} is both {known.role} and {entry.role}")
+    for class_name, sense in entry.senses.items():
+        if known.senses.get(class_name, sense) != sense:
+            raise ValueError(f"Phrase {phrase!r} has two senses for class {class_name!r}")
+    return replace(known, senses=known.senses | entry.senses)
 
 
 @cache
@@ -77,6 +93,8 @@ def load_lexicon() -> Lexicon:
         for mark in marks:
             lexicon.add_entry(mark, Entry(role))
     for document in documents.values():
+        for name, phrase_list in document.get("lists", {}).items():
+            lexicon.word_lists[name] = frozenset(lexicon.expand_phrases(phrase_list))
         for role_name, phrase_list in document.get("words", {}).items():
             for phrase in lexicon.expand_phrases(phrase_list):
                 lexicon.add_entry(phrase, Entry(Role[role_name.upper()], spelling=phrase))
@@ -101,11 +119,11 @@ def _add_nouns(lexicon: Lexicon, table: dict[str, Any]) -> None:
 
 def _add_opinions(lexicon: Lexicon, table: dict[str, Any]) -> None:
     role = Role.VERDICT if table.get("is_verdict") else Role.OPINION
-    for key, score in _SCORES.items():
+    for key, score in SCORES.items():
         sense = Sense(_parse_topic(table), score)
+        entry = Entry(role, senses=dict.fromkeys(table.get("classes", [None]), sense))
         for phrase in lexicon.expand_phrases(table.get(key, "")):
-            senses = dict.fromkeys(table.get("classes", [None]), sense)
-            lexicon.add_entry(phrase, Entry(role, senses=senses))
+            lexicon.add_entry(phrase, entry)
 
 
 def _parse_topic(table: dict[str, Any]) -> Topic | None:

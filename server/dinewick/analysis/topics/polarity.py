@@ -4,12 +4,16 @@ from dataclasses import dataclass
 
 from dinewick.analysis.topics.clauses import Clause
 from dinewick.analysis.topics.entries import Role, Sense
-from dinewick.analysis.topics.lexicon import load_lexicon
+from dinewick.analysis.topics.lexicon import SCORES, load_lexicon
 from dinewick.analysis.topics.terms import Term, get_role
 
 _OPINION_ROLES = frozenset({Role.OPINION, Role.VERDICT})
-_INERT_ROLES = frozenset({Role.NEUTRAL, Role.NOUN, Role.DETERMINER, Role.PREPOSITION, Role.PRONOUN})
+_INERT_ROLES = frozenset(
+    {Role.NEUTRAL, Role.NOUN, Role.DETERMINER, Role.PREPOSITION, Role.PRONOUN, Role.COPULA}
+    | {Role.ANAPHOR, Role.INTENSIFIER, Role.VERB, Role.NARRATION, Role.CONJUNCTION, Role.COMMA}
+)
 _DEGREE_ROLES = frozenset({Role.EXCESS, Role.DIMINISHER})
+_FRAGMENT_ROLES = frozenset({Role.NEGATOR, Role.PREPOSITION, Role.DETERMINER, Role.NOUN})
 _NEGATION_SCOPE_TERMS = 8
 # The factors of the word before an opinion, and of the word that opens its clause.
 _WEIGHTS: dict[Role | None, float] = {
@@ -22,9 +26,10 @@ _NEGATED_COMPLAINT_SCORE = 0.7
 _NEGATED_PRAISE_SCORE = -1.5
 _COUNTERFACTUAL_SCORE = -0.9
 _IMPLIED_COMPLAINT = Sense(None, -1.5)
+_PROBABLE_COMPLAINT = Sense(None, SCORES["probable_negative"])
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, eq=False)
 class Opinion:
     """An opinion word in its context. Its score also depends on the noun that it attaches to."""
 
@@ -59,13 +64,14 @@ def find_opinions(clause: Clause) -> list[Opinion]:
     is_hedged = False
     for index, term in enumerate(terms):
         role = term.role
+        is_counterfactual |= is_exception and role is Role.COPULA
         if role in _INERT_ROLES:
             continue
-        if role is Role.NEGATOR and _is_elliptical(terms, index):
-            opinions.append(Opinion(index, {None: _IMPLIED_COMPLAINT}))
+        if role is Role.NEGATOR and (sense := _find_denial(clause, index)):
+            opinions.append(Opinion(index, {None: sense}))
         elif role is Role.NEGATOR:
             negation_end = -1 if _is_cancelled(terms, index) else index + _NEGATION_SCOPE_TERMS
-        elif role is Role.COUNTERFACTUAL or (role is Role.COPULA and is_exception):
+        elif role is Role.COUNTERFACTUAL:
             is_counterfactual = True
         elif role is Role.HEDGE:
             is_hedged = True
@@ -88,6 +94,8 @@ def find_opinions(clause: Clause) -> list[Opinion]:
                 is_hedged=is_hedged,
             )
             opinions.append(opinion)
+            if is_excessive and next_role and terms[index + 1].phrase == "to":
+                break  # "Too loud to be romantic".
             # An opinion consumes the negation, except in a list: "not fresh or tasty".
             if None in senses and next_role not in (Role.ALTERNATIVE, Role.OPINION):
                 negation_end = -1
@@ -96,16 +104,26 @@ def find_opinions(clause: Clause) -> list[Opinion]:
 
 def _is_cancelled(terms: list[Term], index: int) -> bool:
     """Return whether the negator at `index` forms a superlative: "never had better"."""
-    lexicon = load_lexicon()
-    return terms[index].phrase in lexicon.cancellable_negators and any(
-        term.phrase in lexicon.comparatives
+    word_lists = load_lexicon().word_lists
+    return terms[index].phrase in word_lists["cancellable_negators"] and any(
+        term.phrase in word_lists["comparatives"]
         for term in terms[index + 1 : index + 1 + _NEGATION_SCOPE_TERMS]
     )
 
 
-def _is_elliptical(terms: list[Term], index: int) -> bool:
-    """Return whether the negator at `index` denies earlier praise: "but the service was not"."""
-    return 0 < index == len(terms) - 1 and terms[index - 1].role is Role.COPULA
+def _find_denial(clause: Clause, index: int) -> Sense | None:
+    """Return the sense of a negator that is a complaint without any opinion word after it."""
+    terms = clause.terms
+    if 0 < index == len(terms) - 1 and terms[index - 1].role is Role.COPULA:
+        return _IMPLIED_COMPLAINT  # "But the service was not".
+    if any(term.role in _OPINION_ROLES for term in terms[index + 1 :]):
+        return None
+    is_absence = index > 0 and terms[index].phrase in load_lexicon().word_lists["absences"]
+    is_fragment = (
+        terms[0].phrase == "not" and clause.opener is not None and clause.roles <= _FRAGMENT_ROLES
+    )
+    # "The sauce lacks body", and "come for the view, not the food".
+    return _PROBABLE_COMPLAINT if is_absence or is_fragment else None
 
 
 def _implies_complaint(terms: list[Term], index: int) -> bool:

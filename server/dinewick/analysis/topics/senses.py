@@ -21,6 +21,11 @@ _NOUN_DECIDES = frozenset(
 )
 _STAFF_PRONOUNS = ("he", "she", "they", "everyone", "everybody")
 _EVENT_CLASSES = ("wait", "delivery")
+_IMPLICIT_CLASSES = {Topic.FOOD: "dish", Topic.SERVICE: "staff", Topic.ATMOSPHERE: "room"}
+_PREDICATE_ROLES = frozenset(
+    {Role.OPINION, Role.INTENSIFIER, Role.DIMINISHER, Role.EXCESS, Role.NEGATOR, Role.COPULA}
+    | {Role.ANAPHOR, Role.CONJUNCTION, Role.COMMA}
+)
 
 
 def select_sense(
@@ -39,6 +44,15 @@ def select_sense(
     if noun is None and "staff" in senses and clause.terms[0].phrase in _STAFF_PRONOUNS:
         return None, senses["staff"]
     return noun, senses.get(None)
+
+
+def select_implicit_sense(
+    senses: dict[str | None, Sense], previous_topic: Topic, clause: Clause
+) -> Sense | None:
+    """Select the sense of a bare adjective from the topic before it: "tasty but cold"."""
+    if previous_topic in _IMPLICIT_CLASSES and clause.roles <= _PREDICATE_ROLES:
+        return senses.get(_IMPLICIT_CLASSES[previous_topic])
+    return None
 
 
 def select_topics(sense: Sense, target: Term | None) -> list[Topic]:

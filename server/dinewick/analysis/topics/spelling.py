@@ -37,5 +37,5 @@ def _build_repeat_index() -> dict[str, str]:
 
 @cache
 def _build_typo_index() -> dict[str, str]:
-    words = sorted(load_lexicon().often_mistyped)
+    words = sorted(load_lexicon().word_lists["often_mistyped"])
     return {key: word for word in words for key in _list_deletions(word)}

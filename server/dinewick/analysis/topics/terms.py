@@ -4,12 +4,14 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.topics.entries import MENU_TOPICS, Entry, Role
-from dinewick.analysis.topics.lexicon import load_lexicon
+from dinewick.analysis.topics.entries import MENU_TOPICS, Entry, NounClass, Role
+from dinewick.analysis.topics.lexicon import TrieNode, load_lexicon
+from dinewick.analysis.topics.morphology import derive_entry
 from dinewick.analysis.topics.spelling import correct_spelling
-from dinewick.analysis.topics.tokens import Token, find_raw_tokens, normalise_token
+from dinewick.analysis.topics.tokens import TOKEN_PATTERN, normalise_token
 
-_UNKNOWN_ENTRY = Entry(Role.NEUTRAL)
+UNKNOWN_ENTRY = Entry(Role.NEUTRAL)
+_MAX_FILLER_COUNT = 2
 _MAX_SUBJECT_WORDS = 5
 
 
@@ -23,29 +25,23 @@ class Term:
     start: int
     end: int
     subject: str | None
+    topic: Topic | None = None
+    class_name: str | None = None
 
-    @property
-    def topic(self) -> Topic | None:
-        return self.entry.noun_class.topic if self.entry.noun_class else None
-
-    @property
-    def class_name(self) -> str | None:
-        return self.entry.noun_class.name if self.entry.noun_class else None
+    def set_noun_class(self, noun_class: NounClass) -> None:
+        self.topic, self.class_name = noun_class.topic, noun_class.name
 
 
 def find_terms(text: str) -> list[Term]:
     """Return the terms of `text`. A dish name of several words is one term."""
-    tokens = [
-        (word, start, end)
-        for token, start, end in find_raw_tokens(text)
-        for word in _get_words(token)
-    ]
     terms: list[Term] = []
-    for term in _match_phrases(tokens):
-        if term.role is Role.NOUN and term.topic in MENU_TOPICS:
-            _merge_modifiers(terms, term)
-            if terms and terms[-1].role is Role.NOUN and _is_possessive(text, terms[-1]):
-                terms[-1].role = Role.DETERMINER  # "the chef's risotto"
+    for term in _match_phrases(text):
+        if noun_class := term.entry.noun_class:
+            term.set_noun_class(noun_class)
+            if term.topic in MENU_TOPICS and term.role is Role.NOUN:
+                _merge_modifiers(terms, term)
+                if terms and terms[-1].role is Role.NOUN and _is_possessive(text, terms[-1]):
+                    terms[-1].role = Role.DETERMINER  # "the chef's risotto"
         terms.append(term)
     return terms
 
@@ -55,25 +51,48 @@ def get_role(terms: list[Term], index: int) -> Role | None:
     return terms[index].role if index < len(terms) else None
 
 
-def _match_phrases(tokens: list[Token]) -> list[Term]:
-    first_words = load_lexicon().root.children
+def _match_phrases(text: str) -> list[Term]:
+    lexicon = load_lexicon()
+    first_words, fillers = lexicon.root.children, lexicon.word_lists["fillers"]
+    words, tokens = [], []
+    for token in TOKEN_PATTERN.finditer(text):
+        for word in _get_words(token[0]):
+            words.append(word)
+            tokens.append(token)
+    words.append("")  # The empty word ends every phrase.
     terms = []
-    index, token_count = 0, len(tokens)
-    while index < token_count:
-        phrase, start, end = tokens[index]
-        entry, last_index, cursor = _UNKNOWN_ENTRY, index, index
-        node = first_words.get(phrase)
-        while node:
-            if node.entry:
-                entry, last_index = node.entry, cursor
-            cursor += 1
-            node = node.children.get(tokens[cursor][0]) if cursor < token_count else None
-        if last_index > index:
-            phrase = " ".join([token[0] for token in tokens[index : last_index + 1]])
-            end = tokens[last_index][2]
+    next_index = 0
+    for index, token in enumerate(tokens):
+        if index < next_index:
+            continue
+        phrase, (start, end) = words[index], token.span()
+        entry = None
+        if node := first_words.get(phrase):
+            entry, next_word = node.entry, words[index + 1]
+            can_continue = next_word in node.children or next_word in fillers
+            if can_continue and (match := _find_longest_match(node, words, index + 1, fillers)):
+                next_index, entry, suffix = match
+                phrase, end = phrase + suffix, tokens[next_index - 1].end()
+        entry = entry or derive_entry(phrase) or UNKNOWN_ENTRY
         terms.append(Term(entry.role, entry, phrase, start, end, entry.spelling))
-        index = last_index + 1
     return terms
+
+
+def _find_longest_match(
+    node: TrieNode, words: list[str], index: int, fillers: frozenset[str]
+) -> tuple[int, Entry, str] | None:
+    """Return the end index, entry and words of the longest phrase below `node` from `index`."""
+    match = None
+    for word_index in range(index, index + _MAX_FILLER_COUNT + 1):
+        word = words[word_index]
+        if child := node.children.get(word):
+            longer = _find_longest_match(child, words, word_index + 1, fillers)
+            rest = longer or (child.entry and (word_index + 1, child.entry, ""))
+            if rest and (match is None or rest[0] > match[0]):
+                match = (rest[0], rest[1], f" {word}{rest[2]}")
+        if word not in fillers:
+            break
+    return match
 
 
 def _is_possessive(text: str, term: Term) -> bool:

@@ -1,15 +1,13 @@
-"""Tokenisation: text to normalised words with their character offsets."""
+"""Tokenisation: text to tokens, and tokens to normalised words."""
 
 import re
 import unicodedata
 from collections.abc import Mapping
 
-Token = tuple[str, int, int]
-"""A normalised word, its start offset and its end offset."""
-
-_TOKEN_PATTERN = re.compile(
+TOKEN_PATTERN = re.compile(
     r"""
-    \b(?i:st|mrs?|dr|ave|approx|esp|o\.k)\.         # an abbreviation
+    [A-Za-z]+(?=[ ,])                               # the common case of a word, for speed
+    | \b(?i:st|mrs?|dr|ave|approx|esp|o\.k)\.       # an abbreviation
     | [^\W\d_]+(?:['’‘`´][^\W\d_]+)*                  # a word, with its contraction
     | <[a-z_]+>                                     # a number class, in a data file
     | \d{1,2}(?:\.\d)?(?:\ ?/\ ?|\ out\ of\ )(?:10|5)\b  # a rating
@@ -31,11 +29,6 @@ _CONTRACTIONS = {
     "'m": "am",
 }
 _LARGEST_SMALL_NUMBER = 10
-
-
-def find_raw_tokens(text: str) -> list[Token]:
-    """Return the tokens of `text` as written."""
-    return [(match[0], *match.span()) for match in _TOKEN_PATTERN.finditer(text)]
 
 
 def normalise_token(token: str, spellings: Mapping[str, str]) -> list[str]:

@@ -6,14 +6,7 @@ from dinewick.analysis.topics.lexicon import Lexicon
 
 @pytest.fixture
 def lexicon():
-    return Lexicon(
-        {
-            "macros": {"be": "is|was"},
-            "spellings": {},
-            "typos": {"words": ""},
-            "comparatives": {"words": "", "negators": ""},
-        }
-    )
+    return Lexicon({"macros": {"be": "is|was"}, "spellings": {}})
 
 
 def test_expands_groups_and_macros(lexicon):
