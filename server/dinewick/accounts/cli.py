@@ -5,7 +5,7 @@ import click
 from dinewick.accounts import memberships
 from dinewick.accounts.models import Member, Role
 from dinewick.accounts.sessions import find_member
-from dinewick.core.commands import CommandGroup
+from dinewick.core.commands import CommandGroup, print_row
 from dinewick.core.database import db
 from dinewick.core.text import clean_email, clean_name
 from dinewick.locations.service import get_location
@@ -57,7 +57,7 @@ def list_members(location_id: UUID) -> None:
     """Print the email address, name and role of a location's members."""
     for membership in memberships.list_memberships(get_location(location_id).id):
         member = membership.member
-        click.echo(f"{member.email}\t{member.display_name}\t{membership.role}")
+        print_row(member.email, member.display_name, membership.role)
 
 
 def _get_member(email: str) -> Member:

@@ -6,7 +6,7 @@ from wtforms.validators import Length
 from dinewick.accounts.password_links import lock_password_link, set_password
 from dinewick.accounts.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from dinewick.core.database import db
-from dinewick.core.forms import PublicForm
+from dinewick.core.forms import PublicForm, render_form
 
 blueprint = Blueprint("account_pages", __name__, template_folder="templates")
 
@@ -24,8 +24,7 @@ def choose_password(token: str) -> ResponseReturnValue:
     member = lock_password_link(token).member
     form = PasswordForm()
     if not form.validate_on_submit():
-        page = render_template("accounts/password.html", form=form, member=member)
-        return page, 422 if form.errors else 200
+        return render_form("accounts/password.html", form, member=member)
     set_password(member, form.password.data or "")
     db.session.commit()
     return render_template(

@@ -16,3 +16,8 @@ class CommandGroup(AppGroup):
             return super().invoke(ctx)
         except RefusalError as error:
             raise click.ClickException(error.message) from error
+
+
+def print_row(*columns: object) -> None:
+    """Print one line of tab-separated values."""
+    click.echo("\t".join(map(str, columns)))

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from typing import Any
 
-from flask import request
+from flask import render_template, request
 from flask_wtf import FlaskForm
 from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
@@ -41,3 +41,11 @@ class TextField(StringField):
         self.data = str(valuelist[0]) if valuelist and str(valuelist[0]).strip() else None
         if self.data is not None:
             self.data = self.clean(self.data)
+
+
+def render_form(
+    template: str, form: PageForm, *, status: int | None = None, **context: Any
+) -> tuple[str, int]:
+    """Return the page and its `status`, by default 422 if `form` has errors and otherwise 200."""
+    page = render_template(template, form=form, **context)
+    return page, status or (422 if form.errors else 200)

@@ -12,9 +12,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import Model, db
 from dinewick.core.encryption import EncryptedText
-from dinewick.core.outbox import OutboxRow, claim_overdue_rows
+from dinewick.core.outbox import OutboxRow, add_outbox_row, enqueue_overdue_rows
 from dinewick.core.smtp import deliver_mail
-from dinewick.core.tasks import celery, enqueue_after_commit
+from dinewick.core.tasks import celery
 
 logger = logging.getLogger(__name__)
 
@@ -53,9 +53,7 @@ def queue_mail(
         text=render_template(f"{template}.txt", **context),
         html=render_template(f"{template}.html", **context),
     )
-    db.session.add(mail)
-    db.session.flush()
-    enqueue_after_commit(send_mail, mail.id)
+    add_outbox_row(mail, send_mail)
 
 
 @celery.task
@@ -78,6 +76,5 @@ def send_mail(mail_id: UUID) -> None:
 
 @celery.task
 def enqueue_overdue_mails() -> None:
-    for mail_id in claim_overdue_rows(OutgoingMail):
-        enqueue_after_commit(send_mail, mail_id)
+    enqueue_overdue_rows(OutgoingMail, send_mail)
     db.session.commit()

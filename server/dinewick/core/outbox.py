@@ -1,13 +1,14 @@
 """Rows of pending work that are retried with exponential backoff until a task deletes them."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Mapped, load_only, mapped_column
 
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import CreationTime, UuidPrimaryKey, db
+from dinewick.core.tasks import AnyTask, enqueue_after_commit
 
 FIRST_RETRY_DELAY = timedelta(seconds=15)
 MAX_RETRY_DELAY = timedelta(minutes=15)
@@ -26,8 +27,15 @@ class OutboxRow:
     retry_at: Mapped[datetime] = mapped_column(default=lambda: get_retry_time(), index=True)
 
 
-def claim_overdue_rows(model: type[OutboxRow]) -> list[UUID]:
-    """Postpone the rows whose retry time has passed, and return their ids to enqueue again."""
+def add_outbox_row(row: OutboxRow, task: AnyTask) -> None:
+    """Add `row` to the session, and enqueue `task` with its id after commit."""
+    row.id = uuid4()
+    db.session.add(row)
+    enqueue_after_commit(task, row.id)
+
+
+def enqueue_overdue_rows(model: type[OutboxRow], task: AnyTask) -> None:
+    """Postpone the rows whose retry time has passed, and enqueue `task` for each after commit."""
     rows = db.session.scalars(
         select(model)
         .options(load_only(model.retry_count))
@@ -39,4 +47,4 @@ def claim_overdue_rows(model: type[OutboxRow]) -> list[UUID]:
     for row in rows:
         row.retry_count += 1
         row.retry_at = get_retry_time(row.retry_count)
-    return [row.id for row in rows]
+        enqueue_after_commit(task, row.id)

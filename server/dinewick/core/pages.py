@@ -5,12 +5,14 @@ from flask import Blueprint, Response, send_file
 from sqlalchemy import select
 
 from dinewick.core.database import db
+from dinewick.core.wording import format_count
 
 FONT_MAX_AGE_SECONDS = 365 * 24 * 3600
 
 blueprint = Blueprint(
     "core", __name__, template_folder="templates", static_folder="static", static_url_path="/assets"
 )
+blueprint.add_app_template_global(format_count)
 
 
 @blueprint.get("/assets/plus-jakarta-sans.ttf")

@@ -11,10 +11,11 @@ from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.errors import ConflictError
 from dinewick.core.live_updates import Resource, announce_change
+from dinewick.core.outbox import add_outbox_row
 from dinewick.core.tokens import hash_token
-from dinewick.feedback.models import CaseStatus, FeedbackCase, PhotoStatus, UnreadCase
+from dinewick.feedback.models import CaseStatus, FeedbackCase, PhotoJob, PhotoStatus, UnreadCase
 from dinewick.feedback.photos import store_upload
-from dinewick.feedback.tasks import queue_photo_job
+from dinewick.feedback.tasks import run_photo_job
 from dinewick.locations.models import Location
 from dinewick.notifications import Alert, AlertType, queue_alert
 
@@ -49,7 +50,7 @@ def create_case(
         return None
     if photo is not None:
         case.photo_status = store_upload(case.id, photo)
-        queue_photo_job(case.id)
+        add_outbox_row(PhotoJob(case_id=case.id), run_photo_job)
     mark_unread(UnreadCase, location.id, [case.id])
     _announce_case(case)
     title = f"New {case.rating}-star private feedback · {location.name}"
@@ -85,7 +86,7 @@ def save_notes(case: FeedbackCase, notes: str, base_version: int, member: Member
 
 def delete_case(case: FeedbackCase) -> None:
     if case.photo_status != PhotoStatus.NONE:
-        queue_photo_job(case.id)
+        add_outbox_row(PhotoJob(case_id=case.id), run_photo_job)
     db.session.delete(case)
     _announce_case(case)
 

@@ -5,6 +5,7 @@ from flask.typing import ResponseReturnValue
 from flask_limiter import RateLimitExceeded
 
 from dinewick.core.database import db
+from dinewick.core.forms import render_form
 from dinewick.core.rate_limits import limiter
 from dinewick.feedback.cases import create_case
 from dinewick.feedback.forms import MAX_FORM_BYTES, FeedbackForm, read_oversized_form
@@ -33,9 +34,9 @@ blueprint = Blueprint(
 
 
 @blueprint.get("/<uuid:location_id>")
-def show_form(location_id: UUID) -> str:
+def show_form(location_id: UUID) -> ResponseReturnValue:
     location = get_location(location_id)
-    return _render_form(location, FeedbackForm(location.country))
+    return _render_feedback_form(location, FeedbackForm(location.country))
 
 
 @blueprint.post("/<uuid:location_id>")
@@ -43,18 +44,18 @@ def submit_form(location_id: UUID) -> ResponseReturnValue:
     location = get_location(location_id)
     db.session.close()  # A slow upload must not hold a database connection.
     if (request.content_length or 0) > MAX_FORM_BYTES:
-        return _render_form(location, read_oversized_form(location.country)), 413
+        return _render_feedback_form(location, read_oversized_form(location.country), status=413)
     request.max_content_length = MAX_FORM_BYTES
     form = FeedbackForm(location.country)
     if not form.validate():
-        return _render_form(location, form), 422
+        return _render_feedback_form(location, form)
     try:
         with limiter.limit(SUBMISSION_LIMIT):
             create_case(
                 location, form.build_submission(), form.form_token.data or "", form.get_photo_file()
             )
     except RateLimitExceeded:
-        return _render_form(location, form, RATE_LIMIT_MESSAGE), 429
+        return _render_feedback_form(location, form, status=429, refusal=RATE_LIMIT_MESSAGE)
     db.session.commit()
     return redirect(url_for(".show_thanks", location_id=location.id), 303)
 
@@ -71,11 +72,14 @@ def show_thanks(location_id: UUID) -> str:
     )
 
 
-def _render_form(location: Location, form: FeedbackForm, refusal: str | None = None) -> str:
-    return render_template(
+def _render_feedback_form(
+    location: Location, form: FeedbackForm, *, status: int | None = None, refusal: str | None = None
+) -> ResponseReturnValue:
+    return render_form(
         "feedback/form.html",
+        form,
+        status=status,
         location=location,
-        form=form,
         refusal=refusal,
         max_message_length=MAX_MESSAGE_LENGTH,
         max_photo_bytes=MAX_PHOTO_BYTES,

@@ -7,9 +7,8 @@ from sqlalchemy import func, select
 from dinewick.accounts.models import Membership
 from dinewick.accounts.unread import build_unread_column, get_unread_parameters
 from dinewick.core.pagination import Page, SortColumns, paginate
+from dinewick.core.wording import SNIPPET_LENGTH
 from dinewick.feedback.models import IS_CLOSED, IS_UNCLOSED, FeedbackCase, UnreadCase
-
-SNIPPET_LENGTH = 200
 
 _SELECT_ROWS = select(
     FeedbackCase.id,

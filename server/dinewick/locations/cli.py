@@ -7,7 +7,7 @@ from phonenumbers import SUPPORTED_REGIONS
 from sqlalchemy import select
 
 from dinewick.analysis import SUPPORTED_LANGUAGES
-from dinewick.core.commands import CommandGroup
+from dinewick.core.commands import CommandGroup, print_row
 from dinewick.core.database import db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.text import clean_name
@@ -73,5 +73,4 @@ def list_locations() -> None:
 
 
 def _print_location(location: Location) -> None:
-    columns = (location.id, location.name, location.timezone, location.country, location.language)
-    click.echo("\t".join(map(str, columns)))
+    print_row(location.id, location.name, location.timezone, location.country, location.language)

@@ -4,7 +4,7 @@ import click
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
-from dinewick.core.commands import CommandGroup
+from dinewick.core.commands import CommandGroup, print_row
 from dinewick.core.database import db
 from dinewick.core.text import clean_name
 from dinewick.gateways.web_push import generate_vapid_private_key
@@ -48,7 +48,7 @@ def print_new_vapid_key() -> None:
 
 
 def _print_card(card: LoyaltyCard) -> None:
-    columns = (
+    print_row(
         card.location_id,
         card.location.name,
         card.stamps_required,
@@ -56,4 +56,3 @@ def _print_card(card: LoyaltyCard) -> None:
         card.holder_count,
         cards.build_join_url(card.location_id),
     )
-    click.echo("\t".join(map(str, columns)))

@@ -12,7 +12,7 @@ from wtforms.validators import DataRequired
 
 from dinewick.core.context import get_settings
 from dinewick.core.database import db
-from dinewick.core.forms import PublicForm, TextField
+from dinewick.core.forms import PublicForm, TextField, render_form
 from dinewick.core.rate_limits import limiter
 from dinewick.core.text import clean_email, clean_name
 from dinewick.core.tokens import generate_token
@@ -54,8 +54,7 @@ def join_card(location_id: UUID) -> ResponseReturnValue:
     card = get_card(location_id)
     form = JoinForm()
     if not form.validate_on_submit():
-        page = render_template("loyalty/join.html", form=form, card=card)
-        return page, 422 if form.errors else 200
+        return render_form("loyalty/join.html", form, card=card)
     token = _derive_card_token(location_id, form)
     holder = create_holder(location_id, form.name.data or "", form.email.data, token)
     if holder and holder.email:
@@ -70,8 +69,7 @@ def request_lost_link(location_id: UUID) -> ResponseReturnValue:
     card = get_card(location_id)
     form = LostLinkForm()
     if not form.validate_on_submit():
-        page = render_template("loyalty/lost_link.html", form=form, card=card)
-        return page, 422 if form.errors else 200
+        return render_form("loyalty/lost_link.html", form, card=card)
     queue_link_mail(card, form.email.data or "")
     db.session.commit()
     return render_template("loyalty/link_sent.html", card=card, email=form.email.data)

@@ -8,13 +8,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from dinewick.accounts.models import Membership, Role
-from dinewick.core.clock import get_current_time
+from dinewick.core.clock import get_current_time, get_local_date
 from dinewick.core.database import db
 from dinewick.core.errors import ConflictError, ForbiddenError
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.loyalty.balances import Balance, apply_entry, is_reward_redeemed, replay_entries
 from dinewick.loyalty.models import CardHolder, StampEvent, StampEventType
-from dinewick.loyalty.stamp_counts import adjust_stamp_count, get_local_date
+from dinewick.loyalty.stamp_counts import adjust_stamp_count
 
 STAFF_UNDO_WINDOW = timedelta(minutes=5)
 MAX_STAMP_AGE = timedelta(days=365)
@@ -140,7 +140,7 @@ def _build_event(
         rewards_earned=0,
         client_id=client_id,
         at=at,
-        local_date=get_local_date(actor.location, at),
+        local_date=get_local_date(at, actor.location.timezone),
         created_at=get_current_time(),
     )
 

@@ -10,6 +10,7 @@ from dinewick.core.database import db
 from dinewick.core.mail import queue_mail
 from dinewick.core.rate_limits import limiter
 from dinewick.core.tokens import hash_token
+from dinewick.core.wording import format_count
 from dinewick.loyalty.cards import build_card_url
 from dinewick.loyalty.codes import format_code
 from dinewick.loyalty.models import CardHolder, LoyaltyCard
@@ -39,7 +40,7 @@ def queue_link_mail(card: LoyaltyCard, email: str) -> None:
             sender_name=card.location.name,
             template="loyalty/link_mail",
             card=card,
-            links=[_describe_link(holder) for holder in holders],
+            links=[_serialize_link(holder) for holder in holders],
             footnote=(
                 "Anyone with the link can use or delete the card, so keep it to yourself. "
                 "If you never joined, open it and choose Delete my card."
@@ -47,11 +48,10 @@ def queue_link_mail(card: LoyaltyCard, email: str) -> None:
         )
 
 
-def _describe_link(holder: CardHolder) -> dict[str, str]:
+def _serialize_link(holder: CardHolder) -> dict[str, str]:
     balance = f"{holder.stamps} of {holder.card.stamps_required} stamps"
     if holder.rewards_available:
-        noun = "reward" if holder.rewards_available == 1 else "rewards"
-        balance += f" and {holder.rewards_available} {noun}"
+        balance += f" and {format_count(holder.rewards_available, 'reward')}"
     return {
         "url": build_card_url(holder.token),
         "code": format_code(holder.code),

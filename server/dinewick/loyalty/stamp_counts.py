@@ -1,13 +1,12 @@
 """Net stamps per local date, kept on write."""
 
-from datetime import date, datetime, timedelta
+from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from dinewick.core.clock import get_current_time
+from dinewick.core.clock import get_current_time, get_local_date, get_week_start
 from dinewick.core.database import db
 from dinewick.locations.models import Location
 from dinewick.loyalty.models import DailyStampCount
@@ -17,10 +16,6 @@ _ADD_TO_COUNT = _INSERT_COUNT.on_conflict_do_update(
     index_elements=[DailyStampCount.location_id, DailyStampCount.local_date],
     set_={"stamp_count": DailyStampCount.stamp_count + _INSERT_COUNT.excluded.stamp_count},
 )
-
-
-def get_local_date(location: Location, time: datetime) -> date:
-    return time.astimezone(ZoneInfo(location.timezone)).date()
 
 
 def adjust_stamp_count(location_id: UUID, local_date: date, delta: int) -> None:
@@ -38,5 +33,5 @@ def count_net_stamps(location_id: UUID, first_date: date, last_date: date) -> in
 
 
 def count_stamps_this_week(location: Location) -> int:
-    today = get_local_date(location, get_current_time())
-    return count_net_stamps(location.id, today - timedelta(days=today.weekday()), today)
+    today = get_local_date(get_current_time(), location.timezone)
+    return count_net_stamps(location.id, get_week_start(today), today)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from dinewick.core.database import db
-from dinewick.core.outbox import claim_overdue_rows
+from dinewick.core.outbox import enqueue_overdue_rows
 from dinewick.core.tasks import celery, enqueue_after_commit
 from dinewick.loyalty import delivery
 from dinewick.loyalty.models import UpdateBatch
@@ -16,6 +16,5 @@ def process_update_batch(batch_id: UUID) -> None:
 
 @celery.task
 def enqueue_overdue_update_batches() -> None:
-    for batch_id in claim_overdue_rows(UpdateBatch):
-        enqueue_after_commit(process_update_batch, batch_id)
+    enqueue_overdue_rows(UpdateBatch, process_update_batch)
     db.session.commit()

@@ -13,7 +13,7 @@ from dinewick.accounts.models import Member, MemberSession, Membership
 from dinewick.core.context import get_gateways
 from dinewick.core.database import db
 from dinewick.core.live_updates import emit_after_commit, get_member_room
-from dinewick.core.tasks import enqueue_after_commit
+from dinewick.core.outbox import add_outbox_row
 from dinewick.notifications.alert_text import clean_alert_text
 from dinewick.notifications.models import OutgoingPush, PushToken
 from dinewick.notifications.tasks import send_push
@@ -64,7 +64,6 @@ def queue_alert(location_id: UUID, alert: Alert) -> list[Member]:
     body = clean_alert_text(alert.body, MAX_BODY_LENGTH)
     for push_token_id, member_id in _lock_push_tokens(location_id, recipients):
         push = OutgoingPush(
-            id=uuid.uuid4(),
             push_token_id=push_token_id,
             member_id=member_id,
             location_id=location_id,
@@ -72,8 +71,7 @@ def queue_alert(location_id: UUID, alert: Alert) -> list[Member]:
             body=body,
             data=data,
         )
-        db.session.add(push)
-        enqueue_after_commit(send_push, push.id)
+        add_outbox_row(push, send_push)
     for member in recipients:
         emit_after_commit("alert", data, get_member_room(member.id))
     return recipients

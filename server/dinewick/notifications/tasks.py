@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from dinewick.core.database import db
-from dinewick.core.outbox import claim_overdue_rows
-from dinewick.core.tasks import celery, enqueue_after_commit
+from dinewick.core.outbox import enqueue_overdue_rows
+from dinewick.core.tasks import celery
 from dinewick.notifications.delivery import deliver_push
 from dinewick.notifications.models import OutgoingPush
 
@@ -16,6 +16,5 @@ def send_push(push_id: UUID) -> None:
 
 @celery.task
 def enqueue_overdue_pushes() -> None:
-    for push_id in claim_overdue_rows(OutgoingPush):
-        enqueue_after_commit(send_push, push_id)
+    enqueue_overdue_rows(OutgoingPush, send_push)
     db.session.commit()

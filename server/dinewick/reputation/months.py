@@ -4,6 +4,8 @@ from datetime import UTC, datetime
 from typing import NamedTuple, Self
 from zoneinfo import ZoneInfo
 
+from dinewick.core.clock import get_local_date
+
 
 class Month(NamedTuple):
     year: int
@@ -11,8 +13,8 @@ class Month(NamedTuple):
 
     @classmethod
     def from_time(cls, time: datetime, timezone: str) -> Self:
-        local_time = time.astimezone(ZoneInfo(timezone))
-        return cls(local_time.year, local_time.month)
+        local_date = get_local_date(time, timezone)
+        return cls(local_date.year, local_date.month)
 
     def add_months(self, month_count: int) -> "Month":
         year, month_index = divmod(self.year * 12 + self.number - 1 + month_count, 12)

@@ -3,10 +3,9 @@
 from datetime import datetime
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from dinewick.analysis import MentionKind, Topic
-from dinewick.core.clock import get_current_time
+from dinewick.core.clock import get_current_time, get_local_date
 from dinewick.locations.models import Location
 from dinewick.reputation.months import Month, list_months
 from dinewick.reputation.peers import compare_with_peers, list_peers
@@ -43,7 +42,7 @@ def list_topics(location: Location) -> list[dict[str, Any]]:
     connection = find_connection(location.id)
     if connection is None:
         return []
-    period_end = get_current_time().astimezone(ZoneInfo(location.timezone)).date()
+    period_end = get_local_date(get_current_time(), location.timezone)
     return [
         stored
         | {

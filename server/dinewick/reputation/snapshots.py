@@ -8,11 +8,12 @@ from sqlalchemy import func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from dinewick.core.database import db
+from dinewick.core.wording import SNIPPET_LENGTH
 from dinewick.reputation.models import ReputationSnapshot
 from dinewick.reputation.months import Month, list_months
 from dinewick.reviews.google.models import GoogleConnection
 from dinewick.reviews.models import Review, ReviewTopic
-from dinewick.reviews.queries import SNIPPET_LENGTH, get_recent_period_start
+from dinewick.reviews.queries import get_recent_period_start
 
 # Twelve for the chart, and one for a review that Google's clock dates in the next month.
 STORED_MONTH_COUNT = 13

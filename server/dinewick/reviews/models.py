@@ -149,7 +149,7 @@ class ReplyApproval(Model):
 
 
 class LocationReplyStyle(Model):
-    """A location without a row uses the default of `suggestions.get_reply_style`."""
+    """A location without a row uses the default of `load_reply_style`."""
 
     __tablename__ = "reply_styles"
 

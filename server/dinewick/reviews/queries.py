@@ -12,9 +12,9 @@ from dinewick.analysis import MentionKind, Topic
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.pagination import Page, SortColumns, paginate
+from dinewick.core.wording import SNIPPET_LENGTH
 from dinewick.reviews.models import IS_PUBLISHED, IS_UNANSWERED, Review, ReviewTopic, UnreadReview
 
-SNIPPET_LENGTH = 200
 RECENT_PERIOD = timedelta(days=90)
 """The period that topics and the Needs reply badge cover."""
 

@@ -33,7 +33,7 @@ def reanalyse_in_batches(location: Location) -> Iterator[int]:
         ).all()
         analyser = ReviewAnalyser(location)
         for review in reviews:
-            analyser.analyse(review)
+            analyser.analyse_review(review)
         increment_analysis_version(location.id)
         announce_change(location.id, Resource.REVIEW)
         yield len(reviews)

@@ -5,10 +5,8 @@ from functools import cached_property
 from sqlalchemy import select, union
 
 from dinewick.analysis import (
-    ReplyStyle,
     ReviewAnalysis,
     ReviewContent,
-    Tone,
     analyse_review,
     suggest_reply,
 )
@@ -18,17 +16,13 @@ from dinewick.core.errors import ConflictError
 from dinewick.locations.models import Location
 from dinewick.reviews.models import (
     MAX_NEW_SUGGESTIONS,
-    LocationReplyStyle,
     Review,
     ReviewState,
-    ReviewTopic,
 )
+from dinewick.reviews.reply_style.queries import VersionedStyle, load_reply_style
+from dinewick.reviews.topics import build_topics
 
 RECENT_SUGGESTION_COUNT = 50
-
-
-def get_reply_style(location: Location) -> ReplyStyle:
-    return _load_versioned_style(location)[0]
 
 
 class ReviewAnalyser:
@@ -38,13 +32,13 @@ class ReviewAnalyser:
         self._location = location
         self.has_analysed = False
 
-    def analyse(self, review: Review) -> None:
+    def analyse_review(self, review: Review) -> None:
         """Replace the review's topics and suggestion. The caller increments `analysis_version`."""
         content = _get_content(review)
         analysis = analyse_review(content)
         # A new review is incomplete until its suggestion is set.
         with db.session.no_autoflush:
-            review.topics = _build_topics(review, analysis)
+            review.topics = build_topics(review, analysis)
             self._write_suggestion(review, content, analysis)
         self.has_analysed = True
 
@@ -61,32 +55,32 @@ class ReviewAnalyser:
 
     @property
     def style_version(self) -> int:
-        return self._versioned_style[1]
+        return self._versioned_style.version
 
     def _write_suggestion(
         self, review: Review, content: ReviewContent, analysis: ReviewAnalysis
     ) -> None:
-        style, review.reply_style_version = self._versioned_style
         suggestion = suggest_reply(
             content,
             analysis,
-            style,
+            self._versioned_style.style,
             variant=review.suggestion_count,
             seed=str(review.id),
             recent_fingerprints=self._recent_fingerprints,
         )
         review.suggestion = suggestion.text
         review.suggestion_fingerprint = suggestion.fingerprint
+        review.reply_style_version = self.style_version
         review.suggested_at = get_current_time()
         self._recent_fingerprints.add(suggestion.fingerprint)
 
     @cached_property
-    def _versioned_style(self) -> tuple[ReplyStyle, int]:
-        return _load_versioned_style(self._location)
+    def _versioned_style(self) -> VersionedStyle:
+        return load_reply_style(self._location)
 
     @cached_property
     def _recent_fingerprints(self) -> set[str]:
-        """Those of the latest suggestions and of the newest reviews; an import reverses them."""
+        """Uses both sort orders, because an import writes the newest review's suggestion first."""
         fingerprints = (
             select(Review.suggestion_fingerprint)
             .filter_by(location_id=self._location.id)
@@ -109,31 +103,5 @@ def replace_suggestion(review: Review, location: Location) -> None:
     ReviewAnalyser(location).rewrite_suggestion(review)
 
 
-def _load_versioned_style(location: Location) -> tuple[ReplyStyle, int]:
-    stored_style = db.session.get(LocationReplyStyle, location.id, populate_existing=True)
-    style = ReplyStyle(
-        business_name=location.name,
-        tone=stored_style.tone if stored_style else Tone.WARM,
-        sign_off=stored_style.sign_off if stored_style else location.name,
-        language=location.language,
-    )
-    return style, stored_style.version if stored_style else 0
-
-
 def _get_content(review: Review) -> ReviewContent:
     return ReviewContent(review.reviewer_name, review.stars, review.text, review.translated_text)
-
-
-def _build_topics(review: Review, analysis: ReviewAnalysis) -> list[ReviewTopic]:
-    """One row per topic and kind, quoting the first mention."""
-    mentions = {(mention.topic, mention.kind): mention for mention in reversed(analysis.mentions)}
-    return [
-        ReviewTopic(
-            topic=mention.topic,
-            kind=mention.kind,
-            quotation=mention.quotation,
-            location_id=review.location_id,
-            review_created_at=review.created_at,
-        )
-        for mention in mentions.values()
-    ]

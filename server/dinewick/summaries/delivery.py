@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from dinewick.core.mail import queue_mail
+from dinewick.core.wording import format_count
 from dinewick.locations.models import Location
 from dinewick.notifications import Alert, AlertType, queue_alert
 from dinewick.summaries.models import WeeklySummary
@@ -75,12 +76,8 @@ def _build_figures(summary: WeeklySummary) -> list[Figure]:
 
 
 def _build_push_body(summary: WeeklySummary) -> str:
-    reviews = _format_count(summary.review_count, "new review")
+    reviews = format_count(summary.review_count, "new review")
     if summary.average_stars is not None:
         reviews += f" averaging {summary.average_stars:.1f} stars"
-    cases = _format_count(summary.open_case_count, "open case")
-    return f"{reviews}, {cases} and {_format_count(summary.stamp_count, 'stamp')} given."
-
-
-def _format_count(count: int, noun: str) -> str:
-    return f"{count:,} {noun}{'' if count == 1 else 's'}"
+    cases = format_count(summary.open_case_count, "open case")
+    return f"{reviews}, {cases} and {format_count(summary.stamp_count, 'stamp')} given."

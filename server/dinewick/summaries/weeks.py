@@ -3,6 +3,8 @@
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from dinewick.core.clock import get_local_date, get_week_start
+
 WEEK = timedelta(weeks=1)
 SEND_TIME = time(9)
 
@@ -20,7 +22,6 @@ def get_week_bounds(week_start: date, timezone: str) -> tuple[datetime, datetime
 
 def find_latest_due_week(now: datetime, timezone: str) -> date:
     """Return the Monday of the latest week whose send time has passed."""
-    today = now.astimezone(ZoneInfo(timezone)).date()
-    last_week_start = today - timedelta(days=today.weekday()) - WEEK
+    last_week_start = get_week_start(get_local_date(now, timezone)) - WEEK
     is_due = get_send_time(last_week_start, timezone) <= now
     return last_week_start if is_due else last_week_start - WEEK

@@ -78,7 +78,7 @@ def test_each_line_of_a_request_has_its_id(read_failure_log):
 
 
 def test_failed_task_logs_no_input(app, read_log, monkeypatch):
-    monkeypatch.setattr(mail, "claim_overdue_rows", lambda _model: int(GUEST_EMAIL))
+    monkeypatch.setattr(mail, "enqueue_overdue_rows", lambda *_: int(GUEST_EMAIL))
 
     log = read_log(mail.enqueue_overdue_mails.apply)
 

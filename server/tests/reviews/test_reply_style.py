@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from dinewick.analysis import SUPPORTED_LANGUAGES
 from dinewick.reviews.models import Review, SuggestionRefresh
-from dinewick.reviews.reply_style import service, tasks
+from dinewick.reviews.reply_style import refresh, service, tasks
 from tests.factories import rows_session
 
 
@@ -30,7 +30,7 @@ def preview_style(owner, path):
 def backlog(monkeypatch, create_listing, location):
     """Seven unanswered reviews, with batches of two."""
     monkeypatch.setattr(service, "IMMEDIATE_REFRESH_COUNT", 2)
-    monkeypatch.setattr(service, "REFRESH_BATCH_SIZE", 2)
+    monkeypatch.setattr(refresh, "REFRESH_BATCH_SIZE", 2)
     listing = create_listing(location)
     for age_in_days in range(1, 8):
         listing.add_old_review(timedelta(days=age_in_days), text="The pizza was delicious.")

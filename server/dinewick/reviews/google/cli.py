@@ -2,7 +2,7 @@ from uuid import UUID
 
 import click
 
-from dinewick.core.commands import CommandGroup
+from dinewick.core.commands import CommandGroup, print_row
 from dinewick.core.database import db
 from dinewick.locations.service import get_location
 from dinewick.reviews.google.authorization import start_authorization
@@ -30,7 +30,7 @@ def print_connection_status(location_id: UUID) -> None:
         click.echo(ConnectionStatus.NOT_CONNECTED)
         return
     last_synced_at = connection.last_synced_at or "never synced"
-    click.echo(f"{connection.status}\t{connection.listing_name}\t{last_synced_at}")
+    print_row(connection.status, connection.listing_name, last_synced_at)
 
 
 @commands.command("disconnect")

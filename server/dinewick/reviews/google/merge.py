@@ -142,7 +142,7 @@ def _copy_content(review: Review, fetched: GoogleReview, analyser: ReviewAnalyse
     review.stars = fetched.stars
     review.text = fetched.text
     review.translated_text = fetched.translated_text
-    analyser.analyse(review)
+    analyser.analyse_review(review)
 
 
 def _merge_reply(review: Review, reply: GoogleReply | None) -> None:

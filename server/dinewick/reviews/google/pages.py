@@ -10,7 +10,7 @@ from wtforms import RadioField, SelectChoice
 from dinewick.core.context import build_public_url
 from dinewick.core.database import db
 from dinewick.core.errors import ExpiredLinkError, RefusalError
-from dinewick.core.forms import PageForm
+from dinewick.core.forms import PageForm, render_form
 from dinewick.gateways.google import GoogleError
 from dinewick.reviews.google import authorization
 from dinewick.reviews.google.connections import connect_listing, find_connection, is_same_listing
@@ -58,15 +58,14 @@ def choose_listing(authorization_id: UUID) -> ResponseReturnValue:
         current_listings = [
             item for item in listings.values() if connection and is_same_listing(connection, item)
         ]
-        page = render_template(
+        return render_form(
             "google/listing.html",
-            form=form,
+            form,
             location=location,
             listings=list(listings.values()),
             current_listings=current_listings,
             has_connection=connection is not None,
         )
-        return page, 422 if form.errors else 200
     connect_listing(location.id, listings[form.listing.data], redeemed.refresh_token)
     db.session.delete(redeemed)
     db.session.commit()

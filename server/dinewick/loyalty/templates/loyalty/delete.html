@@ -1,5 +1,5 @@
 {% extends "loyalty/base.html" %}
-{% from "loyalty/parts.html" import format_count, render_symbol %}
+{% from "loyalty/parts.html" import render_symbol %}
 {% block symbol %}{{ render_symbol("trash", "symbol-error") }}{% endblock %}
 {% block title %}Delete your card?{% endblock %}
 {% block content %}

@@ -18,8 +18,6 @@
   <div class="symbol {{ class_name }}">{{ render_icon(name) }}</div>
 {% endmacro %}
 
-{% macro format_count(count, noun) %}{{ count }} {{ noun }}{{ "s" if count != 1 }}{% endmacro %}
-
 {# One dot per required stamp, in rows of equal length where possible. #}
 {% macro render_dots(stamps, stamps_required) %}
   {% set row_count = (stamps_required / (5 if stamps_required <= 10 else 7)) | round(0, "ceil") %}
