@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
+from dinewick.analysis import MentionKind, Topic
 from dinewick.core.database import db
 from dinewick.core.wording import SNIPPET_LENGTH
 from dinewick.reputation.models import ReputationSnapshot
@@ -66,22 +67,27 @@ def _store_snapshot(connection_id: UUID, values: dict[str, Any]) -> None:
 def _aggregate_months(location_id: UUID, timezone: str) -> list[dict[str, Any]]:
     """Return the latest months that have reviews, newest first."""
     is_at_location = Review.location_id == location_id
-    oldest_at, newest_at = db.session.execute(
-        select(func.min(Review.created_at), func.max(Review.created_at)).where(is_at_location)
-    ).one()
-    if oldest_at is None:
+    select_newest_time = select(func.max(Review.created_at)).where(is_at_location)
+    newest_at = db.session.scalar(select_newest_time)
+    if newest_at is None:
         return []
+    newest_month = Month.from_time(newest_at, timezone)
+    chart_start = newest_month.add_months(1 - STORED_MONTH_COUNT).get_start_time(timezone)
+    # The change needs the previous month that has reviews, however old it is.
+    previous_at = db.session.scalar(
+        select_newest_time.where(Review.created_at < newest_month.get_start_time(timezone))
+    )
+    first_month = Month.from_time(min(chart_start, previous_at or chart_start), timezone)
     # Python computes the boundaries, because PostgreSQL reads some IANA names (CET) as fixed
     # offsets and can lack others.
-    months = list_months(Month.from_time(oldest_at, timezone), Month.from_time(newest_at, timezone))
+    months = list_months(first_month, newest_month)
     start_times = [month.get_start_time(timezone) for month in months]
     position = func.width_bucket(Review.created_at, start_times).label("position")
     rows = db.session.execute(
         select(position, func.sum(Review.stars), func.count())
-        .where(is_at_location, Review.created_at.between(oldest_at, newest_at))
+        .where(is_at_location, Review.created_at.between(start_times[0], newest_at))
         .group_by(position)
         .order_by(position.desc())
-        .limit(STORED_MONTH_COUNT)
     )
     return [
         {"month": str(months[position - 1]), "avg_rating": total / count, "review_count": count}
@@ -103,7 +109,10 @@ def _aggregate_topics(
             func.count().label("mentions"),
             func.min(ReviewTopic.review_created_at).label("oldest_at"),
         )
-        .where(is_counted)
+        # Listing every value lets the index skip each topic's rows from before the period.
+        .where(
+            is_counted, ReviewTopic.topic.in_(list(Topic)), ReviewTopic.kind.in_(list(MentionKind))
+        )
         .group_by(ReviewTopic.topic, ReviewTopic.kind)
         .subquery()
     )
