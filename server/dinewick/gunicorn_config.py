@@ -12,3 +12,5 @@ preload_app = False
 graceful_timeout = 10
 # By default each of a socket's greenlets keeps the stack that spawned it, for debugging.
 gevent.config.track_greenlet_tree = False
+# It needs a writable home directory, and two instances would share its path.
+control_socket_disable = True

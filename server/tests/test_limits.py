@@ -52,6 +52,12 @@ def test_guest_text_over_the_limit_is_refused(client, card, page, fields, expect
     assert expected_message in response.text
 
 
+def test_message_of_a_megabyte_gets_the_message_limit(submit_feedback):
+    response = submit_feedback(message="a" * 1_000_000)
+
+    assert "A message can have up to 4,000 characters" in response.text
+
+
 def post_chunks(url, content_type, body):
     return httpx.post(url, headers={"Content-Type": content_type}, content=iter([body]))
 

@@ -1,6 +1,6 @@
 """Schemathesis sends boundary and random input to every operation, with the ids of real rows.
 
-A longer run: CONFORMANCE_EXAMPLE_COUNT=200 pytest tests/test_openapi_conformance.py
+A longer run: CONFORMANCE_EXAMPLE_COUNT=150 pytest tests/test_openapi_conformance.py
 """
 
 import os

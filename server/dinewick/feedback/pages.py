@@ -45,7 +45,7 @@ def submit_form(location_id: UUID) -> ResponseReturnValue:
     db.session.close()  # A slow upload must not hold a database connection.
     if (request.content_length or 0) > MAX_FORM_BYTES:
         return _render_feedback_form(location, read_oversized_form(location.country), status=413)
-    request.max_content_length = MAX_FORM_BYTES
+    request.max_content_length = request.max_form_memory_size = MAX_FORM_BYTES
     form = FeedbackForm(location.country)
     if not form.validate():
         return _render_feedback_form(location, form)
