@@ -9,7 +9,7 @@ from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 from wtforms import FileField, StringField
 
-from dinewick.core.text import clean_text
+from dinewick.core.text import clean_text, is_blank
 
 
 class PageForm(FlaskForm):  # type: ignore[misc]
@@ -38,7 +38,8 @@ class TextField(StringField):
         self.clean = clean
 
     def process_formdata(self, valuelist: list[Any]) -> None:
-        self.data = str(valuelist[0]) if valuelist and str(valuelist[0]).strip() else None
+        text = str(valuelist[0]) if valuelist else ""
+        self.data = None if is_blank(text) else text
         if self.data is not None:
             self.data = self.clean(self.data)
 

@@ -9,7 +9,7 @@ from flask import Flask
 from flask_mail import Connection, Mail, Message
 
 from dinewick.core.context import get_settings
-from dinewick.core.text import clean_line
+from dinewick.core.text import clean_line, encode_email
 
 SMTP_TIMEOUT_SECONDS = 15
 
@@ -46,6 +46,7 @@ def deliver_mail(recipient: str, sender_name: str, subject: str, text: str, html
     """Raises OSError, which includes every smtplib error, if the server does not accept it."""
     # Quoted but not encoded: Flask-Mail splits a bare name at a comma, and encodes it itself.
     sender = str(Address(clean_line(sender_name), addr_spec=get_settings().mail.sender_address))
-    message = Message(clean_line(subject), [recipient], text, html, sender=sender)
+    # Flask-Mail's own encoding is IDNA 2003, which turns "ß" into "ss", another domain.
+    message = Message(clean_line(subject), [encode_email(recipient)], text, html, sender=sender)
     with VerifiedConnection(_mail) as connection:
         connection.send(message)

@@ -54,8 +54,10 @@ class FeedbackForm(PublicForm):
         self.e164_number: str | None = None
 
     def validate_phone(self, field: TextField) -> None:
+        if not field.data:
+            return
         try:
-            self.e164_number = clean_phone_number(field.data or "", self.country)
+            self.e164_number = clean_phone_number(field.data, self.country)
         except ValueError as error:
             raise ValidationError(str(error)) from error
 

@@ -127,3 +127,13 @@ def test_long_line_is_delivered(commit_mail, task_queue, mailbox):
     task_queue.run_all()
 
     assert mailbox.messages[0].text.strip() == "é" * 3000
+
+
+def test_international_domain_is_encoded_with_idna_2008(app, task_queue, mailbox):
+    with app.app_context():
+        queue_mail("anna@straße-müller.de", "Hello", paragraphs=["Body"])
+        db.session.commit()
+
+    task_queue.run_all()
+
+    assert [mail.recipient for mail in mailbox.messages] == ["anna@xn--strae-mller-y6a49a.de"]

@@ -178,3 +178,15 @@ def test_thank_you_page_offers_the_loyalty_card(client, submit_feedback, locatio
     page = client.get(submit_feedback().location)
 
     assert f'href="http://dinewick.test/join/{location.id}"' in page.text
+
+
+def test_invisible_contact_details_count_as_left_out(submit_feedback):
+    submit_feedback(phone="\u202a\u202c", email="\u200e")
+
+    assert [(case.phone, case.email) for case in load_cases()] == [(None, None)]
+
+
+def test_invisible_message_is_refused(submit_feedback):
+    response = submit_feedback(message="\u200b")
+
+    assert (response.status_code, "Write a few words" in response.text) == (422, True)

@@ -64,6 +64,7 @@ def test_guessable_submission_id_does_not_open_existing_card(client, join_path):
     ("values", "expected_message"),
     [
         ({"name": " "}, "Enter your name"),
+        ({"name": "\u200e"}, "Enter your name"),
         ({"name": "a" * 101}, "A name can have up to 100 characters"),
         ({"name": "Priya\x00"}, "This text has a character that can’t be saved"),
         ({"name": "Priya", "email": "priya@"}, "Enter an email address like name@example.com"),

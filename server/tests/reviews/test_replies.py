@@ -250,3 +250,9 @@ def test_rejected_client_credentials_do_not_blame_the_reply(publish_reply, get_r
     publish_reply()
 
     assert get_review()["error"] == "Dinewick can’t sign in to Google. Please contact support."
+
+
+def test_reply_without_a_visible_character_is_refused(owner, review):
+    response = owner.post(f"/reviews/{review.id}/reply", json={"text": "\u200b", "version": 1})
+
+    assert (response.status_code, list(response.json["errors"])) == (422, ["text"])
