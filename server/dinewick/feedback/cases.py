@@ -1,5 +1,6 @@
 """Creating and changing cases. A function that takes a case expects its row to be locked."""
 
+import hashlib
 from dataclasses import asdict, dataclass
 from typing import IO
 
@@ -39,7 +40,8 @@ def create_case(
     The content is part of the comparison, because a guest can go back and send something else.
     """
     attributes = asdict(submission)
-    submission_hash = hash_token(repr((location.id, form_token, attributes, photo is None)))
+    photo_digest = None if photo is None else _hash_file(photo)
+    submission_hash = hash_token(repr((location.id, form_token, attributes, photo_digest)))
     case = db.session.scalar(
         insert(FeedbackCase)
         .values(location_id=location.id, submission_hash=submission_hash, **attributes)
@@ -89,6 +91,12 @@ def delete_case(case: FeedbackCase) -> None:
         add_outbox_row(PhotoJob(case_id=case.id), run_photo_job)
     db.session.delete(case)
     _announce_case(case)
+
+
+def _hash_file(file: IO[bytes]) -> str:
+    digest = hashlib.sha256(file.read()).hexdigest()
+    file.seek(0)
+    return digest
 
 
 def _announce_case(case: FeedbackCase) -> None:

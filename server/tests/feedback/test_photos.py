@@ -184,3 +184,17 @@ def test_only_an_upload_without_a_job_is_deleted(upload_photo, upload_directory,
     tasks.delete_orphan_uploads()
 
     assert list_files(upload_directory) == [f"incoming/{case.id}"]
+
+
+def test_same_form_with_another_photo_creates_another_case(submit_feedback):
+    submit_feedback(encode_image(Image.new("RGB", (9, 9), "red")))
+    submit_feedback(encode_image(Image.new("RGB", (9, 9), "blue")))
+
+    assert len(load_cases()) == 2
+
+
+def test_same_form_with_the_same_photo_creates_one_case(submit_feedback):
+    submit_feedback(encode_image())
+    submit_feedback(encode_image())
+
+    assert len(load_cases()) == 1
