@@ -54,13 +54,17 @@ def create_peer(location: Location, name: str, rating: Decimal) -> Peer:
 
 
 def update_peer(location: Location, peer: Peer, name: str, rating: Decimal) -> None:
-    """A changed rating replaces one entered this month. Earlier months keep theirs."""
+    """The rating replaces one entered this month. Earlier months keep theirs.
+
+    Saving unchanged values confirms the rating and renews its entry time; a rename alone does not.
+    """
     peers = _lock_peers(location)
     if peer not in peers:
         raise NotFoundError
     _check_name_is_unused(name, [other for other in peers if other is not peer])
+    is_only_renamed = name != peer.name and rating == peer.rating
     peer.name = name
-    if rating != peer.rating:
+    if not is_only_renamed:
         now = get_current_time()
         month_start = Month.from_time(now, location.timezone).get_start_time(location.timezone)
         earlier_ratings = [entry for entry in peer.ratings if entry.entered_at < month_start]

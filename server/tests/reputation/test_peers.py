@@ -91,6 +91,14 @@ def test_correction_in_the_same_month_replaces_the_rating(move_clock, owner, pee
     assert get_peer_averages(get_stats()) == [None, None, 3.2]
 
 
+def test_confirming_the_rating_renews_the_entry_date(move_clock, owner, peer):
+    move_clock("2026-11-05T12:00Z")
+
+    updated = owner.put(f"/peers/{peer.id}", json={"name": peer.name, "rating": 4.2}).json
+
+    assert updated["enteredAt"][:10] == "2026-11-05"
+
+
 def test_renaming_keeps_the_entry_date(move_clock, owner, peer):
     move_clock("2026-11-05T12:00Z")
 
