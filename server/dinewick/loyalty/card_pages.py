@@ -77,7 +77,9 @@ def get_manifest(token: str) -> Response:
 def get_service_worker(token: str) -> Response:
     """Served under the card's path, which makes that path the worker's scope."""
     _get_holder(token)
-    return send_file(f"{blueprint.root_path}/static/service-worker.js")
+    response = send_file(f"{blueprint.root_path}/static/service-worker.js", conditional=False)
+    response.headers["Cache-Control"] = "no-store"
+    return response
 
 
 @blueprint.put("/subscription")

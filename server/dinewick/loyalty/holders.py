@@ -64,7 +64,11 @@ def create_holder(location_id: UUID, name: str, email: str | None, token: str) -
 
 
 def replace_token(holder: CardHolder) -> str:
-    """Revoke the card's link, and the subscription of the browser that held it."""
+    """Revoke the card's link, and the subscription of the browser that held it.
+
+    The email address is cleared, because its recipient could otherwise request the new link.
+    """
+    holder.email = None
     holder.token = generate_token()
     holder.token_hash = hash_token(holder.token)
     set_subscription(holder, None)

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
+from flask_limiter import RateLimitExceeded
 from wtforms import HiddenField
 from wtforms.validators import DataRequired
 
@@ -21,6 +22,12 @@ from dinewick.loyalty.holders import create_holder
 from dinewick.loyalty.link_mail import queue_link_mail
 
 MIN_SUBMISSION_ID_LENGTH = 32
+# Per form and client address, which a whole dining room can share.
+SUBMISSION_LIMIT = "300 per hour"
+RATE_LIMIT_MESSAGE = (
+    "A lot of requests have come from this network. Try again in a few minutes, "
+    "or switch to mobile data."
+)
 
 blueprint = Blueprint(
     "loyalty_join",
@@ -29,8 +36,6 @@ blueprint = Blueprint(
     static_folder="static",
     static_url_path="/assets/loyalty",
 )
-# A full dining room shares one Wi-Fi address.
-limit_submissions_per_client = limiter.limit("300 per hour", methods=["POST"])
 
 
 class JoinForm(PublicForm):
@@ -48,13 +53,15 @@ class LostLinkForm(PublicForm):
 
 
 @blueprint.route("/join/<uuid:location_id>", methods=["GET", "POST"])
-@limit_submissions_per_client
 def join_card(location_id: UUID) -> ResponseReturnValue:
     """A known address gets a new card like any other. Only the mail lists its earlier cards."""
     card = get_card(location_id)
     form = JoinForm()
     if not form.validate_on_submit():
         return render_form("loyalty/join.html", form, card=card)
+    if not _consume_rate_limit():
+        form.form_errors.append(RATE_LIMIT_MESSAGE)
+        return render_form("loyalty/join.html", form, status=429, card=card)
     token = _derive_card_token(location_id, form)
     holder = create_holder(location_id, form.name.data or "", form.email.data, token)
     if holder and holder.email:
@@ -64,15 +71,26 @@ def join_card(location_id: UUID) -> ResponseReturnValue:
 
 
 @blueprint.route("/join/<uuid:location_id>/lost-link", methods=["GET", "POST"])
-@limit_submissions_per_client
 def request_lost_link(location_id: UUID) -> ResponseReturnValue:
     card = get_card(location_id)
     form = LostLinkForm()
     if not form.validate_on_submit():
         return render_form("loyalty/lost_link.html", form, card=card)
+    if not _consume_rate_limit():
+        form.form_errors.append(RATE_LIMIT_MESSAGE)
+        return render_form("loyalty/lost_link.html", form, status=429, card=card)
     queue_link_mail(card, form.email.data or "")
     db.session.commit()
     return render_template("loyalty/link_sent.html", card=card, email=form.email.data)
+
+
+def _consume_rate_limit() -> bool:
+    """Count this request. Return False if `SUBMISSION_LIMIT` is exceeded."""
+    try:
+        with limiter.limit(SUBMISSION_LIMIT):
+            return True
+    except RateLimitExceeded:
+        return False
 
 
 def _derive_card_token(location_id: UUID, form: JoinForm) -> str:

@@ -96,6 +96,12 @@ def undo_event(holder: CardHolder, actor: Membership, event: StampEvent) -> Stam
         raise ConflictError(
             "reward_redeemed", "This stamp can’t be undone: its reward was already redeemed"
         )
+    has_increased = (balance.rewards, balance.stamps) > (holder.rewards_available, holder.stamps)
+    if event.type == StampEventType.STAMP and has_increased:
+        # The replay can convert the same stamps under a later, lower `stamps_required`.
+        raise ConflictError(
+            "card_changed", "This stamp can’t be undone: the card now needs fewer stamps"
+        )
 
     undo = _build_event(holder, actor, StampEventType.UNDO, event.amount, get_current_time(), None)
     undo.undone_event_id = event.id

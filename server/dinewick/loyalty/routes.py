@@ -80,7 +80,7 @@ def delete_holder(holder_id: UUID) -> None:
 @blueprint.post("/holders/<uuid:holder_id>/link")
 @blueprint.response(200, schemas.CardLinkSchema)
 def replace_card_link(holder_id: UUID) -> dict[str, str]:
-    """Create a new URL for the card. The old URL and its push subscription are revoked.
+    """Create a new URL for the card. The old URL, subscription and email address are removed.
 
     Errors: 403 `owner_only`, 404 `not_found`.
     """
@@ -139,7 +139,8 @@ def undo_event(event_id: UUID) -> dict[str, Any]:
     """Reverse a stamp or redemption, and return the new `undo` event. A repeat returns it again.
 
     Errors: 403 `undo_not_allowed` (staff: another member's event, or after 5 minutes),
-    404 `not_found`, 409 `reward_redeemed`, 409 `not_undoable` (the event is an undo).
+    404 `not_found`, 409 `reward_redeemed`, 409 `not_undoable` (the event is an undo),
+    409 `card_changed` (`stampsRequired` was lowered, and the undo would raise the balance).
     """
     event = load_resource(StampEvent, event_id)
     holder, actor = _lock_holder(event.holder_id)

@@ -128,3 +128,8 @@ def test_guest_deletes_card(client, owner, holder):
 @pytest.mark.parametrize("suffix", ["", "manifest.webmanifest", "service-worker.js", "delete"])
 def test_short_code_does_not_open_card(client, holder, suffix):
     assert client.get(f"/cards/{holder.code}/{suffix}").status_code == 404
+
+
+@pytest.mark.parametrize("suffix", ["", "manifest.webmanifest", "service-worker.js", "delete"])
+def test_secret_url_is_not_stored_by_caches(client, holder, suffix):
+    assert client.get(f"{holder.path}{suffix}").headers["Cache-Control"] == "no-store"

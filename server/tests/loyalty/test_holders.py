@@ -103,6 +103,18 @@ def test_new_link_revokes_old_link(client, owner, holder):
     assert (client.get(holder.path).status_code, client.get(new_path).status_code) == (404, 200)
 
 
+def test_new_link_is_not_mailed_to_earlier_address(
+    client, owner, create_holder, task_queue, mailbox
+):
+    holder = create_holder(email="mistyped@example.com")
+    owner.post(f"/holders/{holder.id}/link")
+
+    client.post(f"/join/{holder.location_id}/lost-link", data={"email": "mistyped@example.com"})
+    task_queue.run_all()
+
+    assert mailbox.messages == []
+
+
 def test_new_link_ends_subscription(owner, location, holder, subscribe):
     subscribe(holder)
 

@@ -3,6 +3,7 @@ from functools import partial
 
 import pytest
 
+from dinewick.loyalty import join_pages
 from tests.loyalty.fixtures import get_card, post_stamps
 from tests.support import find_link_path, run_concurrently
 
@@ -133,3 +134,23 @@ def test_link_mail_is_silently_limited_per_recipient(
 
     assert [response.status_code for response in responses] == [200, 200, 200, 200, 303]
     assert len(mailbox.messages) == 3
+
+
+@pytest.mark.parametrize("suffix", ["", "/lost-link"])
+def test_rate_limit_keeps_typed_text(monkeypatch, client, join_path, suffix):
+    monkeypatch.setattr(join_pages, "SUBMISSION_LIMIT", "1 per hour")
+    values = {"name": "Priya Nair", "email": "priya@example.com"}
+    client.post(f"{join_path}{suffix}", data=values)
+
+    response = client.post(f"{join_path}{suffix}", data=values)
+
+    assert response.status_code == 429
+    assert 'value="priya@example.com"' in response.text
+    assert "A lot of requests have come from this network" in response.text
+
+
+def test_forms_have_separate_rate_limits(monkeypatch, client, join_path, submit_form):
+    monkeypatch.setattr(join_pages, "SUBMISSION_LIMIT", "1 per hour")
+    client.post(f"{join_path}/lost-link", data={"email": "priya@example.com"})
+
+    assert submit_form(name="Priya Nair").status_code == 303

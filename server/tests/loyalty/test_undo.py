@@ -82,6 +82,17 @@ def test_undo_restores_balance_from_before_lowered_requirement(staff, holder, sa
     assert get_balance(staff, holder) == (4, 0)
 
 
+@pytest.mark.parametrize("stamps_required", [2, 3], ids=["more_rewards", "more_stamps"])
+def test_undo_that_would_raise_balance_is_refused(owner, holder, save_card, stamps_required):
+    first_stamp = post_stamps(owner, holder, 1)
+    post_stamps(owner, holder, 4)
+    save_card(stamps_required)
+    post_stamps(owner, holder, 1)
+
+    assert get_error(post_undo(owner, first_stamp)) == (409, "card_changed")
+    assert get_balance(owner, holder) == (1, 1)
+
+
 def test_stamp_with_redeemed_reward_cannot_be_undone(owner, holder):
     earning_stamp = post_stamps(owner, holder, 5)
     post_redemption(owner, holder)

@@ -31,7 +31,7 @@ export function OwnerMenu({ holder }) {
     setIsMenuOpen(false);
     const isConfirmed = await confirm({
       title: 'Create a new link?',
-      message: `The old link to this card will stop working. ${holder.name} keeps every stamp and reward.`,
+      message: `The old link to this card will stop working. Any email address on the card is removed, so the new link can’t be requested by email. ${holder.name} keeps every stamp and reward.`,
       confirmLabel: 'Create link',
     });
     if (isConfirmed) {

@@ -15,6 +15,7 @@
 {% block content %}
   <p class="lead">It’s free, and there’s no app to install.</p>
   <form method="post">
+    {% for error in form.form_errors %}<p class="error" role="alert">{{ error }}</p>{% endfor %}
     {{ form.submission_id }}
     {{ render_field(form.name, autocomplete="name", autocapitalize="words", dir="auto") }}
     {{ render_field(form.email, type="email", autocomplete="email") }}
