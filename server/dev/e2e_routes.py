@@ -10,6 +10,7 @@ from dinewick.accounts.models import Role
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.tokens import generate_token
+from dinewick.feedback.cli import render_table_card
 from dinewick.locations.service import get_location
 from dinewick.loyalty import holders
 from dinewick.loyalty.models import CardUpdate
@@ -50,3 +51,8 @@ def backdate_update(update_id: UUID) -> dict[str, object]:
     update.sent_at = get_current_time() - timedelta(hours=request.get_json()["hours"])
     db.session.commit()
     return {}
+
+
+@blueprint.get("/locations/<uuid:location_id>/table-card")
+def get_table_card(location_id: UUID) -> dict[str, object]:
+    return {"html": render_table_card(location_id)}

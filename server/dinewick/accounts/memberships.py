@@ -139,11 +139,13 @@ def _send_invitation(location: Location, member: Member, role: Role) -> None:
     ]
     if member.password_hash:
         instruction = "Open the app and tap the location’s name at the top to switch to it."
-        queue_mail(member.email, subject, paragraphs=[*introduction, instruction])
+        paragraphs = [*introduction, instruction]
+        queue_mail(member.email, subject, sender_name=location.name, paragraphs=paragraphs)
         return
     queue_mail(
         member.email,
         subject,
+        sender_name=location.name,
         paragraphs=[*introduction, "Choose a password, then sign in to the app."],
         action_label="Choose a password",
         action_url=create_password_link(member, INVITATION_LIFETIME),

@@ -22,7 +22,11 @@ HTTP_ERRORS = {
     405: ("method_not_allowed", "This address does not accept that method"),
     500: ("server_error", "Something went wrong on our side. Please try again."),
 }
-PAGE_TITLES = {404: "Page not found", 410: "This link has expired", 429: "Please wait a moment"}
+PAGE_TITLES = {
+    404: "This link doesn’t work",
+    410: "This link has expired",
+    429: "Please wait a moment",
+}
 
 
 def register_error_handlers(app: Flask) -> None:

@@ -34,7 +34,7 @@ class Figure:
         if self.previous_value is None:
             return "No reviews the week before"
         if self.change == 0:
-            return "Same as the week before"
+            return "No change"
         direction = "Up" if self.change > 0 else "Down"
         return f"{direction} from {self.previous_value:{self.number_format}}"
 

@@ -55,4 +55,4 @@ def test_browser_gets_an_error_page(client):
     response = client.get("/nothing", headers={"Accept": "text/html,*/*;q=0.8"})
 
     assert response.status_code == 404
-    assert "<h1>Page not found</h1>" in response.text
+    assert "<h1>This link doesn’t work</h1>" in response.text

@@ -111,6 +111,27 @@ h2 {
   background: var(--surface);
 }
 
+@media (max-height: 700px) {
+  .hero {
+    padding-top: calc(14px + env(safe-area-inset-top));
+    padding-bottom: 42px;
+  }
+
+  .brand {
+    font-size: 1.375rem;
+  }
+
+  .sheet {
+    padding-top: 20px;
+  }
+}
+
+@media (max-width: 359px) {
+  .sheet {
+    padding-inline: 16px;
+  }
+}
+
 @media (min-width: 520px) {
   body {
     background: var(--background);
@@ -126,6 +147,27 @@ h2 {
 .lead {
   margin: 0 0 20px;
   color: var(--text-muted);
+}
+
+.icon {
+  flex: none;
+  width: 22px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.8;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 10px;
+  background: var(--primary-container);
+  color: var(--primary);
 }
 
 .symbol {
@@ -144,13 +186,9 @@ h2 {
   color: var(--error);
 }
 
-.symbol svg {
+.symbol .icon {
   width: 40px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 2.4;
-  stroke-linecap: round;
-  stroke-linejoin: round;
+  stroke-width: 2.2;
 }
 
 .symbol ~ h1,
@@ -169,7 +207,7 @@ fieldset {
   margin-bottom: 16px;
 }
 
-.field > label,
+.field > label:not(.choice),
 .field > legend {
   display: block;
   margin-bottom: 6px;
@@ -233,6 +271,10 @@ fieldset {
   accent-color: var(--primary);
 }
 
+.choice strong {
+  color: var(--heading);
+}
+
 .choice small {
   display: block;
   color: var(--text-muted);
@@ -268,6 +310,5 @@ fieldset {
 }
 
 .button-danger {
-  background: var(--error-container);
-  color: var(--error);
+  background: var(--error);
 }

@@ -1,13 +1,3 @@
-.icon {
-  flex: none;
-  width: 20px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.8;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
-
 form h2 {
   margin-top: 24px;
 }
@@ -193,27 +183,13 @@ textarea {
   gap: 12px;
   margin-top: 12px;
   padding: 16px;
-  border: 1px solid var(--outline);
+  border: 1px solid var(--outline-variant);
   border-radius: 16px;
   text-decoration: none;
 }
 
 .offer:active {
   background: var(--background);
-}
-
-.offer-icon {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 48px;
-  height: 48px;
-  border-radius: 14px;
-  background: var(--primary-container);
-}
-
-.offer-icon .icon {
-  width: 24px;
 }
 
 .offer-text {

@@ -25,6 +25,20 @@
   letter-spacing: 0.12em;
 }
 
+/* Fits the code and the stamps on the first screen of a small phone. */
+@media (max-height: 700px) {
+  .pass {
+    margin-bottom: 8px;
+    font-size: 0.875rem;
+  }
+
+  .pass img {
+    width: 152px;
+    height: 152px;
+    margin: 6px auto 2px;
+  }
+}
+
 .note {
   margin: 0 0 12px;
   padding: 12px 16px;
@@ -56,17 +70,6 @@
 .panel-row > div,
 .summary-text {
   flex: 1;
-}
-
-.tile {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 40px;
-  height: 40px;
-  border-radius: 10px;
-  background: var(--primary-container);
-  color: var(--primary);
 }
 
 .reward {
@@ -122,8 +125,12 @@
   display: none;
 }
 
+.home-screen summary > .icon {
+  transform: rotate(90deg);
+}
+
 .home-screen[open] summary > .icon {
-  transform: rotate(180deg);
+  transform: rotate(-90deg);
 }
 
 .summary-text strong {

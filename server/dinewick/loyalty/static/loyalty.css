@@ -1,13 +1,3 @@
-.icon {
-  flex: none;
-  width: 22px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.8;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
-
 .eyebrow {
   margin: 0;
   font-size: 0.75rem;

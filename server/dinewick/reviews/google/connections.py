@@ -84,6 +84,7 @@ def mark_connection_lost(connection: GoogleConnection) -> None:
             queue_mail(
                 membership.member.email,
                 f"Reconnect {location_name} to Google",
+                sender_name=location_name,
                 paragraphs=[
                     f"Hi {membership.member.display_name},",
                     f"Dinewick has lost its connection to the Google listing of {location_name}. "

@@ -1,6 +1,6 @@
 {% extends "feedback/base.html" %}
 {% from "pages/fields.html" import render_field %}
-{% from "feedback/icons.html" import render_icon %}
+{% from "pages/icons.html" import render_icon %}
 {% block head %}
   {{ super() }}
   <script type="module" src="{{ url_for('.static', filename='form.js') }}"></script>
@@ -43,7 +43,7 @@
     ) }}
     {{ render_field(form.name, autocomplete="name", autocapitalize="words", dir="auto") }}
     <h2>Would you like an answer?</h2>
-    <p class="lead">Leave a number or an address, and we can get back to you.</p>
+    <p class="lead">Leave a phone number or email address, and we can get back to you.</p>
     {{ render_field(form.phone, autocomplete="tel") }}
     {{ render_field(form.email, autocomplete="email") }}
     {# The last part of the body, so that the text above survives an oversized file. #}

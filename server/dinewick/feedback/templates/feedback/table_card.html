@@ -61,7 +61,7 @@
         <section>
           <h2>Collect stamps</h2>
           <p>{{ card.stamps_required }} stamps: {{ card.reward_name }}</p>
-          <img src="{{ join_qr_code }}" alt="QR code of the loyalty card" />
+          <img src="{{ join_qr_code }}" alt="QR code of the stamp card" />
           <strong>Scan to get your card</strong>
         </section>
       {% endif %}

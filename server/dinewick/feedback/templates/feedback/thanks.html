@@ -1,15 +1,15 @@
 {% extends "feedback/base.html" %}
-{% from "feedback/icons.html" import render_icon %}
+{% from "pages/icons.html" import render_icon, render_symbol %}
 
 {% macro render_offer(url, icon, title, description) %}
   <a class="offer" href="{{ url }}">
-    <span class="offer-icon">{{ render_icon(icon) }}</span>
+    <span class="tile">{{ render_icon(icon) }}</span>
     <span class="offer-text"><strong>{{ title }}</strong>{{ description }}</span>
     {{ render_icon("chevron") }}
   </a>
 {% endmacro %}
 
-{% block symbol %}<div class="symbol">{{ render_icon("check") }}</div>{% endblock %}
+{% block symbol %}{{ render_symbol("check") }}{% endblock %}
 {% block title %}Thank you{% endblock %}
 {% block content %}
   <p class="lead">Your feedback has reached our team.</p>
@@ -18,7 +18,7 @@
   {% endif %}
   {% if card %}
     {{ render_offer(
-      join_url, "gift", "Get our loyalty card", card.stamps_required ~ " stamps: " ~ card.reward_name
+      join_url, "gift", "Get our stamp card", card.stamps_required ~ " stamps: " ~ card.reward_name
     ) }}
   {% endif %}
 {% endblock %}

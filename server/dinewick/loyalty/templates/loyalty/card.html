@@ -1,5 +1,6 @@
 {% extends "loyalty/base.html" %}
-{% from "loyalty/parts.html" import render_dots, render_icon %}
+{% from "loyalty/parts.html" import render_dots %}
+{% from "pages/icons.html" import render_icon %}
 {% block head %}
   {{ super() }}
   <link rel="stylesheet" href="{{ url_for('loyalty_join.static', filename='card.css') }}" />

@@ -1,6 +1,6 @@
 {% extends "loyalty/base.html" %}
-{% from "loyalty/parts.html" import render_symbol %}
-{% block symbol %}{{ render_symbol("trash", "symbol-error") }}{% endblock %}
+{% from "pages/icons.html" import render_symbol %}
+{% block symbol %}{{ render_symbol("trash", is_error=true) }}{% endblock %}
 {% block title %}Delete your card?{% endblock %}
 {% block content %}
   <p class="lead">
@@ -14,5 +14,5 @@
   <form method="post">
     <button class="button button-danger">Delete my card</button>
   </form>
-  <a class="button" href="{{ url_for('.show_card', token=token) }}">Keep my card</a>
+  <a class="text-button" href="{{ url_for('.show_card', token=token) }}">Keep my card</a>
 {% endblock %}

@@ -1,4 +1,4 @@
-{% from "loyalty/parts.html" import render_icon %}
+{% from "pages/icons.html" import render_icon %}
 <details class="panel home-screen">
   <summary class="panel-row">
     <span class="tile">{{ render_icon("phone") }}</span>

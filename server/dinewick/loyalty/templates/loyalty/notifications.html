@@ -1,4 +1,4 @@
-{% from "loyalty/parts.html" import render_icon %}
+{% from "pages/icons.html" import render_icon %}
 {# notifications.js shows the elements whose data-state is the browser's state. #}
 <section
   id="notifications"
