@@ -69,10 +69,22 @@ defineTour('team', async ({ page, capture }) => {
   await captureMail(page, capture, 'mail-invitation', await waitForMail(email));
 });
 
+defineTour('crash', async ({ page, capture }) => {
+  // A row without its fields throws while it renders.
+  await page.route('**/locations/*/members', (route) =>
+    route.fulfill({ json: { items: [null] }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await signIn(page, ownerAccount);
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Team/).click();
+  await getText(page, 'Something went wrong').waitFor();
+  await capture('crash');
+});
+
 defineTour('weekly summary', async ({ page, capture }) => {
   await signIn(page, ownerAccount);
   await getButton(page, 'Settings').click();
-  await getButton(page, /^Last week/).click();
+  await getButton(page, /^Latest weekly summary/).click();
   await getText(page, 'Stamps given').waitFor();
   await capture('weekly-summary');
 

@@ -37,7 +37,7 @@ defineTour('Settings of staff who denied the permission', async ({ page, capture
   await setPushOptions(page, { permission: 'denied' });
   await signIn(page, await createMember([location], { role: 'staff', displayName }));
   await getButton(page, 'Settings').click();
-  await getButton(page, 'Open system settings').waitFor();
+  await getButton(page, 'Open settings').waitFor();
   await capture('settings-staff-permission-denied');
 
   await getButton(page, 'Sign out').click();

@@ -19,6 +19,8 @@ function defineTour(title, runTour) {
 
       test(title, async ({ page, context }) => {
         async function capture(name, { target = page, fullPage = false } = {}) {
+          // A phone has no hover state.
+          await target.mouse.move(-1, -1);
           for (const colorScheme of ['dark', 'light']) {
             await target.emulateMedia({ colorScheme });
             await target.waitForTimeout(ANIMATION_DURATION_MS);

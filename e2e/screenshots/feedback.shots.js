@@ -12,6 +12,7 @@ const {
 const { defineTour } = require('./capture');
 
 const LIST_URL = '**/locations/*/feedback?*';
+const A5_LANDSCAPE_SIZE = { width: 794, height: 559 };
 
 defineTour('feedback of the seed', async ({ page, capture }) => {
   await signIn(page, ownerAccount);
@@ -111,4 +112,10 @@ defineTour('feedback guest pages', async ({ page, capture }) => {
   await getButton(page, 'Send feedback').click();
   await getText(page, 'Thank you').waitFor();
   await capture('page-feedback-thanks');
+
+  const { html } = await callApi('GET', `/e2e/locations/${location.id}/table-card`);
+  await page.goto('about:blank');
+  await page.setViewportSize(A5_LANDSCAPE_SIZE);
+  await page.setContent(html);
+  await capture('table-card');
 });

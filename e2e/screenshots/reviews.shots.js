@@ -1,6 +1,11 @@
 const [ownerAccount] = require('../../dev/accounts.json');
 const { getButton, getText, openInBrowser, signIn, switchLocation } = require('../support/app');
-const { createLocation, createMember, setGoogleReplyFailure } = require('../support/backend');
+const {
+  callFakes,
+  createLocation,
+  createMember,
+  setGoogleReplyFailure,
+} = require('../support/backend');
 const { defineTour } = require('./capture');
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
@@ -66,6 +71,48 @@ defineTour('unusual reviews and failures', async ({ page, capture }) => {
   await getButton(page, 'Retry').click();
   await getButton(page, /^Maximiliana.*Posting/).click();
   await capture('review-posting');
+});
+
+defineTour('reply editor refusals', async ({ page, capture }) => {
+  const review = { reviewerName: 'Maya Keller', stars: 5, text: 'The truffle risotto was superb.' };
+  const location = await createLocation({ reviews: [review] });
+  await signIn(page, await createMember([location]));
+  await getButton(page, /^Maya Keller/).click();
+  await getButton(page, 'Edit').click();
+  const replyField = page.getByLabel('Reply', { exact: true });
+  await replyField.fill('Grazie mille! 🍕🍝🍷 '.repeat(160));
+  await getText(page, /^Google allows/).waitFor();
+  await capture('reply-editor-byte-limit');
+
+  await replyField.fill('Thank you, Maya! See you soon.');
+  const edit = { stars: 2, text: 'On a second visit the risotto was cold.' };
+  await callFakes('PATCH', `/google/reviews/${location.googleReviewIds[0]}`, edit);
+  await getText(page, edit.text).last().waitFor();
+  await getButton(page, 'Post reply').click();
+  await getText(page, 'This review has changed').waitFor();
+  await capture('reply-editor-conflict');
+
+  await getButton(page, 'Discard draft').click();
+  await capture('reply-discard-dialog');
+  await getButton(page, 'Yes, discard').click();
+});
+
+defineTour('Google connection banners', async ({ page, capture }) => {
+  // The fake's import ends too soon to capture, and its revocation affects every location.
+  const setConnectionStatus = (status) =>
+    page.route('**/google-connection', (route) =>
+      route.fulfill({ json: { status }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    );
+  await setConnectionStatus('importing');
+  await signIn(page, await createMember([await createLocation()]));
+  await getText(page, 'Importing your Google reviews').waitFor();
+  await capture('reviews-importing');
+
+  await setConnectionStatus('lost');
+  await page.evaluate(() => localStorage.clear());
+  await signIn(page, ownerAccount);
+  await getButton(page, 'Reconnect').waitFor();
+  await capture('reviews-connection-lost');
 });
 
 defineTour('reviews as staff', async ({ page, capture }) => {
