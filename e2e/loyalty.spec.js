@@ -26,7 +26,7 @@ async function sendUpdate(page) {
   await getButton(page, /^Send update/).click();
   await fillUpdate(page, UPDATE);
   await getButton(page, 'Send').click();
-  await getButton(page, 'Send now').click();
+  await getButton(page, 'Yes, send update').click();
 }
 
 test('the tenth stamp earns a reward, which can be redeemed', async ({ page }) => {

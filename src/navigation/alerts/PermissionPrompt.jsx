@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 
-import { Button, ListRow, Sheet, Text } from '../../components';
+import { Button, ListCard, ListRow, Sheet, Text } from '../../components';
 import { ALERT_PREFS } from '../../screens/Settings/alertPrefs';
 import { useMember, usePushPermission, usePushPromptState } from '../../session';
 import { createStyles, spacing } from '../../theme';
 
 const useStyles = createStyles(() => ({
-  row: { paddingHorizontal: 0, paddingVertical: spacing.xs },
-  actions: { gap: spacing.xs, marginTop: spacing.md },
+  actions: { gap: spacing.xs, marginTop: spacing.sm },
 }));
 
 /** Gives the reason for notifications before the system asks, once a toggle of the member is on. */
@@ -33,9 +32,11 @@ export function PermissionPrompt() {
         Allow notifications to hear about these while Dinewick is closed. You can change them in
         Settings.
       </Text>
-      {enabledPrefs.map(({ name, ...row }) => (
-        <ListRow key={name} {...row} style={styles.row} />
-      ))}
+      <ListCard>
+        {enabledPrefs.map(({ name, ...row }) => (
+          <ListRow key={name} {...row} />
+        ))}
+      </ListCard>
       <View style={styles.actions}>
         <Button label="Turn on notifications" icon="notifications" onPress={handleAccept} />
         <Button label="Not now" variant="text" onPress={markAnswered} />

@@ -183,7 +183,7 @@ describe('a tap on a notification', () => {
     const app = await startInvitation();
 
     await tapAlert(app, UPTOWN_ALERT);
-    await press('Discard');
+    await press('Yes, discard');
 
     expect(await findUptownReview()).toBeOnTheScreen();
   });

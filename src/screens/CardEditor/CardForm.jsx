@@ -56,7 +56,7 @@ export function CardForm({ card }) {
           {serverError && <Notice tone="error" message={serverError.message} />}
           <OnlineButton
             label={card ? 'Save card' : 'Create card'}
-            offlineReason="Connect to save the card."
+            offlineReason="You can save once you’re back online."
             isLoading={saveCard.isPending}
             onPress={submitForm}
           />

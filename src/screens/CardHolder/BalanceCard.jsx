@@ -77,7 +77,7 @@ export function UnknownBalanceCard({ code, name, entries }) {
       <Text color="onSurfaceVariant">
         {isOnline
           ? 'The guest’s total hasn’t loaded yet. You can stamp the card without it.'
-          : 'You can stamp this card now. The guest’s total appears when you’re connected again.'}
+          : 'You can stamp this card now. The guest’s total appears once you’re back online.'}
       </Text>
     </Card>
   );

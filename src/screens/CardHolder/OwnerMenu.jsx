@@ -32,7 +32,7 @@ export function OwnerMenu({ holder }) {
     const isConfirmed = await confirm({
       title: 'Create a new link?',
       message: `The old link to this card will stop working. Any email address on the card is removed, so the new link can’t be requested by email. ${holder.name} keeps every stamp and reward.`,
-      confirmLabel: 'Create link',
+      confirmLabel: 'Yes, create link',
     });
     if (isConfirmed) {
       await replaceLink.mutateAsync();
@@ -45,7 +45,7 @@ export function OwnerMenu({ holder }) {
     const isConfirmed = await confirm({
       title: 'Delete this card?',
       message: `${holder.name} will lose every stamp and reward, and their details will be erased. This can’t be undone.`,
-      confirmLabel: 'Yes, delete',
+      confirmLabel: 'Yes, delete card',
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -69,13 +69,16 @@ export function OwnerMenu({ holder }) {
         />
       )}
       <Sheet title="Manage card" isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)}>
-        {!isOnline && <Notice tone="warning" message="Connect to change this card." />}
+        {!isOnline && (
+          <Notice tone="warning" message="You can change this card once you’re back online." />
+        )}
         <ListCard>
           <ListRow
             icon="qr-code-outline"
             tone={isOnline ? 'primary' : 'neutral'}
             title="New link"
             subtitle="For a guest who lost their card or has a new phone"
+            trailing={null}
             disabled={!isOnline}
             onPress={() => handleNewLink().catch(showErrorToast)}
           />
@@ -84,6 +87,7 @@ export function OwnerMenu({ holder }) {
             tone={isOnline ? 'error' : 'neutral'}
             title="Delete card"
             subtitle="Erases the guest’s details, stamps and rewards"
+            trailing={null}
             disabled={!isOnline}
             onPress={() => handleDelete().catch(showErrorToast)}
           />

@@ -58,7 +58,7 @@ export function RewardRow({ holder, rewardCount, history, hasUnsentEntries, onRe
           </Text>
           {hasReward && !isOnline && (
             <Text variant="caption" color={color}>
-              Connect to redeem
+              Redeem once back online
             </Text>
           )}
         </View>

@@ -43,7 +43,7 @@ export function CardHolderScreen() {
           icon="help-circle-outline"
           tone="warning"
           title={CARD_NOT_FOUND}
-          message={`${location.name} has no card with the code ${formatCode(code)}. It may be mistyped, or the card was deleted.`}
+          message={`${formatCode(code)} isn’t a card of ${location.name}. The code may be mistyped, or the card was deleted.`}
           action={{ label: 'Scan again', icon: 'scan', variant: 'filled', onPress: openScanner }}
         />
       </Screen>

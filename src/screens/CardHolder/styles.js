@@ -5,7 +5,7 @@ export const useStyles = createStyles(({ colors }) => ({
 
   balanceCard: { overflow: 'hidden' },
   balanceHeader: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 
   celebration: {
     ...layout.centered,
@@ -49,7 +49,7 @@ export const useStyles = createStyles(({ colors }) => ({
   rewardTexts: { flexShrink: 1 },
   redeemButton: { flexGrow: 1 },
 
-  historyLabel: { marginTop: spacing.xs, marginLeft: spacing.xs },
+  historyLabel: { marginTop: spacing.sm, marginBottom: -spacing.xs },
   historyRow: { paddingRight: spacing.xs, paddingVertical: spacing.sm, minHeight: 64 },
 
   lastAction: {

@@ -48,7 +48,7 @@ test('the guest page’s link can be shared', async () => {
   const { services } = await openFeedbackTab();
 
   await press(/^Ask for feedback/);
-  await press('Share');
+  await press('Share link');
 
   expect(services.sharing.shareUrl).toHaveBeenCalledWith('https://example.com/f/l1');
 });

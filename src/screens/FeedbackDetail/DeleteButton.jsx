@@ -37,7 +37,7 @@ export function DeleteButton({ feedbackCase }) {
       icon="trash-outline"
       variant="text"
       tone="error"
-      offlineReason="Deleting a case needs a connection"
+      offlineReason="You can delete it once you’re back online."
       isLoading={isPending}
       onPress={deleteCase}
     />

@@ -31,7 +31,7 @@ export function StatusButton({ feedbackCase }) {
           label="Reopen case"
           icon="arrow-undo-outline"
           variant="tonal"
-          offlineReason="Reopening a case needs a connection"
+          offlineReason="You can reopen it once you’re back online."
           isLoading={isPending}
           onPress={() => mutate({ status: 'open' })}
         />
@@ -39,7 +39,7 @@ export function StatusButton({ feedbackCase }) {
         <OnlineButton
           label="Close case"
           icon="checkmark-done"
-          offlineReason="Closing a case needs a connection"
+          offlineReason="You can close it once you’re back online."
           isLoading={isPending}
           onPress={closeCase}
         />

@@ -93,7 +93,7 @@ export function FindGuestScreen() {
         <EmptyState
           icon="cloud-offline-outline"
           tone="warning"
-          title="Searching needs a connection"
+          title="Search once you’re back online"
           message="You can still scan a card or type its code, and stamp it offline."
         />
       ) : (

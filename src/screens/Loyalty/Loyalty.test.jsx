@@ -37,7 +37,7 @@ test('Invite a guest shares the join link', async () => {
   const { services } = await openLoyalty();
 
   await press(/^Invite a guest/);
-  await press('Share');
+  await press('Share link');
 
   expect(services.sharing.shareUrl).toHaveBeenCalledWith('https://example.com/join/l1');
 });

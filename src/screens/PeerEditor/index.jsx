@@ -51,7 +51,7 @@ export function PeerEditorScreen() {
     const isConfirmed = await confirm({
       title: `Remove ${peer.name}?`,
       message: 'It will no longer count in your comparison, for earlier months too.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Yes, remove',
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -68,7 +68,7 @@ export function PeerEditorScreen() {
       footer={
         <OnlineButton
           label="Save"
-          offlineReason="Connect to save this business."
+          offlineReason="You can save once you’re back online."
           isLoading={savePeer.isPending}
           onPress={submitForm}
         />

@@ -75,7 +75,7 @@ test('a business is removed after confirmation', async () => {
   await press(/^Casa Lumina/);
 
   await press('Remove business');
-  await press('Remove');
+  await press('Yes, remove');
 
   expect(
     await screen.findByRole('heading', { name: 'No similar businesses yet' }),

@@ -17,7 +17,7 @@ export function PeersScreen() {
       <OnlineButton
         label="Add a business"
         icon="add"
-        offlineReason="Connect to add a business."
+        offlineReason="You can add a business once you’re back online."
         onPress={() => navigation.navigate('PeerEditor')}
       />
     ) : (

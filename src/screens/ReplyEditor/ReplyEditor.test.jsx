@@ -112,7 +112,7 @@ test('a discarded draft is gone', async () => {
   await enterText('Reply', 'Grazie!');
 
   await press('Discard draft');
-  await press('Discard');
+  await press('Yes, discard');
   await press('Edit');
 
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Thank you, Maya!');

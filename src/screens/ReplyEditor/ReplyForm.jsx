@@ -69,7 +69,7 @@ export function ReplyForm({ reviewQuery }) {
     const isConfirmed = await confirm({
       title: 'Discard this draft?',
       message: 'What you wrote will be deleted.',
-      confirmLabel: 'Discard',
+      confirmLabel: 'Yes, discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
@@ -129,6 +129,7 @@ export function ReplyForm({ reviewQuery }) {
         hint={`Posted publicly as ${location.name}`}
         characterLimit={MAX_REPLY_LENGTH}
         multiline
+        isTall
         autoFocus
       />
       {!hasConflict && reviewCard}

@@ -34,7 +34,7 @@ export function ReplyExample({ control }) {
     <View style={styles.example}>
       <SectionLabel style={styles.exampleLabel}>Example</SectionLabel>
       {exampleQuery.isPaused && (exampleQuery.isPlaceholderData || !exampleQuery.data) ? (
-        <Notice tone="neutral" message="The example appears once you’re connected again." />
+        <Notice tone="neutral" message="The example appears once you’re back online." />
       ) : (
         <QueryContent query={exampleQuery} skeleton={<CardSkeleton lineCount={4} />}>
           {({ reviewerName, stars, text, suggestion }) => (

@@ -50,7 +50,7 @@ export function ReplyStyleForm({ savedStyle, updatedAt }) {
           {errors.root?.server && <Notice tone="error" message={errors.root.server.message} />}
           <OnlineButton
             label="Save"
-            offlineReason="Connect to save your reply style."
+            offlineReason="You can save once you’re back online."
             isLoading={saveStyle.isPending}
             onPress={submitForm}
           />

@@ -1,8 +1,8 @@
 import { createStyles, layout, radii, spacing } from '../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  example: { gap: spacing.sm, marginTop: spacing.xs },
-  exampleLabel: { marginLeft: spacing.xs },
+  example: { gap: spacing.sm },
+  exampleLabel: { marginTop: spacing.sm },
   review: { gap: spacing.xs },
   reviewer: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm },
   reply: {

@@ -100,6 +100,7 @@ function Lines({ months, selectedMonth, monthWidth }) {
       spacing={monthWidth}
       initialSpacing={monthWidth / 2}
       endSpacing={0}
+      overflowBottom={SELECTED_POINT_RADIUS}
       disableScroll
       maxValue={axisValues.at(-1) - axisValues[0]}
       noOfSections={axisValues.length - 1}

@@ -22,7 +22,7 @@ export function TopicList({ topics, kind, isDetailed = false, onSelect }) {
   const { timezone } = useCurrentLocation();
   const { label, tone } = TOPIC_KINDS[kind];
   const matches = topics.filter((topic) => topic.kind === kind);
-  const insetStyle = isDetailed ? styles.sheetInset : styles.columnInset;
+  const insetStyle = !isDetailed && styles.columnInset;
 
   return (
     <View>

@@ -58,9 +58,7 @@ export function Topics({ topics }) {
         ))}
       </View>
       <Sheet title={TITLE} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <Text variant="caption" style={styles.sheetInset}>
-          Last 90 days. Tap a topic to read its reviews.
-        </Text>
+        <Text color="onSurfaceVariant">Last 90 days. Tap a topic to read its reviews.</Text>
         {KINDS.map((kind) => (
           <TopicList key={kind} topics={topics} kind={kind} isDetailed onSelect={openReviews} />
         ))}

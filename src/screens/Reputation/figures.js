@@ -2,10 +2,11 @@ import dayjs from 'dayjs';
 
 import { formatCount } from '../../utils/text';
 
+const MIN_RATING = 1;
 const MAX_RATING = 5;
 /** The axis spans at least 1 star, so that a change of a tenth does not look dramatic. */
 const MIN_AXIS_RANGE = 1;
-/** The chart clips a point that lies on its bottom edge. */
+/** Keeps the lowest point off the bottom edge, unless that edge is MIN_RATING. */
 const BOTTOM_MARGIN_IN_STEPS = 0.2;
 
 /** Rounds half up, as the server does; `(4.35).toFixed(1)` is "4.3". */
@@ -30,7 +31,7 @@ export function getAxisValues(ratings) {
   const lowestRating = Math.min(...ratings);
   const step = lowestRating - 0.5 * BOTTOM_MARGIN_IN_STEPS >= 3 ? 0.5 : 1;
   const valueBelowLowest = Math.floor(lowestRating / step - BOTTOM_MARGIN_IN_STEPS) * step;
-  const minimum = Math.min(valueBelowLowest, MAX_RATING - MIN_AXIS_RANGE);
+  const minimum = Math.min(Math.max(valueBelowLowest, MIN_RATING), MAX_RATING - MIN_AXIS_RANGE);
   const labelCount = (MAX_RATING - minimum) / step + 1;
   return Array.from({ length: labelCount }, (_, index) => minimum + index * step);
 }

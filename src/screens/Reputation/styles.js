@@ -46,7 +46,7 @@ export const useStyles = createStyles(({ colors }) => ({
   selectionTexts: { flex: 1, paddingVertical: spacing.xs },
   benchmarkRow: { gap: spacing.sm, paddingRight: spacing.sm },
 
-  topicsHeader: { ...spreadRow, paddingLeft: spacing.xs, marginBottom: -spacing.xs },
+  topicsHeader: { ...spreadRow, marginBottom: -spacing.xs },
   topicColumns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   topicColumn: { flex: 1 },
   topicCard: { flexGrow: 1, padding: 0, paddingBottom: spacing.sm, overflow: 'hidden' },
@@ -56,5 +56,4 @@ export const useStyles = createStyles(({ colors }) => ({
   topicLabel: { flex: 1 },
   bar: { height: 6, minWidth: 6, borderRadius: radii.pill },
   columnInset: { paddingHorizontal: spacing.lg },
-  sheetInset: { paddingHorizontal: spacing.sm },
 }));

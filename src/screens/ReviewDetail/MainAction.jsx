@@ -32,7 +32,7 @@ export function MainAction({ review }) {
       (await confirm({
         title: 'Post this reply instead of your draft?',
         message: 'Your draft for this review will be deleted.',
-        confirmLabel: 'Post this reply',
+        confirmLabel: 'Yes, post reply',
       }));
     if (canPost) {
       setError(null);

@@ -37,7 +37,7 @@ export function ManualEntry({ onSubmit }) {
         name="code"
         rules={CODE_RULES}
         label="Card code"
-        placeholder="ABC-DEF"
+        placeholder="Like ABC-DEF"
         icon="keypad-outline"
         autoCapitalize="characters"
         autoCorrect={false}

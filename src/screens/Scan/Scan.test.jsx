@@ -152,5 +152,5 @@ test('an offline search shows no results of an earlier one', async () => {
 
   await enterText('Guest’s name', 'Xavier');
 
-  expect(await screen.findByText('Searching needs a connection')).toBeOnTheScreen();
+  expect(await screen.findByText('Search once you’re back online')).toBeOnTheScreen();
 });

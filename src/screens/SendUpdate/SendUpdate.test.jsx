@@ -35,7 +35,7 @@ test('an update is sent after a confirmation that names the recipient count', as
   await press('Send');
   await screen.findByText('Send to 284 card holders?');
 
-  await press('Send now');
+  await press('Yes, send update');
 
   await screen.findByText('Your update is on its way');
   expect(getRequestBodies(server, 'post', UPDATES_URL)).toEqual([
@@ -59,7 +59,7 @@ test('the 24-hour refusal is shown and the text is kept', async () => {
     .reply(429, { code: 'update_limit', message: 'One update per 24 hours' });
 
   await press('Send');
-  await press('Send now');
+  await press('Yes, send update');
 
   expect(await screen.findByText('One update per 24 hours')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Until Sunday.');

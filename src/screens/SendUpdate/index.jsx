@@ -45,7 +45,7 @@ export function SendUpdateScreen() {
           ? `Send to ${formatCount(card.recipientCount, 'card holder')}?`
           : 'Show this update on every card?',
       message: 'An update can’t be taken back, and you can send one every 24 hours.',
-      confirmLabel: 'Send now',
+      confirmLabel: 'Yes, send update',
       cancelLabel: 'Keep editing',
     });
     if (isConfirmed) {
@@ -73,7 +73,7 @@ export function SendUpdateScreen() {
           <OnlineButton
             label="Send"
             icon="send"
-            offlineReason="Connect to send an update."
+            offlineReason="You can send once you’re back online."
             isDisabled={!card}
             isLoading={sendUpdate.isPending}
             onPress={submitForm}

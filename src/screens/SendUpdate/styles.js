@@ -1,7 +1,7 @@
 import { createStyles, spacing } from '../../theme';
 
 export const useStyles = createStyles(() => ({
-  sectionLabel: { marginTop: spacing.sm, marginLeft: spacing.xs },
+  sectionLabel: { marginTop: spacing.sm, marginBottom: -spacing.xs },
   preview: { flexDirection: 'row', alignItems: 'flex-start' },
   previewTexts: { flex: 1, gap: 2 },
   pastUpdate: { gap: spacing.sm },

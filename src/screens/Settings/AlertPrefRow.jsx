@@ -4,9 +4,11 @@ import { Switch } from 'react-native-paper';
 import { useUpdatePref } from '../../api/notifications';
 import { ListRow, showErrorToast } from '../../components';
 import { useMember } from '../../session';
+import { useTheme } from '../../theme';
 import { useIsOnline } from '../../utils/useIsOnline';
 
 export function AlertPrefRow({ name, icon, title, subtitle }) {
+  const { colors } = useTheme();
   const { prefs } = useMember();
   const isOnline = useIsOnline();
   const updatePref = useUpdatePref(name, { onError: showErrorToast });
@@ -24,6 +26,9 @@ export function AlertPrefRow({ name, icon, title, subtitle }) {
           accessibilityLabel={title}
           accessibilityState={{ checked: isOn, disabled: !isOnline }}
           value={isOn}
+          trackColor={{ false: colors.outline, true: colors.brand }}
+          thumbColor={colors.onBrand}
+          ios_backgroundColor={colors.outline}
           disabled={!isOnline}
           onValueChange={togglePref}
         />

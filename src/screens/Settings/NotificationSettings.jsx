@@ -13,7 +13,7 @@ export function NotificationSettings() {
   const actionsByPermission = {
     undetermined: { label: 'Allow notifications', onPress: () => requestPermission() },
     denied: {
-      label: 'Open system settings',
+      label: 'Open settings',
       onPress: () => externalLinks.openSettings().catch(showErrorToast),
     },
   };

@@ -49,7 +49,7 @@ test('offline, the toggles are disabled with a reason', async () => {
 test('a denied permission links to the system settings', async () => {
   const { services } = await openSettings({ permission: 'denied' });
 
-  await press('Open system settings');
+  await press('Open settings');
 
   expect(services.externalLinks.openSettings).toHaveBeenCalledTimes(1);
 });
@@ -71,5 +71,5 @@ test('refusing the system’s dialog turns the banner into a link to the setting
 
   await press('Allow notifications');
 
-  expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });

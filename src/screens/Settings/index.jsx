@@ -21,16 +21,11 @@ export function SettingsScreen() {
         />
       </ListCard>
       <NotificationSettings />
-      <ListCard label="This location">
-        <ListRow
-          icon="storefront-outline"
-          title={location.name}
-          subtitle={ROLE_LABELS[location.role]}
-        />
+      <ListCard label={`${location.name} · ${ROLE_LABELS[location.role]}`}>
         <ListRow
           icon="calendar-outline"
-          title="Last week"
-          subtitle="Reviews, cases and stamps in one summary"
+          title="Latest weekly summary"
+          subtitle="Reviews, cases and stamps"
           onPress={() => navigation.navigate('WeeklySummary')}
         />
         {location.isOwner && (

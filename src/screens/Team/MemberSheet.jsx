@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 
 import { useChangeRole, useInviteMember, useRemoveMember } from '../../api/team';
-import { ListRow, Sheet, showErrorToast, showToast, useConfirm } from '../../components';
+import { ListCard, ListRow, Sheet, showErrorToast, showToast, useConfirm } from '../../components';
 import { useCurrentLocation } from '../../session';
 import { ROLE_DESCRIPTIONS } from '../../utils/roles';
 
@@ -48,7 +48,7 @@ export function MemberSheet({ member, isOpen, onClose }) {
     const isConfirmed = await confirm({
       title: `Remove ${displayName}?`,
       message: `They lose access to ${location.name} straight away. The stamps they gave are kept.`,
-      confirmLabel: 'Remove',
+      confirmLabel: 'Yes, remove',
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -58,29 +58,31 @@ export function MemberSheet({ member, isOpen, onClose }) {
 
   return (
     <Sheet title={displayName} isOpen={isOpen} onClose={onClose}>
-      {isInvited && (
+      <ListCard>
+        {isInvited && (
+          <ListRow
+            icon="mail-outline"
+            title="Resend invitation"
+            subtitle={email}
+            trailing={null}
+            onPress={handleResend}
+          />
+        )}
         <ListRow
-          icon="mail-outline"
-          title="Resend invitation"
-          subtitle={email}
+          icon="swap-vertical"
+          title={roleChange.label}
+          subtitle={ROLE_DESCRIPTIONS[roleChange.role]}
           trailing={null}
-          onPress={handleResend}
+          onPress={handleRoleChange}
         />
-      )}
-      <ListRow
-        icon="swap-vertical"
-        title={roleChange.label}
-        subtitle={ROLE_DESCRIPTIONS[roleChange.role]}
-        trailing={null}
-        onPress={handleRoleChange}
-      />
-      <ListRow
-        icon="person-remove-outline"
-        tone="error"
-        title="Remove from team"
-        trailing={null}
-        onPress={handleRemove}
-      />
+        <ListRow
+          icon="person-remove-outline"
+          tone="error"
+          title="Remove from team"
+          trailing={null}
+          onPress={handleRemove}
+        />
+      </ListCard>
     </Sheet>
   );
 }

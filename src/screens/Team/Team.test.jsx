@@ -74,7 +74,7 @@ test('a member is removed after confirmation', async () => {
 
   await press(/^Marco Silva/);
   await press('Remove from team');
-  await press('Remove');
+  await press('Yes, remove');
 
   expect(await screen.findByText('Nobody yet')).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ async function openSummary(summary) {
   server.api.onGet('/locations/l1/weekly-summary').reply(200, { summary });
   await renderApp({ server });
   await press('Settings');
-  await press(/^Last week/);
+  await press(/^Latest weekly summary/);
 }
 
 test.each([

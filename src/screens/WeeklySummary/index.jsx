@@ -18,14 +18,14 @@ function buildFigures(summary) {
   return [
     {
       label: 'New reviews',
-      icon: 'chatbubbles-outline',
+      icon: 'star-outline',
       value: summary.reviewCount,
       previousValue: summary.previousReviewCount,
       tabName: 'Reviews',
     },
     {
       label: 'Average stars',
-      icon: 'star-outline',
+      icon: 'stats-chart-outline',
       value: summary.averageStars,
       previousValue: summary.previousAverageStars,
       formatValue: (stars) => stars.toFixed(1),

@@ -19,7 +19,7 @@ export function useDiscardGuard(hasChanges) {
       (await confirm({
         title: 'Discard your changes?',
         message: 'What you typed here hasn’t been saved.',
-        confirmLabel: 'Discard',
+        confirmLabel: 'Yes, discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));

@@ -45,7 +45,7 @@ test('Discard leaves the form', async () => {
   renderChangedForm();
 
   await press('Back');
-  await press('Discard');
+  await press('Yes, discard');
 
   expect(await screen.findByText('Home')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../EmptyState/EmptyState';
@@ -14,7 +14,7 @@ export function MessageScreen({ children, ...emptyStateProps }) {
       <StatusBar style="auto" />
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState {...emptyStateProps} />
-        {children}
+        <View style={styles.secondaryAction}>{children}</View>
       </ScrollView>
     </SafeAreaView>
   );

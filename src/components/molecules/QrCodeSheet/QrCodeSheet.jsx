@@ -23,16 +23,11 @@ export function QrCodeSheet({ title, message, url, isOpen, onClose }) {
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose}>
       <View style={styles.content}>
-        <Text color="onSurfaceVariant" align="center">
-          {message}
-        </Text>
+        <Text color="onSurfaceVariant">{message}</Text>
         <View accessible role="img" aria-label="QR code of the link" style={styles.code}>
           {url && <QrCode value={url} />}
         </View>
-        <Text variant="caption" align="center" selectable>
-          {url}
-        </Text>
-        <Button label="Share" icon="share-outline" onPress={handleShare} />
+        <Button label="Share link" icon="share-outline" onPress={handleShare} />
       </View>
     </Sheet>
   );

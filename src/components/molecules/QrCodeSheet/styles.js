@@ -3,7 +3,7 @@ import { createStyles, radii, spacing } from '../../../theme';
 const CODE_SIZE = 248;
 
 export const useStyles = createStyles(({ colors }) => ({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.sm },
+  content: { gap: spacing.lg },
   code: {
     alignSelf: 'center',
     width: CODE_SIZE,

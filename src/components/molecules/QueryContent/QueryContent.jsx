@@ -29,7 +29,7 @@ export function QueryContent({ query, skeleton = <CardSkeleton cardCount={2} />,
         icon="cloud-offline-outline"
         tone="warning"
         title="Not saved on this phone yet"
-        message="This will load as soon as you’re connected again."
+        message="This will load once you’re back online."
       />
     );
   }

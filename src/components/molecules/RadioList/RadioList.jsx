@@ -2,13 +2,17 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 
 import { Icon } from '../../atoms/Icon/Icon';
+import { Text } from '../../atoms/Text/Text';
 import { ListCard } from '../ListCard/ListCard';
 import { ListRow } from '../ListRow/ListRow';
+import { useStyles } from './styles';
 
 export function RadioList({ label, options, value, onChange }) {
+  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label}>
-      <ListCard label={label}>
+    <View role="radiogroup" aria-label={label} style={styles.field}>
+      <Text variant="label">{label}</Text>
+      <ListCard>
         {options.map((option) => {
           const isChecked = option.value === value;
           return (

@@ -16,6 +16,7 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.outline,
   },
   content: { ...layout.column, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  header: layout.row,
-  title: { flex: 1, marginLeft: spacing.sm },
+  // The negative margin aligns the Close icon, not its touch target, with the content.
+  header: { ...layout.row, marginTop: spacing.xs, marginRight: -spacing.sm },
+  title: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -23,6 +23,7 @@ export function TextField({
   characterLimit,
   isPassword = false,
   multiline = false,
+  isTall = false,
   ...inputProps
 }) {
   const styles = useStyles();
@@ -55,6 +56,7 @@ export function TextField({
             icon && styles.contentAfterIcon,
             isPassword && styles.contentBeforeButton,
             multiline && styles.multilineContent,
+            isTall && styles.tallContent,
           ]}
           {...inputProps}
         />
@@ -88,4 +90,5 @@ TextField.propTypes = {
   characterLimit: PropTypes.number,
   isPassword: PropTypes.bool,
   multiline: PropTypes.bool,
+  isTall: PropTypes.bool,
 };

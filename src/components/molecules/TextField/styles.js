@@ -11,12 +11,13 @@ export const useStyles = createStyles(({ colors }) => ({
   contentBeforeButton: { marginRight: 36 },
   // Past maxHeight the input scrolls, which keeps the caret above the keyboard.
   multilineContent: {
-    minHeight: 180,
+    minHeight: 112,
     maxHeight: 240,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlign: 'auto',
   },
+  tallContent: { minHeight: 180 },
   icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   button: { position: 'absolute', right: spacing.xs },
 }));
