@@ -26,5 +26,7 @@ export function countUtf8Bytes(text) {
 export function getInitials(name) {
   const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
-  return initials.join('').toUpperCase();
+  // Without a zero-width non-joiner, two Arabic letters join and read as a word.
+  const separator = /[\u0600-\u06FF]/.test(letters[0]) ? '\u200C' : '';
+  return initials.join(separator).toUpperCase();
 }

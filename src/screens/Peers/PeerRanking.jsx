@@ -27,7 +27,6 @@ Rating.propTypes = { value: PropTypes.number.isRequired, isEditable: PropTypes.b
 
 /** `peers`, highest rated first, with the location's own row at its rank. */
 export function PeerRanking({ peers, ownRating }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { name: locationName, timezone, isOwner } = useCurrentLocation();
 
@@ -62,7 +61,7 @@ export function PeerRanking({ peers, ownRating }) {
   return (
     <>
       <ListCard>{rows}</ListCard>
-      <Text variant="caption" style={styles.note}>
+      <Text variant="caption">
         {isOwner
           ? 'These ratings don’t update by themselves. Check them on Google Maps now and then, and tap one to change it.'
           : 'An owner entered these ratings from Google Maps.'}

@@ -4,5 +4,4 @@ export const useStyles = createStyles(() => ({
   rating: { ...layout.row, gap: spacing.xs },
   ratingValue: { minWidth: 24 },
   chevron: { width: 18, marginRight: -spacing.xs },
-  note: { paddingHorizontal: spacing.xs },
 }));
