@@ -3,9 +3,10 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
+from sqlalchemy.orm.attributes import set_committed_value
 
 from dinewick.accounts.models import Membership, Role
 from dinewick.core.clock import get_current_time, get_local_date
@@ -27,6 +28,7 @@ _INSERT_EVENT = (
     .on_conflict_do_nothing(index_elements=[StampEvent.location_id, StampEvent.client_id])
     .returning(StampEvent.id)
 )
+_UPDATE_HOLDER = update(CardHolder).where(CardHolder.id == bindparam("holder_id"))
 _EVENT_FIELDS = [column.key for column in StampEvent.__table__.columns if not column.identity]
 _REQUEST_FIELDS = ("holder_id", "type", "amount")
 
@@ -43,8 +45,7 @@ def add_stamps(
     event.rewards_earned = balance.rewards - holder.rewards_available
     if not _insert_event(event):
         return _get_original_event(event), False
-    _set_balance(holder, balance)
-    holder.last_stamped_at = max(at, holder.last_stamped_at or at)
+    _save_balance(holder, balance, max(at, holder.last_stamped_at or at))
     adjust_stamp_count(holder.location_id, event.local_date, amount)
     return event, True
 
@@ -60,7 +61,8 @@ def redeem_reward(
         return _get_original_event(event), False
     if holder.rewards_available < 1:
         raise ConflictError("no_reward", "This card has no reward to redeem")
-    _set_balance(holder, apply_entry(Balance(holder.stamps, holder.rewards_available), event))
+    balance = apply_entry(Balance(holder.stamps, holder.rewards_available), event)
+    _save_balance(holder, balance, holder.last_stamped_at)
     return event, True
 
 
@@ -107,9 +109,8 @@ def undo_event(holder: CardHolder, actor: Membership, event: StampEvent) -> Stam
     undo.undone_event_id = event.id
     undo.local_date = event.local_date
     _insert_event(undo)
-    _set_balance(holder, balance)
     stamp_times = [entry.at for entry in other_entries if entry.type == StampEventType.STAMP]
-    holder.last_stamped_at = max(stamp_times, default=None)
+    _save_balance(holder, balance, max(stamp_times, default=None))
     if event.type == StampEventType.STAMP:
         adjust_stamp_count(holder.location_id, event.local_date, -event.amount)
     return undo
@@ -168,6 +169,14 @@ def _get_original_event(repeat: StampEvent) -> StampEvent:
     return original
 
 
-def _set_balance(holder: CardHolder, balance: Balance) -> None:
-    holder.stamps, holder.rewards_available = balance
+def _save_balance(holder: CardHolder, balance: Balance, last_stamped_at: datetime | None) -> None:
+    values = {
+        "stamps": balance.stamps,
+        "rewards_available": balance.rewards,
+        "last_stamped_at": last_stamped_at,
+    }
+    # A prebuilt statement, because a session flush would make a stamp noticeably slower.
+    db.session.connection().execute(_UPDATE_HOLDER, {"holder_id": holder.id, **values})
+    for name, value in values.items():
+        set_committed_value(holder, name, value)
     announce_change(holder.location_id, Resource.HOLDER, holder.id)
