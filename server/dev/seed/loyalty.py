@@ -4,7 +4,7 @@ import random
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from dev.environment import FAKES_PORT
 from dev.fakes.push.web_push import FakeWebPush
@@ -14,7 +14,7 @@ from dinewick.core.database import db
 from dinewick.core.tokens import generate_token
 from dinewick.locations.models import Location
 from dinewick.loyalty import cards, holders, ledger, updates
-from dinewick.loyalty.models import CardUpdateStatus, StampEvent
+from dinewick.loyalty.models import CardUpdateStatus, StampEvent, UpdateSplit
 
 # Each holder's name, and all the stamps that they have collected.
 RIVERSIDE_HOLDERS = {
@@ -80,12 +80,12 @@ def _create_holder(
 
 
 def _create_past_update(location: Location) -> None:
-    batch = updates.queue_update(
+    card_update = updates.queue_update(
         location.id,
         "Double stamps on Tuesdays",
         "Join us any Tuesday this month and every pizza earns two stamps. See you by the river!",
     )
-    batch.update.sent_at -= UPDATE_AGE
-    batch.update.status = CardUpdateStatus.SENT
-    batch.update.delivered_count = batch.update.recipient_count
-    db.session.delete(batch)
+    card_update.sent_at -= UPDATE_AGE
+    card_update.status = CardUpdateStatus.SENT
+    card_update.delivered_count = card_update.recipient_count
+    db.session.execute(delete(UpdateSplit).filter_by(update_id=card_update.id))

@@ -186,7 +186,18 @@ class CardUpdate(Model):
     sent_at: Mapped[CreationTime]
     status: Mapped[CardUpdateStatus] = mapped_column(default=CardUpdateStatus.QUEUED)
     recipient_count: Mapped[int]
+    """Excludes the subscriptions that turn out to have ended when their batch is sent."""
     delivered_count: Mapped[int] = mapped_column(default=0)
+
+
+class UpdateSplit(OutboxRow, Model):
+    """A queued update whose recipients have yet to be divided into batches."""
+
+    __tablename__ = "update_splits"
+
+    update_id: Mapped[UUID] = mapped_column(ForeignKey(CardUpdate.id, ondelete="CASCADE"))
+
+    update: Mapped[CardUpdate] = relationship()
 
 
 class UpdateBatch(OutboxRow, Model):
@@ -197,9 +208,13 @@ class UpdateBatch(OutboxRow, Model):
     update_id: Mapped[UUID] = mapped_column(
         ForeignKey(CardUpdate.id, ondelete="CASCADE"), index=True
     )
-    holder_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
-    """None in an update's first batch, which stands for all recipients and is split."""
+    holder_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     attempt_count: Mapped[int] = mapped_column(default=0)
+    """Failed sends. `retry_count` also grows while the task only waits in a long queue."""
     next_attempt_at: Mapped[CreationTime]
+    """A task before this time does nothing, so that a duplicate task respects the backoff.
+
+    `retry_at` cannot serve: it is moved into the future whenever the task is enqueued again.
+    """
 
     update: Mapped[CardUpdate] = relationship()

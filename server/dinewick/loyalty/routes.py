@@ -6,8 +6,7 @@ from dinewick.accounts.access import create_member_blueprint, load_resource, req
 from dinewick.accounts.models import Membership, Role
 from dinewick.core.database import db
 from dinewick.core.pagination import Page, PageQuerySchema
-from dinewick.core.tasks import enqueue_after_commit
-from dinewick.loyalty import cards, history, holders, ledger, schemas, search, tasks, updates
+from dinewick.loyalty import cards, history, holders, ledger, schemas, search, updates
 from dinewick.loyalty.models import CardHolder, CardUpdate, LoyaltyCard, StampEvent
 from dinewick.loyalty.stamp_counts import count_stamps_this_week
 
@@ -171,10 +170,9 @@ def send_update(location_id: UUID, title: str, body: str) -> CardUpdate:
     429 `update_limit`.
     """
     require_membership(location_id, Role.OWNER)
-    batch = updates.queue_update(location_id, title, body)
-    enqueue_after_commit(tasks.process_update_batch, batch.id)
+    update = updates.queue_update(location_id, title, body)
     db.session.commit()
-    return batch.update
+    return update
 
 
 def _lock_holder(holder_id: UUID | None, role: Role | None = None) -> tuple[CardHolder, Membership]:

@@ -8,9 +8,11 @@ from sqlalchemy import select
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.errors import ConflictError, TooManyRequestsError
-from dinewick.core.live_updates import Resource, announce_change
+from dinewick.core.outbox import add_outbox_row
 from dinewick.core.pagination import Page, paginate
-from dinewick.loyalty.models import CardUpdate, CardUpdateStatus, LoyaltyCard, UpdateBatch
+from dinewick.loyalty.delivery import announce_update
+from dinewick.loyalty.models import CardUpdate, CardUpdateStatus, LoyaltyCard, UpdateSplit
+from dinewick.loyalty.tasks import split_update
 
 MIN_UPDATE_INTERVAL = timedelta(hours=24)
 
@@ -30,8 +32,8 @@ def list_updates(location_id: UUID, cursor: str | None, limit: int) -> Page:
     return paginate(statement, (CardUpdate.sent_at, CardUpdate.id), cursor, limit)
 
 
-def queue_update(location_id: UUID, title: str, body: str) -> UpdateBatch:
-    """Create the update and return its first batch."""
+def queue_update(location_id: UUID, title: str, body: str) -> CardUpdate:
+    """Create the update. A task reads its recipients, so the request's cost is constant."""
     # The card's row lock serialises concurrent requests.
     card = db.session.get(LoyaltyCard, location_id, with_for_update={"key_share": True})
     if card is None:
@@ -42,13 +44,7 @@ def queue_update(location_id: UUID, title: str, body: str) -> UpdateBatch:
     update = CardUpdate(
         location_id=location_id, title=title, body=body, recipient_count=card.recipient_count
     )
-    batch = UpdateBatch(update=update)
-    db.session.add(batch)
+    add_outbox_row(UpdateSplit(update=update), split_update)
     db.session.flush()
     announce_update(update)
-    return batch
-
-
-def announce_update(update: CardUpdate) -> None:
-    announce_change(update.location_id, Resource.CARD_UPDATE, update.id)
-    announce_change(update.location_id, Resource.CARD)
+    return update

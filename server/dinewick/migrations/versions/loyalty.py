@@ -215,7 +215,7 @@ def upgrade() -> None:
     op.create_table(
         "update_batches",
         sa.Column("update_id", sa.Uuid(), nullable=False),
-        sa.Column("holder_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("holder_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -236,9 +236,27 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_update_batches_update_id"), "update_batches", ["update_id"], unique=False
     )
+    op.create_table(
+        "update_splits",
+        sa.Column("update_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["update_id"],
+            ["card_updates.id"],
+            name=op.f("fk_update_splits_update_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_update_splits")),
+    )
+    op.create_index(op.f("ix_update_splits_retry_at"), "update_splits", ["retry_at"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_update_splits_retry_at"), table_name="update_splits")
+    op.drop_table("update_splits")
     op.drop_index(op.f("ix_update_batches_update_id"), table_name="update_batches")
     op.drop_index(op.f("ix_update_batches_retry_at"), table_name="update_batches")
     op.drop_table("update_batches")
