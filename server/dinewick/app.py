@@ -25,7 +25,7 @@ from dinewick.feedback import cli as feedback_cli
 from dinewick.feedback import pages as feedback_pages
 from dinewick.feedback import routes as feedback_routes
 from dinewick.locations import cli as location_cli
-from dinewick.loyalty import card_pages, join_pages
+from dinewick.loyalty import card_pages, join_pages, subscription_routes
 from dinewick.loyalty import cli as loyalty_cli
 from dinewick.loyalty import routes as loyalty_routes
 from dinewick.notifications import routes as notification_routes
@@ -58,6 +58,7 @@ PAGE_BLUEPRINTS = (
     google_pages.blueprint,
     join_pages.blueprint,
     card_pages.blueprint,
+    subscription_routes.blueprint,
     feedback_pages.blueprint,
 )
 COMMAND_GROUPS = (

@@ -20,7 +20,7 @@ commands = CommandGroup("cards", help="Create, change and list stamp cards.")
 @click.argument("location_id", type=click.UUID)
 @click.option("--stamps-required", type=click.IntRange(MIN_STAMPS_REQUIRED, MAX_STAMPS_REQUIRED))
 @click.option("--reward-name", type=clean_name, metavar="NAME")
-def set_card(location_id: UUID, stamps_required: int | None, reward_name: str | None) -> None:
+def save_card(location_id: UUID, stamps_required: int | None, reward_name: str | None) -> None:
     """Create a location's card, or change the given attributes of it."""
     location = get_location(location_id)
     if card := cards.find_card(location.id):

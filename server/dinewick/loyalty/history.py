@@ -10,10 +10,11 @@ from sqlalchemy.orm import aliased
 from dinewick.accounts.models import Member, Membership
 from dinewick.core.database import db
 from dinewick.core.pagination import Page, paginate
-from dinewick.loyalty.ledger import IS_UNDONE, get_undo_deadline, is_undo_permitted
+from dinewick.loyalty.ledger import IS_UNDONE, NewEvent, get_undo_deadline, is_undo_permitted
 from dinewick.loyalty.models import StampEvent, StampEventType
 
-_EVENT_COLUMNS = (
+_undone = aliased(StampEvent)
+_SELECT_EVENTS = select(
     StampEvent.id,
     StampEvent.sequence_number,
     StampEvent.type,
@@ -24,10 +25,6 @@ _EVENT_COLUMNS = (
     StampEvent.undone_event_id,
     StampEvent.at,
     StampEvent.created_at,
-)
-_undone = aliased(StampEvent)
-_SELECT_EVENTS = select(
-    *_EVENT_COLUMNS,
     # Subqueries instead of joins, so that each is an index lookup for the page's rows only.
     select(Member.display_name).where(Member.id == StampEvent.member_id).label("member_name"),
     select(_undone.type).where(_undone.id == StampEvent.undone_event_id).label("undone_type"),
@@ -41,16 +38,21 @@ def list_events(holder_id: UUID, viewer: Membership, cursor: str | None, limit: 
     return Page([_add_undo_fields(row, viewer) for row in page.items], page.next_cursor)
 
 
-def describe_stored_event(event: StampEvent, viewer: Membership) -> dict[str, Any]:
+def serialize_event(event: NewEvent | StampEvent, viewer: Membership) -> dict[str, Any]:
+    """Return the event as `list_events` does.
+
+    A `NewEvent` is a stamp or redemption that `viewer` has just made, so it needs no statement.
+    """
+    if isinstance(event, NewEvent):
+        values = {
+            **vars(event),
+            "member_name": viewer.member.display_name,
+            "undone_type": None,
+            "is_undone": False,
+        }
+        return _add_undo_fields(values, viewer)
     row = db.session.execute(_SELECT_EVENTS.where(StampEvent.id == event.id)).mappings().one()
     return _add_undo_fields(row, viewer)
-
-
-def describe_new_event(event: StampEvent, actor: Membership) -> dict[str, Any]:
-    """Describe a stamp or redemption that `actor` has just made, without a statement."""
-    row = {column.key: getattr(event, column.key) for column in _EVENT_COLUMNS}
-    row.update(member_name=actor.member.display_name, undone_type=None, is_undone=False)
-    return _add_undo_fields(row, actor)
 
 
 def _add_undo_fields(row: Mapping[Any, Any], viewer: Membership) -> dict[str, Any]:

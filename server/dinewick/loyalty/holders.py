@@ -39,6 +39,16 @@ def find_holder_by_token(token: str, *, lock: bool = False) -> CardHolder | None
     return db.session.scalar(statement.with_for_update(key_share=True) if lock else statement)
 
 
+def get_holder_by_token(token: str, *, lock: bool = False) -> CardHolder:
+    holder = find_holder_by_token(token, lock=lock)
+    if holder is None:
+        raise NotFoundError(
+            "This card was deleted, or its link was replaced. "
+            "Ask at the restaurant for a new link or a new card."
+        )
+    return holder
+
+
 def create_holder(location_id: UUID, name: str, email: str | None, token: str) -> CardHolder | None:
     """Return the new holder, or None if a card with `token` exists already."""
     statement = (

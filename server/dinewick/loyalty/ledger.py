@@ -1,6 +1,7 @@
 """Stamps, redemptions and undo. Each function takes a holder from `holders.lock_holder`."""
 
-from datetime import UTC, datetime, timedelta
+from dataclasses import dataclass, field
+from datetime import UTC, date, datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, exists, select, update
@@ -29,14 +30,34 @@ _INSERT_EVENT = (
     .returning(StampEvent.id)
 )
 _UPDATE_HOLDER = update(CardHolder).where(CardHolder.id == bindparam("holder_id"))
-_EVENT_FIELDS = [column.key for column in StampEvent.__table__.columns if not column.identity]
-_REQUEST_FIELDS = ("holder_id", "type", "amount")
+
+
+@dataclass(kw_only=True)
+class NewEvent:
+    """The column values of a `StampEvent` to insert.
+
+    Stamps and redemptions use a Core insert, which handles a repeated `client_id` and is faster.
+    """
+
+    id: UUID = field(default_factory=uuid4)
+    location_id: UUID
+    holder_id: UUID
+    member_id: UUID
+    type: StampEventType
+    amount: int
+    stamps_required: int
+    rewards_earned: int = 0
+    client_id: str | None
+    undone_event_id: UUID | None = None
+    at: datetime
+    local_date: date
+    created_at: datetime = field(default_factory=get_current_time)
 
 
 def add_stamps(
     holder: CardHolder, actor: Membership, amount: int, client_id: str, at: datetime | None = None
-) -> tuple[StampEvent, bool]:
-    """Return the event, and whether it is new. A repeated `client_id` changes nothing."""
+) -> NewEvent | StampEvent:
+    """Return the new event. A repeated `client_id` changes nothing and returns the stored one."""
     now = get_current_time()
     # A time outside this range comes from a wrong device clock.
     at = at.astimezone(UTC) if at and now - MAX_STAMP_AGE <= at <= now else now
@@ -44,26 +65,26 @@ def add_stamps(
     balance = apply_entry(Balance(holder.stamps, holder.rewards_available), event)
     event.rewards_earned = balance.rewards - holder.rewards_available
     if not _insert_event(event):
-        return _get_original_event(event), False
+        return _get_original_event(event)
     _save_balance(holder, balance, max(at, holder.last_stamped_at or at))
     adjust_stamp_count(holder.location_id, event.local_date, amount)
-    return event, True
+    return event
 
 
 def redeem_reward(
     holder: CardHolder, actor: Membership, client_id: str, at: datetime | None = None
-) -> tuple[StampEvent, bool]:
-    """Return the event, and whether it is new. A repeated `client_id` changes nothing."""
+) -> NewEvent | StampEvent:
+    """Return the new event. A repeated `client_id` changes nothing and returns the stored one."""
     at = at or get_current_time()
     event = _build_event(holder, actor, StampEventType.REDEEM, 1, at, client_id)
     # The insert precedes the balance check, so that a repeat succeeds with no reward left.
     if not _insert_event(event):
-        return _get_original_event(event), False
+        return _get_original_event(event)
     if holder.rewards_available < 1:
         raise ConflictError("no_reward", "This card has no reward to redeem")
     balance = apply_entry(Balance(holder.stamps, holder.rewards_available), event)
     _save_balance(holder, balance, holder.last_stamped_at)
-    return event, True
+    return event
 
 
 def undo_event(holder: CardHolder, actor: Membership, event: StampEvent) -> StampEvent:
@@ -113,7 +134,7 @@ def undo_event(holder: CardHolder, actor: Membership, event: StampEvent) -> Stam
     _save_balance(holder, balance, max(stamp_times, default=None))
     if event.type == StampEventType.STAMP:
         adjust_stamp_count(holder.location_id, event.local_date, -event.amount)
-    return undo
+    return db.session.get_one(StampEvent, undo.id)
 
 
 def get_undo_deadline(actor: Membership, created_at: datetime) -> datetime | None:
@@ -135,34 +156,31 @@ def _build_event(
     amount: int,
     at: datetime,
     client_id: str | None,
-) -> StampEvent:
-    return StampEvent(
-        id=uuid4(),
+) -> NewEvent:
+    return NewEvent(
         location_id=holder.location_id,
         holder_id=holder.id,
         member_id=actor.member_id,
         type=event_type,
         amount=amount,
         stamps_required=holder.card.stamps_required,
-        rewards_earned=0,
         client_id=client_id,
         at=at,
         local_date=get_local_date(at, actor.location.timezone),
-        created_at=get_current_time(),
     )
 
 
-def _insert_event(event: StampEvent) -> bool:
+def _insert_event(event: NewEvent) -> bool:
     """Return False if the location already has an event with this `client_id`."""
-    parameters = {name: getattr(event, name) for name in _EVENT_FIELDS}
-    return db.session.connection().scalar(_INSERT_EVENT, parameters) is not None
+    return db.session.connection().scalar(_INSERT_EVENT, vars(event)) is not None
 
 
-def _get_original_event(repeat: StampEvent) -> StampEvent:
+def _get_original_event(repeat: NewEvent) -> StampEvent:
     original = db.session.scalars(
         select(StampEvent).filter_by(location_id=repeat.location_id, client_id=repeat.client_id)
     ).one()
-    if any(getattr(original, name) != getattr(repeat, name) for name in _REQUEST_FIELDS):
+    original_request = (original.holder_id, original.type, original.amount)
+    if original_request != (repeat.holder_id, repeat.type, repeat.amount):
         raise ConflictError(
             "client_id_reused", "This request’s clientId was already used for something else"
         )

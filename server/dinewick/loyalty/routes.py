@@ -23,7 +23,7 @@ def get_card(location_id: UUID) -> dict[str, Any]:
     """
     require_membership(location_id)
     card = cards.find_card(location_id)
-    return {"card": _describe_card(card) if card else None}
+    return {"card": _serialize_card(card) if card else None}
 
 
 @blueprint.put("/locations/<uuid:location_id>/card")
@@ -37,7 +37,7 @@ def save_card(location_id: UUID, stamps_required: int, reward_name: str) -> dict
     require_membership(location_id, Role.OWNER)
     card = cards.save_card(location_id, stamps_required, reward_name)
     db.session.commit()
-    return {"card": _describe_card(card)}
+    return {"card": _serialize_card(card)}
 
 
 @blueprint.get("/locations/<uuid:location_id>/holders")
@@ -113,9 +113,9 @@ def add_stamps(
     Errors: 404 `not_found`, 409 `client_id_reused`, 422 `invalid_input`.
     """
     holder, actor = _lock_holder(holder_id)
-    event, is_new = ledger.add_stamps(holder, actor, amount, client_id, at)
+    event = ledger.add_stamps(holder, actor, amount, client_id, at)
     db.session.commit()
-    return _describe_result(holder, event, actor, is_new=is_new)
+    return {"holder": holder, "event": history.serialize_event(event, actor)}
 
 
 @blueprint.post("/holders/<uuid:holder_id>/redeem")
@@ -127,9 +127,9 @@ def redeem_reward(holder_id: UUID, client_id: str) -> dict[str, Any]:
     Errors: 404 `not_found`, 409 `no_reward`, 409 `client_id_reused`, 422 `invalid_input`.
     """
     holder, actor = _lock_holder(holder_id)
-    event, is_new = ledger.redeem_reward(holder, actor, client_id)
+    event = ledger.redeem_reward(holder, actor, client_id)
     db.session.commit()
-    return _describe_result(holder, event, actor, is_new=is_new)
+    return {"holder": holder, "event": history.serialize_event(event, actor)}
 
 
 @blueprint.post("/stamp-events/<uuid:event_id>/undo")
@@ -145,7 +145,7 @@ def undo_event(event_id: UUID) -> dict[str, Any]:
     holder, actor = _lock_holder(event.holder_id)
     undo = ledger.undo_event(holder, actor, event)
     db.session.commit()
-    return {"holder": holder, "event": history.describe_stored_event(undo, actor)}
+    return {"holder": holder, "event": history.serialize_event(undo, actor)}
 
 
 @blueprint.get("/locations/<uuid:location_id>/updates")
@@ -180,7 +180,7 @@ def _lock_holder(holder_id: UUID | None, role: Role | None = None) -> tuple[Card
     return holder, require_membership(holder.location_id, role)
 
 
-def _describe_card(card: LoyaltyCard) -> dict[str, Any]:
+def _serialize_card(card: LoyaltyCard) -> dict[str, Any]:
     latest_update = updates.find_latest_update(card.location_id)
     return {
         "stamps_required": card.stamps_required,
@@ -191,10 +191,3 @@ def _describe_card(card: LoyaltyCard) -> dict[str, Any]:
         "last_update_at": latest_update.sent_at if latest_update else None,
         "join_url": cards.build_join_url(card.location_id),
     }
-
-
-def _describe_result(
-    holder: CardHolder, event: StampEvent, actor: Membership, *, is_new: bool
-) -> dict[str, Any]:
-    describe_event = history.describe_new_event if is_new else history.describe_stored_event
-    return {"holder": holder, "event": describe_event(event, actor)}

@@ -170,3 +170,9 @@ def test_concurrent_redemptions_of_one_reward_yield_one(staff, owner, rewarded_h
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert get_balance(staff, rewarded_holder) == (0, 0)
+
+
+def test_new_event_equals_its_history_row(staff, holder):
+    event = post_stamps(staff, holder, 3).json["event"]
+
+    assert get_events(staff, holder) == [event]
