@@ -1,6 +1,5 @@
 """Apple Push Notification service, over HTTP/2 with token authentication."""
 
-import logging
 import threading
 import time
 from dataclasses import dataclass, field
@@ -49,8 +48,6 @@ class ApnsSender:
     """A thread-safe `PushSender` for iOS device tokens."""
 
     def __init__(self, credentials: ApnsCredentials, base_url: str = APNS_PRODUCTION_URL) -> None:
-        # httpx logs each URL at INFO, and an APNs URL holds the device token.
-        logging.getLogger("httpx").setLevel(logging.WARNING)
         self._credentials = credentials
         self._signing_key = jwt.Key.load(credentials.private_key, "ES256")
         self._provider_tokens = CredentialCache(self._sign_provider_token)
@@ -59,9 +56,6 @@ class ApnsSender:
         )
         # Threads share one HTTP/2 connection, whose stream ids must be sent in ascending order.
         self._connection_lock = threading.Lock()
-
-    def close(self) -> None:
-        self._http.close()
 
     def send(self, device_token: str, message: PushMessage) -> None:
         payload = {
@@ -74,7 +68,8 @@ class ApnsSender:
         try:
             for _attempt in range(2):
                 provider_token = self._provider_tokens.get_token()
-                response = self._post(path, self._build_headers(provider_token, message), content)
+                headers = self._build_headers(provider_token, message)
+                response = self._post_notification(path, headers, content)
                 if read_reason(response) != "ExpiredProviderToken":
                     break
                 self._provider_tokens.invalidate_token(provider_token)
@@ -89,7 +84,9 @@ class ApnsSender:
         stop=stop_after_attempt(2),
         reraise=True,
     )
-    def _post(self, path: str, headers: dict[str, str], content: bytes) -> httpx.Response:
+    def _post_notification(
+        self, path: str, headers: dict[str, str], content: bytes
+    ) -> httpx.Response:
         with self._connection_lock:
             return self._http.post(path, headers=headers, content=content)
 

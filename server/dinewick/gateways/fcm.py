@@ -64,9 +64,6 @@ class FcmSender:
         self._access_tokens = CredentialCache(self._request_access_token)
         self._http = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
 
-    def close(self) -> None:
-        self._http.close()
-
     def send(self, device_token: str, message: PushMessage) -> None:
         # FCM reports an oversized payload like an invalid token, so the size is checked here.
         content = encode_payload(build_payload(device_token, message), MAX_PAYLOAD_BYTES)

@@ -6,11 +6,13 @@ import re
 import pytest
 from sqlalchemy import text
 
+from dev.fakes.push import build_apns_sender
 from dinewick.accounts import password_links
 from dinewick.accounts.models import Member
 from dinewick.core import mail
 from dinewick.core.database import db
 from dinewick.core.logs import configure_logging
+from dinewick.gateways.push import PushMessage
 
 GUEST_EMAIL = "daniel.roth@example.com"
 
@@ -85,6 +87,15 @@ def test_failed_task_logs_no_input(app, read_log, monkeypatch):
     assert "Task dinewick.core.mail.enqueue_overdue_mails[" in log
     assert "ValueError" in log
     assert GUEST_EMAIL not in log
+
+
+def test_device_token_is_not_logged(app, fake_servers, read_log):
+    sender = build_apns_sender(fake_servers.base_url)
+    device_token = "ab12" * 16
+
+    log = read_log(lambda: sender.send(device_token, PushMessage("Title", "Body")))
+
+    assert device_token not in log
 
 
 def test_search_text_is_not_logged(owner, location, card, read_log):

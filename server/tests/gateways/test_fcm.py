@@ -1,5 +1,4 @@
 import json
-from contextlib import closing
 from dataclasses import asdict, replace
 from datetime import UTC, datetime, timedelta
 
@@ -23,8 +22,7 @@ MESSAGE = PushMessage("New review", "Maya: ★★★★", {"type": "review", "id
 
 @pytest.fixture
 def sender(fakes_url):
-    with closing(build_fcm_sender(fakes_url)) as fcm_sender:
-        yield fcm_sender
+    return build_fcm_sender(fakes_url)
 
 
 def test_payload_has_a_notification_and_the_data_as_a_json_string(fakes, sender):

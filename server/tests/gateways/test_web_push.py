@@ -1,5 +1,3 @@
-from contextlib import closing
-
 import httpx
 import pytest
 from py_vapid import VapidException
@@ -20,8 +18,7 @@ SUBJECT = "mailto:push@dinewick.example"
 
 @pytest.fixture
 def sender(fakes_url):
-    with closing(build_web_push_sender(fakes_url)) as web_push_sender:
-        yield web_push_sender
+    return build_web_push_sender(fakes_url)
 
 
 @pytest.fixture

@@ -51,9 +51,6 @@ class WebPushSender:
         self._session.max_redirects = 0
         self.public_key = encode_public_key(self._vapid.public_key)
 
-    def close(self) -> None:
-        self._session.close()
-
     def validate_subscription(self, subscription: Subscription) -> None:
         """Raises `InvalidSubscriptionError`."""
         validate_subscription(subscription, self._is_endpoint_allowed)
