@@ -2,20 +2,16 @@
 
 from typing import IO, Any, cast
 
-from flask import request
 from flask_wtf.file import FileField
-from werkzeug.datastructures import MultiDict
-from werkzeug.sansio.multipart import Data, Field, File, MultipartDecoder, NeedData
 from wtforms import HiddenField, RadioField
 from wtforms.validators import InputRequired, Length, Optional, ValidationError
 from wtforms.widgets import EmailInput, TelInput, TextArea
 
-from dinewick.core.errors import RefusalError
 from dinewick.core.forms import PublicForm, TextField
 from dinewick.core.text import clean_email, clean_name
 from dinewick.core.tokens import generate_token
 from dinewick.feedback.cases import Submission
-from dinewick.feedback.images import MAX_PHOTO_BYTES, TOO_MANY_BYTES, check_image
+from dinewick.feedback.images import MAX_PHOTO_BYTES, check_image
 from dinewick.feedback.models import MAX_MESSAGE_LENGTH
 from dinewick.feedback.phone_numbers import clean_phone_number
 
@@ -80,27 +76,3 @@ class FeedbackForm(PublicForm):
 
     def get_photo_file(self) -> IO[bytes] | None:
         return self.photo.data.stream if self.photo.data else None
-
-
-def read_oversized_form(country: str) -> FeedbackForm:
-    """Return the refused form with its text, without reading the photo, which is the last part."""
-    form = FeedbackForm(country, formdata=_read_fields_before_file())
-    form.photo.errors = [TOO_MANY_BYTES]
-    return form
-
-
-def _read_fields_before_file() -> MultiDict[str, str]:
-    request.max_content_length = request.content_length
-    decoder = MultipartDecoder(request.mimetype_params.get("boundary", "").encode())
-    decoder.receive_data(request.stream.read(MAX_TEXT_BYTES))
-    values: dict[str, bytes] = {}
-    try:
-        while not isinstance(event := decoder.next_event(), File | NeedData):
-            if isinstance(event, Field):
-                field_name = event.name
-                values[field_name] = b""
-            elif isinstance(event, Data):
-                values[field_name] += event.data
-    except ValueError as error:
-        raise RefusalError("bad_request", "The form could not be read") from error
-    return MultiDict({name: value.decode(errors="replace") for name, value in values.items()})

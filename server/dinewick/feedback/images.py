@@ -19,11 +19,15 @@ MAX_PHOTO_MEGAPIXELS = 60
 PILLOW_FORMATS = ("JPEG", "PNG", "WEBP")
 REENCODING_TIMEOUT_SECONDS = 60
 
-TOO_MANY_BYTES = f"This photo is larger than {MAX_PHOTO_MEGABYTES} MB. Choose a smaller one."
-TOO_MANY_PIXELS = (
+TOO_MANY_BYTES_MESSAGE = (
+    f"This photo is larger than {MAX_PHOTO_MEGABYTES} MB. Choose a smaller one."
+)
+TOO_MANY_PIXELS_MESSAGE = (
     f"This photo has more than {MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one."
 )
-NOT_AN_IMAGE = "This file isn’t a photo we can read. Choose a JPEG, PNG, WebP or HEIC photo."
+NOT_AN_IMAGE_MESSAGE = (
+    "This file isn’t a photo we can read. Choose a JPEG, PNG, WebP or HEIC photo."
+)
 
 # ISO/IEC 23008-12: the file type box with a HEIF brand, and the box of an image's dimensions.
 _HEIF_SIGNATURE = re.compile(rb".{4}ftyp(?:hei[cxms]|hev[cx]|mif1|msf1)", re.DOTALL)
@@ -35,15 +39,15 @@ def check_image(file: IO[bytes]) -> None:
     content = file.read(MAX_PHOTO_BYTES + 1)
     file.seek(0)
     if len(content) > MAX_PHOTO_BYTES:
-        raise ValueError(TOO_MANY_BYTES)
+        raise ValueError(TOO_MANY_BYTES_MESSAGE)
     try:
         pixel_count = _count_pixels(content)
     except Image.DecompressionBombError as error:
-        raise ValueError(TOO_MANY_PIXELS) from error
+        raise ValueError(TOO_MANY_PIXELS_MESSAGE) from error
     except (OSError, ValueError) as error:
-        raise ValueError(NOT_AN_IMAGE) from error
+        raise ValueError(NOT_AN_IMAGE_MESSAGE) from error
     if pixel_count > MAX_PHOTO_MEGAPIXELS * 1_000_000:
-        raise ValueError(TOO_MANY_PIXELS)
+        raise ValueError(TOO_MANY_PIXELS_MESSAGE)
 
 
 def reencode_image(content: bytes) -> bytes | None:

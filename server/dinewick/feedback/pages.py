@@ -8,10 +8,11 @@ from dinewick.core.database import db
 from dinewick.core.forms import render_form
 from dinewick.core.rate_limits import limiter
 from dinewick.feedback.cases import create_case
-from dinewick.feedback.forms import MAX_FORM_BYTES, FeedbackForm, read_oversized_form
-from dinewick.feedback.images import MAX_PHOTO_BYTES, TOO_MANY_BYTES
+from dinewick.feedback.forms import MAX_FORM_BYTES, FeedbackForm
+from dinewick.feedback.images import MAX_PHOTO_BYTES, TOO_MANY_BYTES_MESSAGE
 from dinewick.feedback.links import find_google_review_url
 from dinewick.feedback.models import MAX_MESSAGE_LENGTH
+from dinewick.feedback.oversized_forms import read_oversized_form
 from dinewick.locations.models import Location
 from dinewick.locations.service import get_location
 from dinewick.loyalty.cards import build_join_url, find_card
@@ -62,7 +63,7 @@ def submit_form(location_id: UUID) -> ResponseReturnValue:
 
 @blueprint.get("/<uuid:location_id>/thanks")
 def show_thanks(location_id: UUID) -> str:
-    """The page does not know the rating: Google forbids asking only satisfied guests."""
+    """The template does not receive `rating`: Google forbids asking only satisfied guests."""
     return render_template(
         "feedback/thanks.html",
         location=get_location(location_id),
@@ -83,5 +84,5 @@ def _render_feedback_form(
         refusal=refusal,
         max_message_length=MAX_MESSAGE_LENGTH,
         max_photo_bytes=MAX_PHOTO_BYTES,
-        oversized_photo_message=TOO_MANY_BYTES,
+        oversized_photo_message=TOO_MANY_BYTES_MESSAGE,
     )

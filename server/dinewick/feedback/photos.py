@@ -31,7 +31,7 @@ def get_photo_path(case_id: UUID) -> Path:
 
 
 def store_upload(case_id: UUID, file: IO[bytes]) -> PhotoStatus:
-    """Return the case's photo status. A storage error does not cost the guest their message."""
+    """Return the photo status. An OSError returns FAILED and does not abort the transaction."""
     try:
         with _open_for_writing(_get_upload_path(case_id)) as output:
             shutil.copyfileobj(file, output)
@@ -42,7 +42,10 @@ def store_upload(case_id: UUID, file: IO[bytes]) -> PhotoStatus:
 
 
 def run_photo_job(job_id: UUID) -> None:
-    """Bring the files in line with the case. Every step can be repeated after a crash."""
+    """Re-encode or delete the case's files. Every step can be repeated after a crash.
+
+    Commits the new photo status before it deletes the upload, which a retry needs until then.
+    """
     job = db.session.get(PhotoJob, job_id)
     if job is None:
         return
@@ -54,7 +57,7 @@ def run_photo_job(job_id: UUID) -> None:
         is_expired = job.created_at < get_current_time() - MAX_JOB_AGE
         case.photo_status = PhotoStatus.FAILED if is_expired else _reencode_upload(case.id)
         announce_change(case.location_id, Resource.FEEDBACK, case.id)
-        db.session.commit()  # Until this commit, a retry needs the upload.
+        db.session.commit()
     _get_upload_path(job.case_id).unlink(missing_ok=True)
     db.session.execute(delete(PhotoJob).filter_by(id=job_id))
 

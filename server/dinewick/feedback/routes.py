@@ -33,14 +33,20 @@ blueprint = create_member_blueprint("feedback", __name__)
 @blueprint.arguments(FeedbackQuerySchema, location="query")
 @blueprint.response(200, FeedbackPageSchema)
 def list_cases(query: dict[str, Any], location_id: UUID) -> Page:
-    """List cases, newest first. The `open` filter includes `in_progress`."""
+    """List cases, newest first. The `open` filter includes `in_progress`.
+
+    Errors: 404 `not_found`, 422 `invalid_input`.
+    """
     return queries.list_cases(require_membership(location_id), query.pop("filter"), **query)
 
 
 @blueprint.get("/locations/<uuid:location_id>/feedback-link")
 @blueprint.response(200, FeedbackLinkSchema)
 def get_feedback_link(location_id: UUID) -> dict[str, str]:
-    """Get the address of the location's guest page."""
+    """Get the address of the location's guest page.
+
+    Errors: 404 `not_found`.
+    """
     require_membership(location_id)
     return {"url": build_feedback_url(location_id)}
 
@@ -48,7 +54,10 @@ def get_feedback_link(location_id: UUID) -> dict[str, str]:
 @blueprint.get("/feedback/<uuid:case_id>")
 @blueprint.response(200, FeedbackCaseSchema)
 def get_case(case_id: UUID) -> FeedbackCase:
-    """Get a case with the guest's contact details and the notes."""
+    """Get a case with the guest's contact details and the notes.
+
+    Errors: 404 `not_found`.
+    """
     return load_resource(FeedbackCase, case_id)
 
 
@@ -59,7 +68,9 @@ def change_case(change: dict[str, Any], case_id: UUID) -> FeedbackCase:
     """Change the status or the notes.
 
     Only owners close and reopen. `in_progress` changes only an `open` case. Notes with a stale
-    `notesVersion` are refused with 409.
+    `notesVersion` are refused.
+
+    Errors: 403 `owner_only`, 404 `not_found`, 409 `notes_changed`, 422 `invalid_input`.
     """
     status = change.get("status")
     role = Role.OWNER if status in (CaseStatus.CLOSED, CaseStatus.OPEN) else None
@@ -75,7 +86,10 @@ def change_case(change: dict[str, Any], case_id: UUID) -> FeedbackCase:
 @blueprint.delete("/feedback/<uuid:case_id>")
 @blueprint.response(204)
 def delete_case(case_id: UUID) -> None:
-    """Delete a case with its photo. Owners only."""
+    """Delete a case with its photo.
+
+    Errors: 403 `owner_only`, 404 `not_found`.
+    """
     cases.delete_case(load_resource(FeedbackCase, case_id, Role.OWNER, lock=True))
     db.session.commit()
 
@@ -83,7 +97,10 @@ def delete_case(case_id: UUID) -> None:
 @blueprint.post("/feedback/<uuid:case_id>/read")
 @blueprint.response(204)
 def mark_case_read(case_id: UUID) -> None:
-    """Record that the member has opened the case."""
+    """Record that the member has opened the case.
+
+    Errors: 404 `not_found`.
+    """
     mark_read(UnreadCase, load_resource(FeedbackCase, case_id).id, get_current_member().id)
     db.session.commit()
 
@@ -91,7 +108,10 @@ def mark_case_read(case_id: UUID) -> None:
 @blueprint.get("/feedback/<uuid:case_id>/photo")
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
 def get_photo(case_id: UUID) -> Response:
-    """Get the guest's photo, once its `photoStatus` is `ready`."""
+    """Get the guest's photo, once its `photoStatus` is `ready`.
+
+    Errors: 404 `not_found`.
+    """
     case = load_resource(FeedbackCase, case_id)
     if case.photo_status != PhotoStatus.READY:
         raise NotFoundError("This case has no photo")

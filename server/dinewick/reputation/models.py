@@ -1,6 +1,6 @@
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Numeric
@@ -10,6 +10,21 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from dinewick.core.database import Model, UuidPrimaryKey
 from dinewick.locations.models import Location
 from dinewick.reviews.google.models import GoogleConnection
+
+
+class MonthTotals(TypedDict):
+    month: str
+    avg_rating: float
+    review_count: int
+
+
+class TopicTotals(TypedDict):
+    topic: str
+    kind: str
+    mentions: int
+    quotation: str
+    quoted_at: str
+    """ISO 8601."""
 
 
 class ReputationSnapshot(Model):
@@ -25,8 +40,8 @@ class ReputationSnapshot(Model):
     period_start: Mapped[datetime]
     oldest_mention_at: Mapped[datetime | None]
     """The topic counts change when the period's start passes this time."""
-    months: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
-    topics: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    months: Mapped[list[MonthTotals]] = mapped_column(JSONB)
+    topics: Mapped[list[TopicTotals]] = mapped_column(JSONB)
 
 
 class Peer(Model):

@@ -21,28 +21,37 @@ blueprint = create_member_blueprint("reputation", __name__)
 
 @blueprint.get("/locations/<uuid:location_id>/stats")
 @blueprint.response(200, StatsSchema)
-def get_stats(location_id: UUID) -> dict[str, Any]:
-    """Get Google's totals and the last 12 months, oldest first."""
-    require_membership(location_id)
-    stats = service.get_stats(get_location(location_id))
-    db.session.commit()
+def get_stats(location_id: UUID) -> service.Stats:
+    """Get Google's totals and the last 12 months, oldest first.
+
+    Errors: 404 `not_found`.
+    """
+    location = require_membership(location_id).location
+    stats = service.get_stats(location)
+    db.session.commit()  # Stores a recomputed snapshot.
     return stats
 
 
 @blueprint.get("/locations/<uuid:location_id>/topics")
 @blueprint.response(200, TopicStatListSchema)
 def list_topics(location_id: UUID) -> dict[str, Any]:
-    """List the topics of the last 90 days, most mentioned first."""
-    require_membership(location_id)
-    topics = service.list_topics(get_location(location_id))
-    db.session.commit()
+    """List the topics of the last 90 days, most mentioned first.
+
+    Errors: 404 `not_found`.
+    """
+    location = require_membership(location_id).location
+    topics = service.list_topics(location)
+    db.session.commit()  # Stores a recomputed snapshot.
     return {"items": topics}
 
 
 @blueprint.get("/locations/<uuid:location_id>/peers")
 @blueprint.response(200, PeerListSchema)
 def list_peers(location_id: UUID) -> dict[str, Any]:
-    """List the similar businesses, highest rated first."""
+    """List the similar businesses, highest rated first.
+
+    Errors: 404 `not_found`.
+    """
     require_membership(location_id)
     return {"items": peers.list_peers(location_id), "max_count": peers.MAX_PEER_COUNT}
 
@@ -51,9 +60,12 @@ def list_peers(location_id: UUID) -> dict[str, Any]:
 @blueprint.arguments(PeerInputSchema, as_kwargs=True)
 @blueprint.response(201, PeerSchema)
 def create_peer(location_id: UUID, name: str, rating: Decimal) -> Peer:
-    """Add a similar business. Owners only."""
-    require_membership(location_id, Role.OWNER)
-    peer = peers.create_peer(get_location(location_id), name, rating)
+    """Add a similar business.
+
+    Errors: 403 `owner_only`, 404 `not_found`, 409 `peer_limit`, 422 `invalid_input`.
+    """
+    location = require_membership(location_id, Role.OWNER).location
+    peer = peers.create_peer(location, name, rating)
     db.session.commit()
     return peer
 
@@ -62,7 +74,11 @@ def create_peer(location_id: UUID, name: str, rating: Decimal) -> Peer:
 @blueprint.arguments(PeerInputSchema, as_kwargs=True)
 @blueprint.response(200, PeerSchema)
 def update_peer(peer_id: UUID, name: str, rating: Decimal) -> Peer:
-    """Change a similar business. Earlier months keep its earlier rating. Owners only."""
+    """Change a similar business. Earlier months keep its earlier rating.
+
+    Unchanged values confirm the rating and renew `enteredAt`.
+    Errors: 403 `owner_only`, 404 `not_found`, 422 `invalid_input`.
+    """
     peer = load_resource(Peer, peer_id, Role.OWNER)
     peers.update_peer(get_location(peer.location_id), peer, name, rating)
     db.session.commit()
@@ -72,7 +88,10 @@ def update_peer(peer_id: UUID, name: str, rating: Decimal) -> Peer:
 @blueprint.delete("/peers/<uuid:peer_id>")
 @blueprint.response(204)
 def delete_peer(peer_id: UUID) -> None:
-    """Remove a similar business from every month. Owners only."""
+    """Remove a similar business from every month.
+
+    Errors: 403 `owner_only`, 404 `not_found`.
+    """
     peer = load_resource(Peer, peer_id, Role.OWNER)
     peers.delete_peer(get_location(peer.location_id), peer)
     db.session.commit()

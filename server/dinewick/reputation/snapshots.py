@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from dinewick.analysis import MentionKind, Topic
 from dinewick.core.database import db
 from dinewick.core.wording import SNIPPET_LENGTH
-from dinewick.reputation.models import ReputationSnapshot
+from dinewick.reputation.models import MonthTotals, ReputationSnapshot, TopicTotals
 from dinewick.reputation.months import Month, list_months
 from dinewick.reviews.google.models import GoogleConnection
 from dinewick.reviews.models import Review, ReviewTopic
@@ -64,7 +64,7 @@ def _store_snapshot(connection_id: UUID, values: dict[str, Any]) -> None:
         )
 
 
-def _aggregate_months(location_id: UUID, timezone: str) -> list[dict[str, Any]]:
+def _aggregate_months(location_id: UUID, timezone: str) -> list[MonthTotals]:
     """Return the latest months that have reviews, newest first."""
     is_at_location = Review.location_id == location_id
     select_newest_time = select(func.max(Review.created_at)).where(is_at_location)
@@ -97,7 +97,7 @@ def _aggregate_months(location_id: UUID, timezone: str) -> list[dict[str, Any]]:
 
 def _aggregate_topics(
     location_id: UUID, period_start: datetime
-) -> tuple[list[dict[str, Any]], datetime | None]:
+) -> tuple[list[TopicTotals], datetime | None]:
     """Return the topics, most mentioned first, and the time of the oldest counted review."""
     is_counted = (ReviewTopic.location_id == location_id) & (
         ReviewTopic.review_created_at >= period_start
@@ -128,7 +128,7 @@ def _aggregate_topics(
         .join_from(counts, newest_mention, true())
         .order_by(counts.c.mentions.desc(), counts.c.topic, counts.c.kind)
     ).all()
-    topics = [
+    topics: list[TopicTotals] = [
         {
             "topic": row.topic,
             "kind": row.kind,
