@@ -1,23 +1,48 @@
 import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
 
 dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
-/** Returns `timestamp` as a Day.js object in the IANA `timezone` of a location. */
-export function toLocalTime(timestamp, timezone) {
-  return dayjs(timestamp).tz(timezone);
+const CLOCK_OPTIONS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  hour12: false,
+};
+
+// Constructing a formatter is slow on Hermes.
+const formattersByTimezone = new Map();
+
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...CLOCK_OPTIONS, timeZone });
+  } catch {
+    // An older phone lacks newer names, such as Europe/Kyiv. Its own timezone is the best guess.
+    return new Intl.DateTimeFormat('en-US', CLOCK_OPTIONS);
+  }
 }
 
-function toCalendarDate(localTime) {
-  return dayjs.utc(localTime.format('YYYY-MM-DD'));
+/**
+ * Returns a Day.js object in UTC mode whose fields are the wall-clock time of `timestamp` in the
+ * IANA `timezone`. Day.js's timezone plugin depends on `formatToParts`, whose part types Hermes
+ * on iOS gets wrong after a zone name such as "GMT+2".
+ */
+export function toLocalTime(timestamp, timezone) {
+  if (!formattersByTimezone.has(timezone)) {
+    formattersByTimezone.set(timezone, createFormatter(timezone));
+  }
+  const text = formattersByTimezone.get(timezone).format(new Date(timestamp));
+  const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+  // Some engines format midnight as hour 24.
+  return dayjs.utc(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
 /** Returns "Today", "Yesterday", "8 Jan" or, in another year, "8 Jan 2025". */
 export function formatDay(timestamp, timezone) {
-  const date = toCalendarDate(toLocalTime(timestamp, timezone));
-  const today = toCalendarDate(toLocalTime(Date.now(), timezone));
+  const date = toLocalTime(timestamp, timezone).startOf('day');
+  const today = toLocalTime(Date.now(), timezone).startOf('day');
   const dayCount = today.diff(date, 'day');
   if (dayCount === 0) {
     return 'Today';
