@@ -1,10 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import PropTypes from 'prop-types';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from './themes';
 
+// Paper's own icon font is not installed.
 const paperSettings = {
   icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} aria-hidden />,
 };
