@@ -27,20 +27,21 @@ export function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
-            <ServicesContext value={services}>
-              <PendingLinkProvider>
-                <StampQueueProvider>
+          <ServicesContext value={services}>
+            <PendingLinkProvider>
+              <StampQueueProvider>
+                {/* Inside PendingLinkProvider, so that a retry does not reopen the initial URL. */}
+                <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
                   <SessionProvider>
                     <StampSync />
                     <ConfirmProvider>
                       <RootNavigator />
                     </ConfirmProvider>
                   </SessionProvider>
-                </StampQueueProvider>
-              </PendingLinkProvider>
-            </ServicesContext>
-          </ErrorBoundary>
+                </ErrorBoundary>
+              </StampQueueProvider>
+            </PendingLinkProvider>
+          </ServicesContext>
           <ToastHost />
         </ThemeProvider>
       </SafeAreaProvider>

@@ -52,8 +52,9 @@ export function ApiProvider({ getToken, onUnauthorized, children }) {
   }, [api, isDeviceConnected, isServerReachable]);
 
   useEffect(() => {
+    // iOS is `inactive` under a system dialog or Control Centre, where the app keeps running.
     const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState === 'active'),
+      focusManager.setFocused(appState !== 'background'),
     );
     return () => subscription.remove();
   }, []);

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { useServices } from '../services/ServicesContext';
@@ -45,8 +45,8 @@ const STALE_KEYS_BY_RESOURCE = {
 };
 
 /**
- * Opens the session's socket and refetches what its events make stale. A change of `locationIds`
- * reconnects, because the server assigns rooms on connection.
+ * Keeps the session's socket open in the foreground and refetches what its events make stale. A
+ * change of `locationIds` reconnects, because the server assigns rooms on connection.
  */
 export function useLiveUpdates(token, locationIds) {
   const { createSocket } = useServices();
@@ -65,6 +65,9 @@ export function useLiveUpdates(token, locationIds) {
     const handleConnect = () => queryClient.invalidateQueries({}, { cancelRefetch: false });
 
     function handleDisconnect(reason) {
+      if (reason === 'io client disconnect') {
+        return;
+      }
       // The request tells a stopped server, an ended session and a revoked role apart.
       queryClient.invalidateQueries({ queryKey: memberKeys.profile });
       // The only reason after which Socket.IO does not reconnect by itself.
@@ -78,7 +81,12 @@ export function useLiveUpdates(token, locationIds) {
       .on('connect', handleConnect)
       .on('disconnect', handleDisconnect);
     socket.connect();
+    // A suspended app's connection ends unnoticed, and would stay silent until its ping timeout.
+    const unsubscribeFromFocus = focusManager.subscribe((isFocused) =>
+      isFocused ? socket.connect() : socket.disconnect(),
+    );
     return () => {
+      unsubscribeFromFocus();
       socket
         .off('change', handleChange)
         .off('connect', handleConnect)

@@ -1,3 +1,4 @@
+export { AlertText } from './atoms/AlertText/AlertText';
 export { Avatar } from './atoms/Avatar/Avatar';
 export { Badge } from './atoms/Badge/Badge';
 export { BrandGradient } from './atoms/BrandGradient/BrandGradient';

@@ -85,7 +85,8 @@ export function RootNavigator() {
               <Stack.Screen
                 name="FeedbackPhoto"
                 component={FeedbackPhotoScreen}
-                options={{ animation: 'fade' }}
+                // iOS 26 goes back on a swipe anywhere, which would take the drag of a zoomed photo.
+                options={{ animation: 'fade', fullScreenGestureEnabled: false }}
               />
               <Stack.Screen name="Peers" component={PeersScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -13,6 +13,11 @@ export function formatRating(rating) {
   return `${Number(rating.toFixed(1))} out of 5 stars`;
 }
 
+/** Joins the truthy `parts` into one label for screen readers. */
+export function joinLabelParts(...parts) {
+  return parts.filter(Boolean).join(', ');
+}
+
 /** Counts code points, as the server does; `text.length` counts an emoji twice. */
 export function countCharacters(text) {
   return Array.from(text).length;

@@ -1,11 +1,12 @@
 import dayjs from 'dayjs';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import inputRules from '../../api/inputRules.json';
 import { Button, Icon, Notice, Stepper, Text } from '../../components';
 import { formatCount } from '../../utils/text';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useCurrentTime } from '../../utils/useCurrentTime';
 import { useStyles } from './styles';
 import { UndoButton } from './UndoButton';
@@ -26,12 +27,9 @@ function describeAction({ item, hasEarnedReward }) {
 
 function LastAction({ actions }) {
   const styles = useStyles();
-  const { clientId, item } = actions.lastAction;
+  const { item } = actions.lastAction;
   const message = describeAction(actions.lastAction);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [clientId, message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.lastAction}>
@@ -74,7 +72,7 @@ export function StampFooter({ actions, lastStampedAt, onScanNext }) {
 
   return (
     <>
-      {actions.lastAction && <LastAction actions={actions} />}
+      {actions.lastAction && <LastAction key={actions.lastAction.clientId} actions={actions} />}
       {!actions.lastAction && lastStampedAt && <RecentStampNotice lastStampedAt={lastStampedAt} />}
       {actions.hasActed && (
         <Button label="Scan next card" icon="scan" variant="tonal" isCompact onPress={onScanNext} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useCase } from '../../api/feedback';
-import { Card, SectionLabel, Text } from '../../components';
+import { AlertText, Card, SectionLabel, Text } from '../../components';
 import { useDraft, useDraftValue } from '../../session';
 import { useTheme } from '../../theme';
 import { useIsOnline } from '../../utils/useIsOnline';
@@ -68,11 +68,7 @@ export function NotesCard({ feedbackCase }) {
         keyboardAppearance={dark ? 'dark' : 'light'}
         style={styles.notesInput}
       />
-      {error && (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      {error && <AlertText>{error}</AlertText>}
       {draft?.hasConflict && notesVersion !== draft.baseVersion && (
         <NotesConflict feedbackCase={feedbackCase} />
       )}

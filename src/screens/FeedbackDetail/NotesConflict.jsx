@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 
-import { Button, Text } from '../../components';
+import { AlertText, Button, Text } from '../../components';
 import { useDraft } from '../../session';
 import { getNotesKey } from '../Feedback/caseDrafts';
 import { useStyles } from './styles';
@@ -28,9 +28,9 @@ export function NotesConflict({ feedbackCase }) {
 
   return (
     <View style={styles.conflict}>
-      <Text variant="subheading" color="warning" role="alert" aria-live="polite">
+      <AlertText variant="subheading" color="warning">
         {`${notesEditorName ?? 'Someone else'} changed these notes while you were writing`}
-      </Text>
+      </AlertText>
       <Text selectable style={styles.conflictNotes}>
         {notes || '(They removed all the text.)'}
       </Text>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FocusedStatusBar, IconButton, Text } from '../../components';
+import { AlertText, FocusedStatusBar, IconButton } from '../../components';
 import { spacing } from '../../theme';
 import { CasePhoto } from './CasePhoto';
 import { useStyles } from './styles';
@@ -21,9 +21,9 @@ export function FeedbackPhotoScreen() {
     <View style={styles.screen}>
       <FocusedStatusBar style="light" />
       {hasFailed ? (
-        <Text color="onBrand" align="center" role="alert">
+        <AlertText variant="body" color="onBrand" align="center">
           The photo didn’t load. Check your connection and open it again.
-        </Text>
+        </AlertText>
       ) : (
         <ZoomableView>
           <CasePhoto

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton, Notice, Text } from '../../components';
 import { useServices } from '../../services/ServicesContext';
@@ -34,7 +34,6 @@ export function Viewfinder({ onCode, onError }) {
       return undefined;
     }
     haptics.playError();
-    AccessibilityInfo.announceForAccessibility(CARD_NOT_FOUND);
     const timer = setTimeout(() => setIsRejected(false), REJECTION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isRejected, haptics]);

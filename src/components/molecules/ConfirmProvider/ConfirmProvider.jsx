@@ -47,7 +47,14 @@ export function ConfirmProvider({ children }) {
 
   return (
     <ConfirmContext value={value}>
-      {children}
+      {/* TalkBack has no modal views. Collapsing would re-parent the native screens. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
+        style={styles.screens}
+      >
+        {children}
+      </View>
       {request && (
         <Portal>
           <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>

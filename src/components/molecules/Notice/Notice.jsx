@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { TONES, useTheme } from '../../../theme';
+import { joinLabelParts } from '../../../utils/text';
+import { useAnnouncement } from '../../../utils/useAnnouncement';
 import { Button } from '../../atoms/Button/Button';
 import { Icon } from '../../atoms/Icon/Icon';
 import { Text } from '../../atoms/Text/Text';
@@ -13,6 +15,8 @@ export function Notice({ title, message, tone = 'info', icon, isLoading = false,
   const styles = useStyles();
   const { colors } = useTheme();
   const { color, container, icon: toneIcon } = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError && joinLabelParts(title, message));
   return (
     <View style={[styles.notice, { backgroundColor: colors[container] }]}>
       <View style={styles.row}>
@@ -21,12 +25,7 @@ export function Notice({ title, message, tone = 'info', icon, isLoading = false,
         ) : (
           <Icon name={icon ?? toneIcon} color={color} />
         )}
-        <View
-          style={styles.texts}
-          accessible
-          role={tone === 'error' ? 'alert' : 'status'}
-          aria-live="polite"
-        >
+        <View style={styles.texts} accessible role={isError ? 'alert' : 'status'}>
           {title && (
             <Text variant="subheading" color={color}>
               {title}

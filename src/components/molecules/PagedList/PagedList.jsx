@@ -5,6 +5,7 @@ import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator, Divider } from 'react-native-paper';
 
+import { useScrollToFocusedInput } from '../../../utils/useScrollToFocusedInput';
 import { CardSkeleton } from '../CardSkeleton/CardSkeleton';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Notice } from '../Notice/Notice';
@@ -39,6 +40,7 @@ export function PagedList({
   const styles = useStyles();
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  useScrollToFocusedInput(() => listRef.current.getNativeScrollRef());
   const items = useMemo(
     () => itemsOverride ?? query.data?.pages.flatMap((page) => page.items) ?? [],
     [itemsOverride, query.data],

@@ -1,7 +1,9 @@
 import PropTypes from 'prop-types';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '../../../utils/useScrollToFocusedInput';
 import { DetailHeader } from '../DetailHeader/DetailHeader';
 import { OfflineBanner } from '../OfflineBanner/OfflineBanner';
 import { RefreshControl } from '../RefreshControl/RefreshControl';
@@ -25,6 +27,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = title ? insets.bottom : 0;
+  const scrollViewRef = useRef(null);
+  useScrollToFocusedInput(() => scrollViewRef.current);
 
   return (
     <KeyboardAvoidingView
@@ -37,6 +41,7 @@ export function Screen({
       {toolbar}
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl onRefresh={onRefresh} />}
           contentContainerStyle={!footer && { paddingBottom: bottomInset }}

@@ -10,6 +10,17 @@ import { IconButton } from '../../atoms/IconButton/IconButton';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
+/** Keeps VoiceOver within the sheet: it hides its siblings, which are the app's screens. */
+function ModalContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
+ModalContainer.propTypes = { children: PropTypes.node };
+
 function Backdrop(backdropProps) {
   const styles = useStyles();
   return (
@@ -62,7 +73,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
       ref={modalRef}
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.xl}
-      keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -76,6 +87,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.header}>

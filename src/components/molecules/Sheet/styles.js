@@ -1,6 +1,7 @@
 import { createStyles, layout, radii, spacing } from '../../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.sheet,

@@ -5,10 +5,14 @@ import { TextInput } from 'react-native-paper';
 
 import { useTheme } from '../../../theme';
 import { countCharacters, formatNumber } from '../../../utils/text';
+import { AlertText } from '../../atoms/AlertText/AlertText';
 import { Icon } from '../../atoms/Icon/Icon';
-import { Text } from '../../atoms/Text/Text';
 import { IconButton } from '../../atoms/IconButton/IconButton';
+import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
+
+// Paper's default is 1.5. The input's fixed height fits one line at twice the size.
+const MAX_FONT_SCALE = 2;
 
 /**
  * A labelled input; other props go to the TextInput. `characterLimit` shows a counter and never
@@ -49,6 +53,7 @@ export function TextField({
           error={Boolean(error)}
           multiline={multiline}
           secureTextEntry={isPassword && !isPasswordVisible}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={dark ? 'dark' : 'light'}
           style={[styles.input, multiline && styles.multilineInput]}
           outlineStyle={styles.outline}
@@ -71,11 +76,7 @@ export function TextField({
           />
         )}
       </View>
-      {error && (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      {error && <AlertText>{error}</AlertText>}
       {!error && hint && <Text variant="caption">{hint}</Text>}
     </View>
   );

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { TONES } from '../../../theme';
+import { spacing, TONES } from '../../../theme';
+import { joinLabelParts } from '../../../utils/text';
 import { Button } from '../../atoms/Button/Button';
 import { Icon } from '../../atoms/Icon/Icon';
 import { IconTile } from '../../atoms/IconTile/IconTile';
@@ -23,10 +24,12 @@ const DURATION_WITH_ACTION_MS = 8_000;
  *   action?: {label: string, onPress: () => void}}} [options]
  */
 export function showToast(message, { tone = 'success', ...options } = {}) {
-  const spokenText = [message, options.detail].filter(Boolean).join(', ');
+  const spokenText = joinLabelParts(message, options.detail);
   AccessibilityInfo.announceForAccessibility(spokenText);
   Toast.show({
     type: 'message',
+    // At the bottom, the keyboard would cover it on Android.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     props: { message, spokenText, tone, ...options },
     visibilityTime: options.action || options.onPress ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
@@ -104,6 +107,10 @@ const toastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
