@@ -5,6 +5,7 @@ import { useApi } from './ApiProvider';
 import { memberKeys } from './member';
 import { buildPagedQuery, updateCachedRow } from './paging';
 import { buildLocationKey } from './queryKeys';
+import { useMarkRead } from './readMarkers';
 
 /** @typedef {import('./schema').components['schemas']['FeedbackCase']} FeedbackCase */
 /** @typedef {import('./schema').components['schemas']['FeedbackRow']} FeedbackRow */
@@ -76,17 +77,8 @@ export function useFeedbackLink(locationId) {
   });
 }
 
-export function useMarkCaseRead(locationId) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (caseId) => api.post(`${getCasePath(caseId)}/read`),
-    networkMode: 'online',
-    onSuccess(_, caseId) {
-      updateCachedRow(queryClient, feedbackKeys.lists(locationId), caseId, { isUnread: false });
-      queryClient.invalidateQueries({ queryKey: memberKeys.counts });
-    },
-  });
+export function useMarkCaseRead(locationId, caseId) {
+  useMarkRead('/feedback', feedbackKeys.lists(locationId), caseId);
 }
 
 /** Sends a FeedbackChange. After a failure the case is refetched. */

@@ -8,10 +8,10 @@ import {
 import { useEffect } from 'react';
 
 import { useApi } from './ApiProvider';
-import { memberKeys } from './member';
 import { buildPagedQuery, updateCachedRow } from './paging';
 import { REFETCH_INTERVAL_MS } from './queryClient';
 import { buildLocationKey } from './queryKeys';
+import { useMarkRead } from './readMarkers';
 
 /** @typedef {import('./schema').components['schemas']['Review']} Review */
 /** @typedef {import('./schema').components['schemas']['ReviewRow']} ReviewRow */
@@ -103,18 +103,8 @@ export function useWaitForPostingResult() {
     });
 }
 
-export function useMarkReviewRead(locationId) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (reviewId) => api.post(`/reviews/${reviewId}/read`),
-    // Safe to repeat and to delay, so it waits for a connection.
-    networkMode: 'online',
-    onSuccess(_, reviewId) {
-      updateCachedRow(queryClient, reviewKeys.lists(locationId), reviewId, { isUnread: false });
-      queryClient.invalidateQueries({ queryKey: memberKeys.counts });
-    },
-  });
+export function useMarkReviewRead(locationId, reviewId) {
+  useMarkRead('/reviews', reviewKeys.lists(locationId), reviewId);
 }
 
 /** A mutation whose response is the changed review. After a failure the review is refetched. */

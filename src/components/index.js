@@ -24,6 +24,7 @@ export { useDiscardGuard } from './molecules/ConfirmProvider/useDiscardGuard';
 export { DetailHeader } from './molecules/DetailHeader/DetailHeader';
 export { EmptyState } from './molecules/EmptyState/EmptyState';
 export { FilterPills } from './molecules/FilterPills/FilterPills';
+export { FormError } from './molecules/FormError/FormError';
 export { FormField } from './molecules/FormField/FormField';
 export { GuestHeader } from './molecules/GuestHeader/GuestHeader';
 export { ListCard } from './molecules/ListCard/ListCard';

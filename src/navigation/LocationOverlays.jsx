@@ -1,7 +1,7 @@
 import { PermissionPrompt } from './alerts/PermissionPrompt';
 import { useOpenPendingLink } from './links/useOpenPendingLink';
 
-/** What needs a ready navigator and a signed-in member with a location. */
+/** Opens pending links and the permission prompt. Both need a ready navigator and a location. */
 export function LocationOverlays() {
   useOpenPendingLink();
   return <PermissionPrompt />;

@@ -29,14 +29,12 @@ import { useTheme } from '../theme';
 import { useAlerts } from './alerts/useAlerts';
 import { OpenLinkScreen } from './links/OpenLinkScreen';
 import { LocationOverlays } from './LocationOverlays';
-import { LocationScope } from './LocationScope';
+import { renderLocationScope } from './LocationScope';
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
 import { useRevokedLocationNotice } from './useRevokedLocationNotice';
 
 const Stack = createNativeStackNavigator();
-
-const renderLocationScope = ({ children }) => <LocationScope>{children}</LocationScope>;
 
 export function RootNavigator() {
   const theme = useTheme();

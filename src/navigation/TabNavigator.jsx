@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useCurrentLocation } from '../session';
-import { LocationScope } from './LocationScope';
+import { renderLocationScope } from './LocationScope';
 import { TabBar } from './TabBar/TabBar';
 import { TabHeader } from './TabHeader/TabHeader';
 import { TABS } from './tabs';
@@ -10,7 +10,6 @@ const Tab = createBottomTabNavigator();
 
 const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
 const renderHeader = ({ route }) => <TabHeader title={route.name} />;
-const renderLocationScope = ({ children }) => <LocationScope>{children}</LocationScope>;
 
 export function TabNavigator() {
   if (!useCurrentLocation()) {

@@ -1,6 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 
 import { registerPushToken } from '../api/notifications';
+import { toPermission } from './permissions';
 
 // The server names this channel in every FCM message.
 const ANDROID_CHANNEL_ID = 'default';
@@ -12,14 +13,6 @@ const FOREGROUND_BEHAVIOR = {
   shouldPlaySound: false,
   shouldSetBadge: false,
 };
-
-/** @returns {'granted' | 'undetermined' | 'denied'} `denied` can change only in system settings. */
-function toPermission({ granted, canAskAgain }) {
-  if (granted) {
-    return 'granted';
-  }
-  return canAskAgain ? 'undetermined' : 'denied';
-}
 
 /** The device's notifications. A token is the native one of APNs or FCM, as `{type, data}`. */
 export class PushGateway {

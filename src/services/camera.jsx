@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 
-/** @typedef {'undetermined' | 'granted' | 'denied'} CameraPermission */
+import { toPermission } from './permissions';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
@@ -29,15 +29,6 @@ Scanner.propTypes = {
   onScan: PropTypes.func.isRequired,
   onError: PropTypes.func.isRequired,
 };
-
-/** @returns {CameraPermission} */
-function toPermission({ granted, canAskAgain }) {
-  if (granted) {
-    return 'granted';
-  }
-  // Android reports an expired one-time grant as denied, although it can prompt again.
-  return canAskAgain ? 'undetermined' : 'denied';
-}
 
 export const camera = {
   getPermission: () => Camera.getCameraPermissionsAsync().then(toPermission),

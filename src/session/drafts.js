@@ -52,7 +52,5 @@ export function useDraftKeys(keyPrefix) {
 }
 
 export function useDraftCount() {
-  const { draftStore } = useStores();
-  const memberId = useMember().id;
-  return useStore(draftStore, (state) => Object.keys(state.draftsByMember[memberId] ?? {}).length);
+  return useDraftKeys('').length;
 }

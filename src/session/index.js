@@ -3,4 +3,3 @@ export { useCurrentLocation, useMember, useSelectLocation, useSocket } from './m
 export { usePushGateway, usePushPermission, usePushPromptState, usePushRegistration } from './push';
 export { useExpiredEmail, useSessionToken, useSignIn, useSignOut } from './session';
 export { SessionProvider } from './SessionProvider';
-export { createPersistedStore } from './stores';

@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Returns a zustand store that is saved under `name`; `store.persist.rehydrate()` loads it. */
-export function createPersistedStore(name, initialState) {
+function createPersistedStore(name, initialState) {
   return createStore(
     persist(() => initialState, {
       name: `dinewick.${name}`,

@@ -10,7 +10,7 @@ export function useStampQueue() {
   return useContext(StampQueueContext);
 }
 
-/** Must stand above SessionProvider: the queue belongs to the phone and outlives every session. */
+/** Must be an ancestor of SessionProvider: the queue belongs to the phone and outlives every session. */
 export function StampQueueProvider({ children }) {
   const [queue] = useState(createStampQueue);
   return <StampQueueContext value={queue}>{children}</StampQueueContext>;

@@ -22,7 +22,7 @@ async function postEntry({ queue, api, queryClient, signal }, entry) {
   const { clientId, amount, at, baseline } = entry;
   // Also for an undone entry: the idempotent request is what yields the id of the event.
   const result = await postStamps(api, baseline.holderId, { amount, clientId, at }, signal);
-  // The cache is updated first, so that no render sees the stamp in neither place.
+  // The cache is updated first, so that every render has the stamp in the cache or in the queue.
   await cacheStampResult(queryClient, result);
   const undoneEntry = await queue.completeEntry(clientId);
   if (undoneEntry) {

@@ -22,7 +22,7 @@ async function sendEntries(context, locationIds) {
     try {
       await sendEntry(context, entry);
     } catch (error) {
-      // A response about one card holds back only that card's entries.
+      // A response about one card blocks only that card's entries.
       if (!error.status || error.status === 429 || error.isUnreachable) {
         throw error;
       }

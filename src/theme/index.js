@@ -3,13 +3,4 @@ export { useTheme } from 'react-native-paper';
 export { createStyles } from './createStyles';
 export { fontAssets } from './fonts';
 export { ThemeProvider } from './ThemeProvider';
-export {
-  brandGradient,
-  fontFamilies,
-  layout,
-  radii,
-  sizes,
-  spacing,
-  TONES,
-  typography,
-} from './tokens';
+export { brandGradient, layout, radii, sizes, spacing, TONES, typography } from './tokens';

@@ -34,6 +34,16 @@ export const EMAIL_INPUT_PROPS = {
   autoComplete: 'email',
 };
 
+/** Returns the input props with which the return key moves to the field `nextName` of `form`. */
+export function buildNextFieldProps(form, nextName) {
+  return {
+    enterKeyHint: 'next',
+    // The default would close the keyboard between the two fields.
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextName),
+  };
+}
+
 /** Shows an ApiError in `form`: beside the fields that it names, or else as `errors.root.server`. */
 export function setServerErrors(form, error) {
   const fieldNames = Object.keys(error.fieldErrors).filter((name) => name in form.getValues());

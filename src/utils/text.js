@@ -5,12 +5,17 @@ export function formatNumber(value) {
 }
 
 /** Returns "1 stamp" or "2 stamps". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count, noun) {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Rounds half up, as the server does; `(4.35).toFixed(1)` is "4.3". */
+export function formatAverage(rating) {
+  return (Math.round(rating * 10) / 10).toFixed(1);
 }
 
 export function formatRating(rating) {
-  return `${Number(rating.toFixed(1))} out of 5 stars`;
+  return `${Number(formatAverage(rating))} out of 5 stars`;
 }
 
 /** Joins the truthy `parts` into one label for screen readers. */

@@ -1,4 +1,4 @@
-import { getInitials } from './text';
+import { formatAverage, getInitials } from './text';
 
 test.each([
   ['Maya Keller', 'MK'],
@@ -9,4 +9,13 @@ test.each([
   ['123', ''],
 ])('the initials of "%s" are "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  [4.35, '4.4'],
+  [4.25, '4.3'],
+  [4.449, '4.4'],
+  [5, '5.0'],
+])('the average %p is shown as %p', (rating, expected) => {
+  expect(formatAverage(rating)).toBe(expected);
 });

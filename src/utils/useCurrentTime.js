@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 
-const REFRESH_INTERVAL_MS = 10_000;
-
-/** Returns the time in epoch milliseconds, re-rendering the caller as it advances. */
-export function useCurrentTime() {
+/** Returns the time in epoch milliseconds, re-rendering the caller every `refreshIntervalMs`. */
+export function useCurrentTime(refreshIntervalMs = 10_000) {
   const [currentTime, setCurrentTime] = useState(Date.now);
   useEffect(() => {
-    const interval = setInterval(() => setCurrentTime(Date.now()), REFRESH_INTERVAL_MS);
+    const interval = setInterval(() => setCurrentTime(Date.now()), refreshIntervalMs);
     return () => clearInterval(interval);
-  }, []);
+  }, [refreshIntervalMs]);
   return currentTime;
 }

@@ -4,17 +4,23 @@ import { useLocationCounts } from '../../api/member';
 import { Badge, Icon, IconTile, ListRow, Sheet } from '../../components';
 import { useCurrentLocation, useMember, useSelectLocation } from '../../session';
 import { ROLE_LABELS } from '../../utils/roles';
+import { joinLabelParts } from '../../utils/text';
 import { useStyles } from './styles';
 
 function LocationRow({ id, name, role, isSelected, onPress }) {
   const styles = useStyles();
   const unreadCount = useLocationCounts(id)?.unreadCount ?? 0;
-  const labelParts = [name, ROLE_LABELS[role], `${unreadCount} unread`, isSelected && 'current'];
+  const spokenLabel = joinLabelParts(
+    name,
+    ROLE_LABELS[role],
+    `${unreadCount} unread`,
+    isSelected && 'current',
+  );
   return (
     <ListRow
       title={name}
       subtitle={ROLE_LABELS[role]}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={spokenLabel}
       leading={<IconTile icon="storefront-outline" size="medium" isFilled={isSelected} />}
       trailing={
         <>

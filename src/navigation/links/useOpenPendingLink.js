@@ -16,7 +16,7 @@ export function useOpenPendingLink() {
     if (!link) {
       return;
     }
-    // A question about the earlier screen must not be answered above the new one.
+    // The previous screen's confirmation dialog must not stay open above the new screen.
     cancelConfirm();
     Keyboard.dismiss();
     navigationRef.reset({ routes: [{ name: 'OpenLink', params: link }] });

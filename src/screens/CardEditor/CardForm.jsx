@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import inputRules from '../../api/inputRules.json';
 import { useSaveCard } from '../../api/loyaltyCard';
 import {
+  FormError,
   FormField,
   Notice,
   OnlineButton,
@@ -33,7 +34,6 @@ export function CardForm({ card }) {
   const { field: stampsField } = useController({ control, name: 'stampsRequired' });
   const typedRewardName = useWatch({ control, name: 'rewardName' }).trim();
   const goBackAfterSave = useDiscardGuard(form.formState.isDirty);
-  const serverError = form.formState.errors.root?.server;
 
   const submitForm = form.handleSubmit((values) =>
     saveCard.mutate(
@@ -53,7 +53,7 @@ export function CardForm({ card }) {
       title={card ? 'Edit card' : 'New stamp card'}
       footer={
         <>
-          {serverError && <Notice tone="error" message={serverError.message} />}
+          <FormError control={control} />
           <OnlineButton
             label={card ? 'Save card' : 'Create card'}
             offlineReason="You can save once you’re back online."
@@ -70,6 +70,7 @@ export function CardForm({ card }) {
         label="Reward"
         hint="What a full card earns, such as “Free pizza of your choice”"
         characterLimit={LIMITS.rewardName.maxLength}
+        enterKeyHint="done"
       />
       <View style={styles.stampsRow}>
         <View style={styles.stampsTexts}>

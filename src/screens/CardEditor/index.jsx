@@ -10,7 +10,7 @@ export function CardEditorScreen() {
   }
   return (
     <Screen title="Stamp card">
-      <QueryContent query={cardQuery}>{() => null}</QueryContent>
+      <QueryContent query={cardQuery} />
     </Screen>
   );
 }

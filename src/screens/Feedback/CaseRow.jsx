@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { Card, GuestHeader, Notice, RelativeTime, StatusPill, Text } from '../../components';
 import { useDraftValue } from '../../session';
 import { formatDay } from '../../utils/dates';
-import { formatRating } from '../../utils/text';
+import { formatRating, joinLabelParts } from '../../utils/text';
 import { getNotesError, getNotesKey, useDisplayedStatus } from './caseDrafts';
 import { CASE_STATUSES } from './caseStatuses';
 
@@ -27,7 +27,7 @@ export const CaseRow = memo(function CaseRow({
   const navigation = useNavigation();
   const statusPill = CASE_STATUSES[useDisplayedStatus(id, status)];
   const hasUnsavedNotes = useDraftValue(getNotesKey(id), needsAttention);
-  const labelParts = [
+  const spokenLabel = joinLabelParts(
     guestName,
     formatRating(rating),
     statusPill.label,
@@ -35,10 +35,10 @@ export const CaseRow = memo(function CaseRow({
     hasUnsavedNotes && UNSAVED_NOTES_LABEL,
     formatDay(createdAt, timezone),
     snippet,
-  ];
+  );
   return (
     <Card
-      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      accessibilityLabel={spokenLabel}
       onPress={() => navigation.navigate('FeedbackDetail', { caseId: id })}
     >
       <GuestHeader

@@ -1,5 +1,4 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useCase, useMarkCaseRead } from '../../api/feedback';
@@ -24,18 +23,12 @@ export function FeedbackDetailScreen() {
   const { caseId } = useRoute().params;
   const { id: locationId, isOwner } = useCurrentLocation();
   const caseQuery = useCase(locationId, caseId);
-  const { mutate: markRead } = useMarkCaseRead(locationId);
   const feedbackCase = caseQuery.error?.isGone ? undefined : caseQuery.data;
   const isLoaded = Boolean(feedbackCase);
   const status = useDisplayedStatus(caseId, feedbackCase?.status);
-  // Only the notes take typing. They then stand alone, so that the keyboard cannot cover them.
+  // The notes are the only input. The other sections unmount, so that the keyboard cannot cover it.
   const isTyping = useIsKeyboardVisible();
-
-  useEffect(() => {
-    if (isLoaded) {
-      markRead(caseId);
-    }
-  }, [isLoaded, caseId, markRead]);
+  useMarkCaseRead(locationId, feedbackCase?.id);
 
   const footer = isTyping ? (
     <Button label="Done" variant="tonal" onPress={() => Keyboard.dismiss()} />

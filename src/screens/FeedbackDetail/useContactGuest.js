@@ -4,7 +4,7 @@ import { useCurrentLocation, useDraft, useMember } from '../../session';
 import { getContactKey } from '../Feedback/caseDrafts';
 
 /**
- * Returns a function for each way to reach the guest. Once its link opens, an open case is
+ * Returns a function for each contact channel. Once its link opens, an open case is
  * recorded as contacted, offline too.
  *
  * @param {import('../../api/feedback').FeedbackCase} feedbackCase

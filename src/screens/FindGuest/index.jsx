@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useHolderSearch, usePrimeHolder } from '../../api/loyaltyHolders';
@@ -16,6 +16,7 @@ import { useCurrentLocation } from '../../session';
 import { formatCode } from '../../utils/cardCodes';
 import { formatDay } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useIsOnline } from '../../utils/useIsOnline';
 import { useStyles } from './styles';
 
@@ -45,14 +46,9 @@ export function FindGuestScreen() {
   const isOnline = useIsOnline();
   const primeHolder = usePrimeHolder();
   const [text, setText] = useState('');
-  const [name, setName] = useState('');
+  const name = useDebouncedValue(text.trim(), SEARCH_DEBOUNCE_MS);
   const searchQuery = useHolderSearch(location.id, name);
   const isWaitingForConnection = !isOnline && (searchQuery.isPlaceholderData || !searchQuery.data);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setName(text.trim()), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
 
   function openHolder(holder) {
     Keyboard.dismiss();

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { useRequestPasswordReset } from '../../api/auth';
 import inputRules from '../../api/inputRules.json';
-import { Button, EmptyState, FormField, Notice, Screen, Text } from '../../components';
+import { Button, EmptyState, FormError, FormField, Screen, Text } from '../../components';
 import { buildEmailRules, EMAIL_INPUT_PROPS, setServerErrors } from '../../utils/forms';
 
 const TITLE = 'Reset password';
@@ -14,7 +14,6 @@ export function ForgotPasswordScreen() {
   const { params } = useRoute();
   const passwordReset = useRequestPasswordReset();
   const form = useForm({ defaultValues: { email: params?.email ?? '' } });
-  const serverError = form.formState.errors.root?.server;
 
   const submitForm = form.handleSubmit(({ email }) =>
     passwordReset.mutate(email.trim(), { onError: (error) => setServerErrors(form, error) }),
@@ -53,10 +52,10 @@ export function ForgotPasswordScreen() {
         label="Email"
         {...EMAIL_INPUT_PROPS}
         autoFocus
-        returnKeyType="send"
+        enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      {serverError && <Notice tone="error" message={serverError.message} />}
+      <FormError control={form.control} />
     </Screen>
   );
 }

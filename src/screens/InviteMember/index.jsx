@@ -1,10 +1,10 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import inputRules from '../../api/inputRules.json';
 import { useInviteMember } from '../../api/team';
 import {
+  FormError,
   FormField,
-  Notice,
   OnlineButton,
   RadioList,
   Screen,
@@ -15,6 +15,7 @@ import {
 import { useCurrentLocation } from '../../session';
 import {
   buildEmailRules,
+  buildNextFieldProps,
   buildTextRules,
   EMAIL_INPUT_PROPS,
   setServerErrors,
@@ -36,7 +37,6 @@ export function InviteMemberScreen() {
   const inviteMember = useInviteMember(location.id);
   const form = useForm({ defaultValues: { displayName: '', email: '', role: 'staff' } });
   const goBackAfterSave = useDiscardGuard(form.formState.isDirty);
-  const serverError = form.formState.errors.root?.server;
 
   const submitForm = form.handleSubmit((invitation) =>
     inviteMember.mutate(invitation, {
@@ -53,7 +53,7 @@ export function InviteMemberScreen() {
       title="Invite a member"
       footer={
         <>
-          {serverError && <Notice tone="error" message={serverError.message} />}
+          <FormError control={form.control} />
           <OnlineButton
             label="Send invitation"
             icon="send"
@@ -75,9 +75,7 @@ export function InviteMemberScreen() {
         autoComplete="off"
         autoCorrect={false}
         autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        {...buildNextFieldProps(form, 'email')}
       />
       <FormField
         control={form.control}
@@ -86,20 +84,9 @@ export function InviteMemberScreen() {
         label="Email"
         {...EMAIL_INPUT_PROPS}
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
-      <Controller
-        control={form.control}
-        name="role"
-        render={({ field }) => (
-          <RadioList
-            label="Role"
-            options={ROLE_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <RadioList control={form.control} name="role" label="Role" options={ROLE_OPTIONS} />
     </Screen>
   );
 }

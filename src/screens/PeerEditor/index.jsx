@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useRemovePeer, useSavePeer } from '../../api/reputation';
 import {
   Button,
+  FormError,
   FormField,
-  Notice,
   OnlineButton,
   Screen,
   showErrorToast,
@@ -14,7 +14,7 @@ import {
   useDiscardGuard,
 } from '../../components';
 import { useCurrentLocation } from '../../session';
-import { setServerErrors } from '../../utils/forms';
+import { buildNextFieldProps, setServerErrors } from '../../utils/forms';
 import { useIsOnline } from '../../utils/useIsOnline';
 import { NAME_RULES, parseRating, RATING_RULES } from './peerRules';
 
@@ -30,7 +30,6 @@ export function PeerEditorScreen() {
     defaultValues: { name: peer?.name ?? '', rating: peer?.rating.toFixed(1) ?? '' },
   });
   const goBackAfterSave = useDiscardGuard(form.formState.isDirty);
-  const serverError = form.formState.errors.root?.server;
 
   function finishEditing(message) {
     showToast(message);
@@ -83,9 +82,7 @@ export function PeerEditorScreen() {
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!peer}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('rating')}
+        {...buildNextFieldProps(form, 'rating')}
       />
       <FormField
         control={form.control}
@@ -100,10 +97,10 @@ export function PeerEditorScreen() {
         }
         inputMode="decimal"
         selectTextOnFocus
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={savePeer.isPending ? undefined : submitForm}
       />
-      {serverError && <Notice tone="error" message={serverError.message} />}
+      <FormError control={form.control} />
       {peer && (
         <Button
           variant="text"

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMember, enterText, getRequestBodies, press, renderApp } from '../../testing';
-import { buildPeer, buildStats, createReputationServer } from '../../testing/reputation';
+import { buildPeer, buildStats, createReputationServer } from '../../testing/fakeReputation';
 
 const PEERS_URL = '/locations/l1/peers';
 

@@ -4,7 +4,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Button, FormField, Notice, OnlineButton, Screen, useConfirm } from '../../components';
+import {
+  Button,
+  FormError,
+  FormField,
+  Notice,
+  OnlineButton,
+  Screen,
+  useConfirm,
+} from '../../components';
 import { useCurrentLocation } from '../../session';
 import { setServerErrors } from '../../utils/forms';
 import { ReplyCard } from '../ReviewDetail/ReplyCard';
@@ -40,7 +48,6 @@ export function ReplyForm({ reviewQuery }) {
     mode: 'onChange',
     defaultValues: { text: getDraft()?.text ?? initialText },
   });
-  const serverError = form.formState.errors.root?.server;
 
   function handleTextChange({ target: { value: text } }) {
     if (text === initialText || text.trim() === '') {
@@ -92,7 +99,7 @@ export function ReplyForm({ reviewQuery }) {
       }
       footer={
         <>
-          {serverError && <Notice tone="error" message={serverError.message} />}
+          <FormError control={form.control} />
           <OnlineButton
             label="Post reply"
             icon="send"

@@ -16,9 +16,7 @@ export function ReplyEditorScreen() {
   }
   return (
     <Screen title={EDITOR_TITLE}>
-      <QueryContent query={reviewQuery} gone={REVIEW_GONE}>
-        {() => null}
-      </QueryContent>
+      <QueryContent query={reviewQuery} gone={REVIEW_GONE} />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { useCurrentLocation } from '../../session';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useStyles } from './styles';
 
-const TYPING_DELAY_MS = 250;
+const TYPING_DEBOUNCE_MS = 250;
 const { maxLength } = inputRules.ReplyStyleInput.signOff;
 
 /** A sample review with the suggestion that the form's current values give. */
@@ -27,7 +27,7 @@ export function ReplyExample({ control }) {
   const [tone, typedSignOff] = useWatch({ control, name: ['tone', 'signOff'] });
   // The field reports an excess, so the example shows the part that fits.
   const validSignOff = Array.from(typedSignOff.trim()).slice(0, maxLength).join('');
-  const signOff = useDebouncedValue(validSignOff, TYPING_DELAY_MS);
+  const signOff = useDebouncedValue(validSignOff, TYPING_DEBOUNCE_MS);
   const exampleQuery = useReplyExample(location.id, { tone, signOff });
 
   return (

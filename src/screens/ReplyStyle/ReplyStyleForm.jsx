@@ -1,11 +1,11 @@
 import PropTypes from 'prop-types';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import inputRules from '../../api/inputRules.json';
 import { useSaveReplyStyle } from '../../api/replyStyle';
 import {
+  FormError,
   FormField,
-  Notice,
   OnlineButton,
   RadioList,
   Screen,
@@ -28,7 +28,7 @@ export function ReplyStyleForm({ savedStyle, updatedAt }) {
     values: savedStyle,
     resetOptions: { keepDirtyValues: true },
   });
-  const { dirtyFields, errors } = form.formState;
+  const { dirtyFields } = form.formState;
   const goBackAfterSave = useDiscardGuard(Object.keys(dirtyFields).length > 0);
 
   const submitForm = form.handleSubmit((style) =>
@@ -47,7 +47,7 @@ export function ReplyStyleForm({ savedStyle, updatedAt }) {
       updatedAt={updatedAt}
       footer={
         <>
-          {errors.root?.server && <Notice tone="error" message={errors.root.server.message} />}
+          <FormError control={form.control} />
           <OnlineButton
             label="Save"
             offlineReason="You can save once you’re back online."
@@ -57,18 +57,7 @@ export function ReplyStyleForm({ savedStyle, updatedAt }) {
         </>
       }
     >
-      <Controller
-        control={form.control}
-        name="tone"
-        render={({ field }) => (
-          <RadioList
-            label="Tone"
-            options={REPLY_TONES}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <RadioList control={form.control} name="tone" label="Tone" options={REPLY_TONES} />
       <FormField
         control={form.control}
         name="signOff"
@@ -76,7 +65,7 @@ export function ReplyStyleForm({ savedStyle, updatedAt }) {
         label="Sign-off"
         hint="Ends every suggested reply. Leave it empty for none."
         autoCapitalize="sentences"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <ReplyExample control={form.control} />
     </Screen>

@@ -11,7 +11,7 @@ export function ReplyStyleScreen() {
   }
   return (
     <Screen title={TITLE}>
-      <QueryContent query={styleQuery}>{() => null}</QueryContent>
+      <QueryContent query={styleQuery} />
     </Screen>
   );
 }

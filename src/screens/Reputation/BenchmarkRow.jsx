@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 
 import { ListRow } from '../../components';
 import { useCurrentLocation } from '../../session';
-import { formatAverage } from './figures';
+import { formatAverage } from '../../utils/text';
 import { useStyles } from './styles';
 
 function getTexts({ peerCount, peerAvg, percentile }, hasRating, isOwner) {

@@ -18,8 +18,8 @@ export function MonthlyRatingCard({ months, children }) {
   const styles = useStyles();
   const [tappedMonth, setTappedMonth] = useState(null);
   const ratedMonths = months.filter(({ reviewCount }) => reviewCount > 0);
-  const selected = months.find(({ month }) => month === tappedMonth) ?? ratedMonths.at(-1);
-  const selectedIndex = months.indexOf(selected);
+  const selectedStat = months.find(({ month }) => month === tappedMonth) ?? ratedMonths.at(-1);
+  const selectedIndex = months.indexOf(selectedStat);
   const hint = HINTS_BY_RATED_MONTH_COUNT[ratedMonths.length];
 
   const getStepProps = (target) => ({
@@ -37,9 +37,13 @@ export function MonthlyRatingCard({ months, children }) {
           </Text>
           <Text variant="caption">Last 12 months</Text>
         </View>
-        {selected && (
+        {selectedStat && (
           <>
-            <RatingChart months={months} selectedMonth={selected.month} onSelect={setTappedMonth} />
+            <RatingChart
+              months={months}
+              selectedMonth={selectedStat.month}
+              onSelect={setTappedMonth}
+            />
             <View style={styles.selection}>
               <IconButton
                 icon="chevron-back"
@@ -48,10 +52,10 @@ export function MonthlyRatingCard({ months, children }) {
               />
               <View accessible aria-live="polite" style={styles.selectionTexts}>
                 <Text variant="label" align="center">
-                  {formatMonth(selected.month)}
+                  {formatMonth(selectedStat.month)}
                 </Text>
                 <Text variant="caption" align="center">
-                  {describeMonth(selected)}
+                  {describeMonth(selectedStat)}
                 </Text>
               </View>
               <IconButton

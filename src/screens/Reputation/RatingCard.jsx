@@ -2,8 +2,8 @@ import PropTypes from 'prop-types';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Stars, StatusPill, Text } from '../../components';
-import { formatCount } from '../../utils/text';
-import { formatAverage, formatMonth } from './figures';
+import { formatAverage, formatCount } from '../../utils/text';
+import { formatMonth } from './figures';
 import { RATING_DETAILS_MIN_WIDTH, useStyles } from './styles';
 
 const MIN_WIDTH_FOR_THREE_COLUMNS = 384;
@@ -11,25 +11,35 @@ const MIN_WIDTH_FOR_THREE_COLUMNS = 384;
 function getTrend(difference) {
   const amount = formatAverage(Math.abs(difference));
   if (difference > 0) {
-    return { label: `+${amount}`, spoken: `up ${amount}`, tone: 'success', icon: 'trending-up' };
+    return {
+      label: `+${amount}`,
+      spokenTrend: `up ${amount}`,
+      tone: 'success',
+      icon: 'trending-up',
+    };
   }
   if (difference < 0) {
-    return { label: `−${amount}`, spoken: `down ${amount}`, tone: 'error', icon: 'trending-down' };
+    return {
+      label: `−${amount}`,
+      spokenTrend: `down ${amount}`,
+      tone: 'error',
+      icon: 'trending-down',
+    };
   }
-  return { label: 'Steady', spoken: 'steady', tone: 'neutral', icon: 'remove' };
+  return { label: 'Steady', spokenTrend: 'steady', tone: 'neutral', icon: 'remove' };
 }
 
 function RatingChange({ fromMonth, toMonth, difference, firstChartMonth, isInline }) {
   const styles = useStyles();
-  const { spoken, ...pill } = getTrend(difference);
+  const { spokenTrend, ...pillProps } = getTrend(difference);
   const template = fromMonth >= firstChartMonth ? 'MMM' : 'MMM YYYY';
   return (
     <View
       accessible
-      aria-label={`Monthly average ${spoken} from ${formatMonth(fromMonth)} to ${formatMonth(toMonth)}`}
+      aria-label={`Monthly average ${spokenTrend} from ${formatMonth(fromMonth)} to ${formatMonth(toMonth)}`}
       style={isInline ? styles.inlineChange : styles.change}
     >
-      <StatusPill {...pill} />
+      <StatusPill {...pillProps} />
       <Text variant="caption">
         {`${formatMonth(toMonth, template)} vs ${formatMonth(fromMonth, template)}`}
       </Text>

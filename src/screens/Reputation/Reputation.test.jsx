@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { buildMember, buildReview, press, renderApp, RIVERSIDE, UPTOWN } from '../../testing';
-import { buildStats, buildTopic, createReputationServer } from '../../testing/reputation';
+import { buildStats, buildTopic, createReputationServer } from '../../testing/fakeReputation';
 
 const TWO_MONTHS = {
   '2026-10': { avgRating: 4.25, reviewCount: 4 },

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { Text } from '../../components';
 import { TONES, useTheme } from '../../theme';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatCount, formatNumber, joinLabelParts } from '../../utils/text';
 import { TOPIC_KINDS, TOPIC_LABELS } from '../../utils/topics';
 import { useStyles } from './styles';
 
@@ -14,13 +14,14 @@ export function TopicRow({ topic, kind, mentions, maxMentions, detail, onPress, 
   const { colors } = useTheme();
   const { label: kindLabel, tone } = TOPIC_KINDS[kind];
   const { color, container } = TONES[tone];
-  const labelParts = [TOPIC_LABELS[topic], kindLabel, formatCount(mentions, 'review'), detail];
+  const spokenLabel = joinLabelParts(
+    TOPIC_LABELS[topic],
+    kindLabel,
+    formatCount(mentions, 'review'),
+    detail,
+  );
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
-    >
+    <TouchableRipple role="button" aria-label={spokenLabel} onPress={onPress}>
       <View style={[styles.topicRow, style]}>
         <View style={styles.topicTexts}>
           <Text variant={detail ? 'bodyStrong' : 'label'} style={styles.topicLabel}>

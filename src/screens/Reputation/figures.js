@@ -1,18 +1,13 @@
 import dayjs from 'dayjs';
 
-import { formatCount } from '../../utils/text';
+import { formatAverage, formatCount } from '../../utils/text';
 
 const MIN_RATING = 1;
 const MAX_RATING = 5;
-/** The axis spans at least 1 star, so that a change of a tenth does not look dramatic. */
+/** The axis spans at least 1 star, so that a change of a tenth is not exaggerated. */
 const MIN_AXIS_RANGE = 1;
 /** Keeps the lowest point off the bottom edge, unless that edge is MIN_RATING. */
 const BOTTOM_MARGIN_IN_STEPS = 0.2;
-
-/** Rounds half up, as the server does; `(4.35).toFixed(1)` is "4.3". */
-export function formatAverage(rating) {
-  return (Math.round(rating * 10) / 10).toFixed(1);
-}
 
 /** Formats a "YYYY-MM" `month` with a Day.js `template`. */
 export function formatMonth(month, template = 'MMMM YYYY') {

@@ -1,5 +1,4 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
 
 import { useMarkReviewRead, useReview } from '../../api/reviews';
 import { CardSkeleton, QueryContent, Screen, StatusPill } from '../../components';
@@ -14,15 +13,8 @@ export function ReviewDetailScreen() {
   const { reviewId } = useRoute().params;
   const location = useCurrentLocation();
   const reviewQuery = useReview(location.id, reviewId);
-  const { mutate: markRead } = useMarkReviewRead(location.id);
   const review = reviewQuery.error?.isGone ? undefined : reviewQuery.data;
-  const loadedReviewId = review?.id;
-
-  useEffect(() => {
-    if (loadedReviewId) {
-      markRead(loadedReviewId);
-    }
-  }, [loadedReviewId, markRead]);
+  useMarkReviewRead(location.id, review?.id);
 
   return (
     <Screen

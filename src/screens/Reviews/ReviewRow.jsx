@@ -4,7 +4,7 @@ import { memo } from 'react';
 
 import { Card, GuestHeader, RelativeTime, StatusPill, Text } from '../../components';
 import { formatDay } from '../../utils/dates';
-import { formatRating } from '../../utils/text';
+import { formatRating, joinLabelParts } from '../../utils/text';
 import { ANONYMOUS_REVIEWER_NAME, RATING_ONLY_LABEL, REVIEW_STATES } from './reviewLabels';
 
 /** Takes a row's fields as primitive props, so that a refetch re-renders only the changed rows. */
@@ -19,17 +19,17 @@ export const ReviewRow = memo(function ReviewRow({
   timezone,
 }) {
   const navigation = useNavigation();
-  const labelParts = [
+  const spokenLabel = joinLabelParts(
     reviewerName ?? ANONYMOUS_REVIEWER_NAME,
     formatRating(stars),
     REVIEW_STATES[state].label,
     isUnread && 'Unread',
     formatDay(createdAt, timezone),
     snippet ?? RATING_ONLY_LABEL,
-  ];
+  );
   return (
     <Card
-      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      accessibilityLabel={spokenLabel}
       onPress={() => navigation.navigate('ReviewDetail', { reviewId: id })}
     >
       <GuestHeader

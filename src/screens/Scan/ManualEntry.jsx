@@ -18,7 +18,7 @@ const CODE_RULES = {
   },
 };
 
-/** The ways to a card that need no camera. `onSubmit` receives a normalized code. */
+/** Code entry and name search, which need no camera. `onSubmit` receives a normalized code. */
 export function ManualEntry({ onSubmit }) {
   const styles = useStyles();
   const navigation = useNavigation();

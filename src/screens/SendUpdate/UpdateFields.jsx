@@ -6,7 +6,7 @@ import inputRules from '../../api/inputRules.json';
 import { Card, FormField, IconTile, Notice, SectionLabel, Text } from '../../components';
 import { useCurrentLocation } from '../../session';
 import { formatDateTime } from '../../utils/dates';
-import { buildTextRules } from '../../utils/forms';
+import { buildNextFieldProps, buildTextRules } from '../../utils/forms';
 import { formatReach } from '../Loyalty/loyaltyLabels';
 import { useStyles } from './styles';
 
@@ -35,7 +35,8 @@ function Preview({ control }) {
 
 Preview.propTypes = { control: PropTypes.object.isRequired };
 
-export function UpdateFields({ control, card }) {
+export function UpdateFields({ form, card }) {
+  const { control } = form;
   const styles = useStyles();
   const { timezone } = useCurrentLocation();
   const lastUpdate = card?.lastUpdateAt
@@ -57,6 +58,7 @@ export function UpdateFields({ control, card }) {
         rules={TITLE_RULES}
         label="Title"
         characterLimit={LIMITS.title.maxLength}
+        {...buildNextFieldProps(form, 'body')}
       />
       <FormField
         control={control}
@@ -72,4 +74,4 @@ export function UpdateFields({ control, card }) {
   );
 }
 
-UpdateFields.propTypes = { control: PropTypes.object.isRequired, card: PropTypes.object };
+UpdateFields.propTypes = { form: PropTypes.object.isRequired, card: PropTypes.object };

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useCard, useCardUpdates, useSendCardUpdate } from '../../api/loyaltyCard';
 import {
   CardSkeleton,
-  Notice,
+  FormError,
   OnlineButton,
   PagedList,
   Screen,
@@ -35,7 +35,6 @@ export function SendUpdateScreen() {
   const updatesQuery = useCardUpdates(locationId);
   const sendUpdate = useSendCardUpdate(locationId);
   const form = useForm({ mode: 'onChange', defaultValues: { title: '', body: '' } });
-  const serverError = form.formState.errors.root?.server;
   useDiscardGuard(form.formState.isDirty);
 
   const submitForm = form.handleSubmit(async ({ title, body }) => {
@@ -69,7 +68,7 @@ export function SendUpdateScreen() {
       updatedAt={updatesQuery.dataUpdatedAt}
       footer={
         <>
-          {serverError && <Notice tone="error" message={serverError.message} />}
+          <FormError control={form.control} />
           <OnlineButton
             label="Send"
             icon="send"
@@ -88,7 +87,7 @@ export function SendUpdateScreen() {
         skeleton={<CardSkeleton />}
         header={
           <>
-            <UpdateFields control={form.control} card={card} />
+            <UpdateFields form={form} card={card} />
             <SectionLabel style={styles.sectionLabel}>Past updates</SectionLabel>
           </>
         }

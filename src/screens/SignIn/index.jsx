@@ -4,9 +4,14 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import inputRules from '../../api/inputRules.json';
-import { Button, FormField, Notice, Text } from '../../components';
+import { Button, FormError, FormField, Notice, Text } from '../../components';
 import { useExpiredEmail, useSignIn } from '../../session';
-import { buildEmailRules, EMAIL_INPUT_PROPS, setServerErrors } from '../../utils/forms';
+import {
+  buildEmailRules,
+  buildNextFieldProps,
+  EMAIL_INPUT_PROPS,
+  setServerErrors,
+} from '../../utils/forms';
 import { Hero } from './Hero';
 import { useStyles } from './styles';
 
@@ -21,7 +26,6 @@ export function SignInScreen() {
   const expiredEmail = useExpiredEmail();
   const form = useForm({ defaultValues: { email: expiredEmail ?? '', password: '' } });
   const { errors, isSubmitting } = form.formState;
-  const serverError = errors.root?.server;
 
   const submitForm = form.handleSubmit(({ email, password }) =>
     signIn({ email: email.trim(), password }).catch((error) => setServerErrors(form, error)),
@@ -39,7 +43,7 @@ export function SignInScreen() {
               </Text>
               <Text color="onSurfaceVariant">Sign in with your business account.</Text>
             </View>
-            {expiredEmail && !serverError && (
+            {expiredEmail && !errors.root?.server && (
               <Notice message="Your session has expired. Sign in again to pick up where you left off." />
             )}
             <FormField
@@ -48,10 +52,8 @@ export function SignInScreen() {
               rules={EMAIL_RULES}
               label="Email"
               {...EMAIL_INPUT_PROPS}
-              textContentType="username"
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('password')}
+              autoComplete="username"
+              {...buildNextFieldProps(form, 'password')}
             />
             <FormField
               control={form.control}
@@ -63,10 +65,10 @@ export function SignInScreen() {
               autoCapitalize="none"
               autoCorrect={false}
               autoComplete="current-password"
-              returnKeyType="go"
+              enterKeyHint="go"
               onSubmitEditing={submitForm}
             />
-            {serverError && <Notice tone="error" message={serverError.message} />}
+            <FormError control={form.control} />
             <View style={styles.actions}>
               <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
               <Button

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useWeeklySummary } from '../../api/weeklySummaries';
 import { BrandGradient, EmptyState, QueryContent, Screen, Text } from '../../components';
 import { useCurrentLocation } from '../../session';
+import { formatAverage } from '../../utils/text';
 import { FigureCard } from './FigureCard';
 import { useStyles } from './styles';
 
@@ -28,7 +29,7 @@ function buildFigures(summary) {
       icon: 'stats-chart-outline',
       value: summary.averageStars,
       previousValue: summary.previousAverageStars,
-      formatValue: (stars) => stars.toFixed(1),
+      formatValue: formatAverage,
       tabName: 'Reputation',
     },
     {

@@ -7,7 +7,7 @@ import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
-/** Stands where content is absent. `action` holds the props of its optional Button. */
+/** The placeholder for absent content. `action` holds the props of its optional Button. */
 export function EmptyState({ icon, tone, title, message, action }) {
   const styles = useStyles();
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { TONES } from '../../../theme';
+import { joinLabelParts } from '../../../utils/text';
 import { Icon } from '../../atoms/Icon/Icon';
 import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Text } from '../../atoms/Text/Text';
@@ -44,7 +45,7 @@ export function ListRow({
   return (
     <TouchableRipple
       role="button"
-      aria-label={[overline, title, subtitle].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(overline, title, subtitle)}
       onPress={onPress}
       {...touchableProps}
     >

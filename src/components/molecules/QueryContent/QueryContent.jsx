@@ -21,7 +21,7 @@ export function QueryContent({ query, skeleton = <CardSkeleton cardCount={2} />,
     return <EmptyState icon="eye-off-outline" {...gone} action={action} />;
   }
   if (query.data !== undefined) {
-    return children(query.data);
+    return children?.(query.data);
   }
   if (!isOnline) {
     return (
@@ -55,5 +55,5 @@ QueryContent.propTypes = {
   query: PropTypes.object.isRequired,
   skeleton: PropTypes.node,
   gone: PropTypes.shape({ title: PropTypes.string, message: PropTypes.string }),
-  children: PropTypes.func.isRequired,
+  children: PropTypes.func,
 };

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Icon } from '../../atoms/Icon/Icon';
@@ -7,7 +8,9 @@ import { ListCard } from '../ListCard/ListCard';
 import { ListRow } from '../ListRow/ListRow';
 import { useStyles } from './styles';
 
-export function RadioList({ label, options, value, onChange }) {
+/** One choice of `options`, bound to the react-hook-form field `name`. */
+export function RadioList({ control, name, label, options }) {
+  const { value, onChange } = useController({ control, name }).field;
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.field}>
@@ -40,6 +43,8 @@ export function RadioList({ label, options, value, onChange }) {
 }
 
 RadioList.propTypes = {
+  control: PropTypes.object.isRequired,
+  name: PropTypes.string.isRequired,
   label: PropTypes.string.isRequired,
   options: PropTypes.arrayOf(
     PropTypes.shape({
@@ -49,6 +54,4 @@ RadioList.propTypes = {
       icon: PropTypes.string,
     }),
   ).isRequired,
-  value: PropTypes.string.isRequired,
-  onChange: PropTypes.func.isRequired,
 };
