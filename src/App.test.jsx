@@ -1,10 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildMember,
   buildReview,
   createFakeServer,
   enterText,
+  NO_RESPONSE,
   press,
   renderApp,
   signIn,
@@ -72,6 +74,35 @@ describe('offline', () => {
   });
 });
 
+test('the app starts with the cached list before any response', async () => {
+  const app = await renderWithReview();
+
+  await app.restart({ services: { httpAdapter: () => NO_RESPONSE } });
+
+  expect(screen.getByText('Maya Keller')).toBeOnTheScreen();
+});
+
+describe('the socket', () => {
+  afterEach(() => focusManager.setFocused(undefined));
+
+  test('closes in the background', async () => {
+    const { services } = await renderWithReview();
+
+    await act(async () => focusManager.setFocused(false));
+
+    expect(services.createSocket().disconnect).toHaveBeenCalledTimes(1);
+  });
+
+  test('opens again in the foreground', async () => {
+    const { services } = await renderWithReview();
+    await act(async () => focusManager.setFocused(false));
+
+    await act(async () => focusManager.setFocused(true));
+
+    expect(services.createSocket().connect).toHaveBeenCalledTimes(2);
+  });
+});
+
 describe('session', () => {
   test('requests carry the token', async () => {
     const { server } = await renderWithReview();
@@ -111,4 +142,15 @@ test('the app recovers from a render error', async () => {
   await press('Try again');
 
   expect(await screen.findByText('Maya Keller')).toBeOnTheScreen();
+});
+
+test('recovering from a render error does not reopen the link that caused it', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const server = createFakeServer({ reviews: [buildReview({ topics: null })] });
+  await renderApp({ server, initialUrl: 'dinewick://locations/l1/reviews/r1' });
+  await screen.findByText('Something went wrong');
+
+  await press('Try again');
+
+  expect(await screen.findByRole('button', { name: /^Maya Keller/ })).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import {
   buildMember,
   buildReview,
   createFakeServer,
+  NO_RESPONSE,
   press,
   renderApp,
   RIVERSIDE,
@@ -60,6 +61,18 @@ test('switching location replaces the reviews', async () => {
 
   expect(await screen.findByText('Jonas Berg')).toBeOnTheScreen();
   expect(screen.queryByText('Maya Keller')).toBeNull();
+});
+
+test('switching location shows its cached list before any response', async () => {
+  const app = await renderTwoLocations();
+  await switchToUptown();
+  await screen.findByText('Jonas Berg');
+  await app.restart({ services: { httpAdapter: () => NO_RESPONSE } });
+  await press(/^Switch location/);
+
+  await press(/^Olivo Riverside/);
+
+  expect(screen.getByText('Maya Keller')).toBeOnTheScreen();
 });
 
 test('the app starts at the last-used location', async () => {

@@ -3,6 +3,9 @@ import MockAdapter from 'axios-mock-adapter';
 
 import { buildMember, buildPage, buildReviewRow } from './builders';
 
+/** The result of a request that is never answered. */
+export const NO_RESPONSE = new Promise(() => {});
+
 function matchesFilter(review, filter) {
   return filter === 'all' || (review.state === 'published') === (filter === 'published');
 }

@@ -1,4 +1,4 @@
 export { buildMember, buildPage, buildReview, buildReviewRow, RIVERSIDE, UPTOWN } from './builders';
 export { createFakeNotifications } from './fakeNotifications';
-export { createFakeServer, getRequestBodies } from './fakeServer';
+export { createFakeServer, getRequestBodies, NO_RESPONSE } from './fakeServer';
 export { enterText, press, renderApp, signIn } from './renderApp';

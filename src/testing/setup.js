@@ -1,3 +1,5 @@
+import { format } from 'node:util';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
@@ -26,11 +28,21 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Measured on the fake clock; long enough for a query's retry and for one poll.
 configure({ asyncUtilTimeout: 5_000 });
 
+let consoleMessages;
+
 beforeEach(async () => {
+  consoleMessages = [];
+  for (const method of ['warn', 'error']) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...values) => consoleMessages.push(format(...values)));
+  }
   jest.useFakeTimers({ now: new Date('2027-01-11T14:00:00Z') });
   await AsyncStorage.clear();
 });
 
 afterEach(() => {
   jest.restoreAllMocks();
+  // A test that expects a warning replaces the implementation of its console method.
+  expect(consoleMessages).toEqual([]);
 });

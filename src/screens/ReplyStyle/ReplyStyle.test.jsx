@@ -8,19 +8,10 @@ import {
   press,
   renderApp,
 } from '../../testing';
-
-const STYLE_URL = '/locations/l1/reply-style';
+import { createSettingsServer, STYLE_URL } from '../../testing/fakeSettings';
 
 async function openReplyStyle() {
-  const server = createFakeServer();
-  server.api.onGet(STYLE_URL).reply(200, { tone: 'warm', signOff: 'Sofia' });
-  server.api.onPut(STYLE_URL).reply(({ data }) => [200, JSON.parse(data)]);
-  server.api.onPost(`${STYLE_URL}/preview`).reply(({ data }) => {
-    const { tone, signOff } = JSON.parse(data);
-    const suggestion = `A ${tone} reply from ${signOff}`;
-    return [200, { reviewerName: 'Maya Keller', stars: 5, text: 'Superb.', suggestion }];
-  });
-  const app = await renderApp({ server });
+  const app = await renderApp({ server: createSettingsServer() });
   await press('Settings');
   await press(/^Reply style/);
   await screen.findByText('A warm reply from Sofia');

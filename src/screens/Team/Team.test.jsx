@@ -8,15 +8,10 @@ import {
   press,
   renderApp,
 } from '../../testing';
-
-const TEAM_URL = '/locations/l1/members';
-const SOFIA = { id: 'm1', email: 'sofia@example.com', displayName: 'Sofia Rossi', role: 'owner' };
-const MARCO = { id: 'm2', email: 'marco@example.com', displayName: 'Marco Silva', role: 'staff' };
+import { createSettingsServer, MARCO, SOFIA, TEAM_URL } from '../../testing/fakeSettings';
 
 async function openTeam() {
-  const server = createFakeServer();
-  server.team = [SOFIA, MARCO];
-  server.api.onGet(TEAM_URL).reply(() => [200, { items: server.team }]);
+  const server = createSettingsServer();
   await renderApp({ server });
   await press('Settings');
   await press(/^Team/);

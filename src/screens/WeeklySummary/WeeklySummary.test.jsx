@@ -1,26 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer, press, renderApp } from '../../testing';
-
-const SUMMARY = {
-  id: 's1',
-  locationId: 'l1',
-  weekStart: '2027-01-04',
-  weekEnd: '2027-01-10',
-  reviewCount: 12,
-  previousReviewCount: 9,
-  averageStars: 4,
-  previousAverageStars: 4.5,
-  openCaseCount: 2,
-  previousOpenCaseCount: 2,
-  stampCount: 1200,
-  previousStampCount: 86,
-};
+import { press, renderApp } from '../../testing';
+import { createSettingsServer, SUMMARY } from '../../testing/fakeSettings';
 
 async function openSummary(summary) {
-  const server = createFakeServer();
-  server.api.onGet('/locations/l1/weekly-summary').reply(200, { summary });
-  await renderApp({ server });
+  await renderApp({ server: createSettingsServer({ summary }) });
   await press('Settings');
   await press(/^Latest weekly summary/);
 }
