@@ -11,4 +11,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../src/assets/icon.png' },
 };
