@@ -54,7 +54,7 @@ test('an owner’s run through the app prints no warning or error', async ({ pag
   );
 
   await switchLocation(page, otherLocation.name);
-  await pressButtons(page, 'Settings', /^Last week/, 'Back', /^Reply style/, 'Back');
+  await pressButtons(page, 'Settings', /^Latest weekly summary/, 'Back', /^Reply style/, 'Back');
   await pressButtons(page, /^Team/, 'Invite a member', 'Back', 'Back', 'Sign out', 'Yes, sign out');
   await getText(page, 'Welcome back').waitFor();
 

@@ -75,7 +75,7 @@ const SCREEN_STATES = [
   ['Peers', 'list', openReputation, [/^Compare with/]],
   ['PeerEditor', 'form', openReputation, [/^Compare with/, /^Casa Lumina/]],
   ['Settings', 'toggles', openSettings, []],
-  ['WeeklySummary', 'figures', openSettings, [/^Last week/]],
+  ['WeeklySummary', 'figures', openSettings, [/^Latest weekly summary/]],
   ['ReplyStyle', 'form', openSettings, [/^Reply style/]],
   ['Team', 'member sheet', openSettings, [/^Team/, /^Marco Silva/]],
   ['InviteMember', 'form', openSettings, [/^Team/, 'Invite a member']],
