@@ -7,12 +7,13 @@ from dataclasses import replace
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
+    has_cue,
     load_cue,
     load_cue_group,
     locate_mention,
     normalise_text,
 )
-from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
+from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text, get_diet_slot
 from dinewick.analysis.suggestions.qualities import find_quality
 from dinewick.analysis.suggestions.subjects import (
     MENU_TOPICS,
@@ -27,8 +28,10 @@ _MAX_SUBJECT_COUNT = 2
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 _PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
 # Against five stars, a complaint of these kinds that names nothing is usually a misreading.
-_VAGUE_KEYS = ("food", "drinks", "atmosphere", "booking")
+_VAGUE_KEYS = ("food", "drinks", "service", "booking")
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
+_TIMING_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
+_BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING)
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
 # Topic analysis can file one problem, such as slow service, under any of these.
 _OPERATIONAL_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
@@ -36,48 +39,92 @@ _OPERATIONAL_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, 
 
 def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[Point]:
     """Return the main complaints of normalised English `text`, in reading order."""
-    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    certain = [mention for mention in criticisms if mention.is_certain]
-    if stars >= 4 and not _has_reservation(text, certain, stars):
+    if stars == 5 and not has_cue("contrast", text):
         return []
-
-    stated = [
-        (match.start(), _fill_slots(point, match))
-        for point, match in find_cue_points("en", "complaint", text)
+    criticisms = [
+        replace(mention, is_certain=True) if _is_confirmed(mention, stars) else mention
+        for mention in mentions
+        if mention.kind is MentionKind.IMPROVE
     ]
+    certain = [mention for mention in criticisms if mention.is_certain]
+    stated = _find_stated_complaints(text, mentions, stars)
     located = stated + _select_menu_complaints(text, criticisms, stated)
     for mention in certain:
         if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
             located.append((locate_mention(text, mention), _create_topic_point(mention)))
+    if not located and stars <= 2:
+        # The rating confirms that something went wrong, and the first inferred topic says where.
+        located = [(0, _create_topic_point(mention)) for mention in criticisms[:1]]
 
     points = [
         point
         for index, point in sorted(located, key=lambda item: item[0])
         if stars <= 3 or _holds_despite_rating(point, get_sentence(text, index), certain, stars)
     ]
+    if len(points) > 1 or stars >= 4:
+        points = [point for point in points if point.key != "ordinary"]
     # Matters of taste are the first to go when there are too many.
     return sorted(points, key=lambda point: point.is_preference)[:_MAX_COMPLAINT_COUNT]
 
 
-def _has_reservation(text: str, criticisms: Sequence[Mention], stars: int) -> bool:
-    """Return whether `text`, from a review of four or five stars, can hold a complaint."""
-    if load_cue("en", "contrast").search(text):
-        return True
-    return stars == 4 and any(normalise_text(mention.quotation) in text for mention in criticisms)
+def _is_confirmed(mention: Mention, stars: int) -> bool:
+    """Return whether the wording of an inferred criticism is itself critical: "a bit heavy"."""
+    return (
+        not mention.is_certain
+        and stars <= 4
+        and mention.subject is not None
+        and has_cue("criticism", normalise_text(mention.quotation))
+    )
+
+
+def _find_stated_complaints(
+    text: str, mentions: Sequence[Mention], stars: int
+) -> list[tuple[int, Point]]:
+    """Return the complaints that cues find, each with its index in `text`."""
+    stated = [
+        (match.start(), _fill_slots(point, match))
+        for point, match in find_cue_points("en", "complaint", text)
+    ]
+    praise_quotations = [
+        normalise_text(mention.quotation)
+        for mention in mentions
+        if mention.kind is MentionKind.PRAISE and mention.is_certain
+    ]
+    for point, match in find_cue_points("en", "complaint", text, "possible"):
+        is_critical = stars <= 2 or has_cue("criticism", get_sentence(text, match.start()))
+        is_praised = any(match[0] in quotation for quotation in praise_quotations)
+        is_repeated = any(_is_same_complaint(point, other) for _, other in stated)
+        if is_critical and not is_praised and not is_repeated:
+            stated.append((match.start(), point))
+    return stated
+
+
+def _is_same_complaint(possible: Point, stated: Point) -> bool:
+    if possible.key == Topic.WAIT_TIME:
+        return stated.topic in _TIMING_TOPICS
+    return stated.key == possible.key or stated.topic == possible.key
 
 
 def _holds_despite_rating(
     point: Point, sentence: str, criticisms: Sequence[Mention], stars: int
 ) -> bool:
     """Return whether the sentence of `point` confirms it against four or five stars."""
-    if point.topic in _COST_TOPICS and load_cue("en", "accepted_cost").search(sentence):
+    if has_cue("hearsay", sentence):
         return False
-    if stars == 5 and point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects)):
+    if point.topic in _COST_TOPICS and has_cue("accepted_cost", sentence):
         return False
     # "The tasting menu took three hours" states a duration, but no complaint.
     if point.key == "stated_wait" and "wait" not in sentence:
-        return stars == 4 and any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
-    return _has_reservation(sentence, criticisms, stars)
+        return stars == 4 and (
+            has_cue("contrast", sentence)
+            or any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
+        )
+    if stars == 4:
+        return True
+    if point.is_preference:
+        return has_cue("explicit_reservation", sentence)
+    is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
+    return not is_vague and has_cue("contrast", sentence)
 
 
 def _select_menu_complaints(
@@ -140,8 +187,10 @@ def _is_covered(text: str, mention: Mention, located: Sequence[tuple[int, Point]
     topics = {point.topic for _, point in located}
     if mention.topic in topics or _contains_cue(text, mention, located):
         return True
-    is_about_timing = mention.topic in (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
-    return is_about_timing and any(point.key in _DELAY_KEYS for _, point in located)
+    # An implicit mention of a broad topic adds nothing to a complaint whose nature is stated.
+    if mention.topic in _BROAD_TOPICS and not mention.subject and located:
+        return True
+    return mention.topic in _TIMING_TOPICS and any(point.key in _DELAY_KEYS for _, point in located)
 
 
 def _contains_cue(text: str, mention: Mention, located: Sequence[tuple[int, Point]]) -> bool:
@@ -151,7 +200,7 @@ def _contains_cue(text: str, mention: Mention, located: Sequence[tuple[int, Poin
     return any(
         start <= index < start + len(mention.quotation)
         and point.key != point.topic
-        and (point.topic in _OPERATIONAL_TOPICS or mention.topic not in _OPERATIONAL_TOPICS)
+        and (point.topic is not Topic.FOOD or mention.topic is not Topic.WAIT_TIME)
         and mention.topic is not Topic.VALUE_FOR_MONEY
         for index, point in located
     )
@@ -170,6 +219,8 @@ def _create_topic_point(mention: Mention) -> Point:
 def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     if point.key in ("stated_wait", "stated_late_delivery"):
         return replace(point, slots={"duration": _format_duration(get_captured_text(match))})
+    if point.key == "dietary_choice":
+        return replace(point, slots=get_diet_slot(match))
     if point.key == "unclean_item":
         matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
         items = dict.fromkeys(f"the {get_captured_text(other)}" for other in matches)

@@ -21,6 +21,7 @@ _PLANS = load_file("plans.toml")
 _VARIANT_COUNT = 6
 _DRAFTS_PER_PLAN = 25
 _CHEERFUL_SITUATIONS = (Situation.POSITIVE, Situation.POSITIVE_RATING)
+_GRATEFUL_SITUATIONS = (*_CHEERFUL_SITUATIONS, Situation.RESERVED, Situation.MINOR)
 _MAX_EXCLAMATION_COUNTS = {Tone.FORMAL: 0, Tone.WARM: 1, Tone.PLAYFUL: 2}
 _FINAL_EXCLAMATION = re.compile(r"\s?!$")
 # A short sentence without inner punctuation or a final proper noun can take the name at its end.
@@ -89,8 +90,8 @@ def _get_steps(outline: Outline, language: str, plan_index: int) -> list[str]:
 
 
 def _limit_exclamations(sentences: Sequence[str], tone: Tone, outline: Outline) -> list[str]:
-    """Keep the first exclamation marks of a cheerful reply, and none of any other."""
-    allowance = _MAX_EXCLAMATION_COUNTS[tone] if outline.situation in _CHEERFUL_SITUATIONS else 0
+    """Keep the first exclamation marks of a reply to a good review, and none of any other."""
+    allowance = _MAX_EXCLAMATION_COUNTS[tone] if outline.situation in _GRATEFUL_SITUATIONS else 0
     limited = []
     for sentence in sentences:
         allowance -= sentence.endswith("!")

@@ -21,13 +21,13 @@ _NEGATION_RADIUS = 40
 class Cue:
     pattern: re.Pattern[str]
     exception: re.Pattern[str] | None
-    negation: re.Pattern[str]
+    negation: re.Pattern[str] | None
 
     def find_matches(self, text: str) -> Iterator[re.Match[str]]:
         """Yield the matches in normalised `text` that are neither negated nor excepted."""
         for match in self.pattern.finditer(text):
             start = match.start()
-            if self.negation.search(text, max(0, start - _NEGATION_RADIUS), start):
+            if self.negation and self.negation.search(text, max(0, start - _NEGATION_RADIUS), start):
                 continue
             if not (self.exception and self.exception.search(get_sentence(text, start))):
                 yield match
@@ -53,6 +53,11 @@ def get_sentence(text: str, index: int) -> str:
     return before + after
 
 
+def has_cue(name: str, text: str) -> bool:
+    """Return whether the English cue `name` holds in normalised `text`."""
+    return load_cue("en", name).search(text) is not None
+
+
 @cache
 def load_cue_tables(language: str) -> Mapping[str, Any]:
     return load_directory(f"cues/{language}")
@@ -64,13 +69,13 @@ def load_cue(language: str, name: str) -> Cue:
 
 
 @cache
-def load_cue_group(language: str, group: str) -> Mapping[str, Cue]:
-    """Return the cues of the tables `[group.*]`, in file order."""
+def load_cue_group(language: str, group: str, field: str = "match") -> Mapping[str, Cue]:
+    """Return the cues in `field` ("match" or "possible") of the tables `[group.*]`, in file order."""
     tables = load_cue_tables(language).get(group, {})
-    return {name: _compile_cue(language, table) for name, table in tables.items()}
+    return {name: _compile_cue(language, table, field) for name, table in tables.items() if field in table}
 
 
-def _compile_cue(language: str, table: Mapping[str, Any]) -> Cue:
+def _compile_cue(language: str, table: Mapping[str, Any], field: str = "match") -> Cue:
     tables = load_cue_tables(language)
 
     def compile_alternatives(alternatives: list[str]) -> re.Pattern[str]:
@@ -78,7 +83,7 @@ def _compile_cue(language: str, table: Mapping[str, Any]) -> Cue:
         return re.compile(rf"\b(?=\w|')(?:{source.replace(' ... ', _GAP)})\b")
 
     return Cue(
-        pattern=compile_alternatives(table["match"]),
+        pattern=compile_alternatives(table[field]),
         exception=compile_alternatives(table["unless"]) if "unless" in table else None,
-        negation=re.compile(tables["negation"]),
+        negation=re.compile(tables["negation"]) if field == "match" else None,
     )

@@ -12,9 +12,10 @@ def load_file(relative_path: str) -> dict[str, Any]:
 
 
 def load_directory(relative_path: str) -> dict[str, Any]:
-    """Merge the files of a directory. Each top-level key belongs to one file."""
+    """Merge the files of a directory. A top-level table can span several files."""
     tables: dict[str, Any] = {}
     for name in sorted(entry.name for entry in (_DATA_DIRECTORY / relative_path).iterdir()):
         if name.endswith(".toml"):
-            tables |= load_file(f"{relative_path}/{name}")
+            for key, value in load_file(f"{relative_path}/{name}").items():
+                tables[key] = tables[key] | value if key in tables else value
     return tables

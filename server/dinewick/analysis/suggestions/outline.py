@@ -7,7 +7,7 @@ from enum import StrEnum
 from dinewick.analysis.language import SUPPORTED_LANGUAGES
 from dinewick.analysis.mentions import MentionKind, Topic
 from dinewick.analysis.suggestions.complaints import select_complaints
-from dinewick.analysis.suggestions.cues import load_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
 from dinewick.analysis.suggestions.incidents import find_incident
 from dinewick.analysis.suggestions.names import get_greeting_names
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
@@ -18,6 +18,7 @@ from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
 _MAX_BRIEF_WORD_COUNT = 12
 _MIN_EXPLAINED_WORD_COUNT = 7
+_WAIT_KEYS = ("stated_wait", "slow_service", "wait_time")
 
 
 class Situation(StrEnum):
@@ -32,6 +33,8 @@ class Situation(StrEnum):
     NEUTRAL = "neutral"
     DISAPPOINTED = "disappointed"
     UNCLEAR = "unclear"
+    MISDIRECTED = "misdirected"
+    BEREAVEMENT = "bereavement"
     INCIDENT = "incident"
 
 
@@ -65,17 +68,22 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
 
     mentions = apply_retractions(english_text, analysis.mentions)
     complaints = select_complaints(english_text, mentions, review.stars)
+    if review.stars >= 4 and load_cue_group("en", "praise")["resolution"].search(english_text):
+        complaints = [point for point in complaints if point.is_preference]
     praise = select_praise(english_text, mentions, complaints, review.stars)
     if language != "en":
-        if not praise and not complaints:
-            praise, complaints = _find_native_points(language, texts[language], review.stars)
+        native_praise, native_complaints = _find_native_points(language, texts[language], review.stars)
+        praise, complaints = praise or native_praise, complaints or native_complaints
         return _outline_short_reply(review.stars, praise, complaints, tags)
 
     situation = _classify_situation(review.stars, analysis, english_text, praise, complaints, tags)
+    slots = _get_staff_slot(review, analysis, complaints)
+    if slots and len(praise) > 1:
+        # The sentence that names the staff member answers the praise of the service.
+        praise = [point for point in praise if point.key not in ("service", "friendly_service")]
     if not praise and situation in _DEFAULT_PRAISE:
         praise = [_DEFAULT_PRAISE[situation]]
-    tags += _get_point_tags(review.stars, praise, complaints)
-    slots = _get_staff_slot(review, analysis, complaints)
+    tags = _get_point_tags(review.stars, praise, complaints) + tags
     return Outline(situation, tags, praise, complaints, slots)
 
 
@@ -103,14 +111,15 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
         if cue.search(text)
     ]
     word_count = len((review.translated_text or review.text or "").split())
+    is_delighted = review.stars == 5 or (review.stars == 4 and "enthusiastic" in tags)
     conditions = {
         "rating_only": not review.has_words,
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
         "explained": word_count >= _MIN_EXPLAINED_WORD_COUNT,
-        "below_five_stars": review.stars < 5,
+        "delighted": is_delighted,
+        "measured": not is_delighted,
         "high_rating": review.stars >= 4,
         "low_rating": review.stars <= 2,
-        "lukewarm": review.stars <= 3,
     }
     return tags + [tag for tag, holds in conditions.items() if holds]
 
@@ -121,10 +130,13 @@ def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Po
         "without_praise": not praise and bool(complaints),
         "preference": stars >= 4 and has_only_preferences,
         "only_preferences": has_only_preferences,
+        "only_wait": len(complaints) == 1 and complaints[0].key in _WAIT_KEYS,
+        "ends_with_preference": all(point.is_preference for point in complaints[2:]),
         "kitchen": {point.topic for point in praise} == {Topic.FOOD},
         "kitchen_complaint": {point.topic for point in complaints} == {Topic.FOOD},
     }
-    return [tag for tag, holds in conditions.items() if holds]
+    lead_tags = [f"about_{point.key}" for point in complaints[:1]]
+    return lead_tags + [tag for tag, holds in conditions.items() if holds]
 
 
 def _classify_situation(
@@ -136,23 +148,29 @@ def _classify_situation(
     tags: Sequence[str],
 ) -> Situation:
     kinds = {mention.kind for mention in analysis.mentions}
+    if "misdirected" in tags or ("not_visited" in tags and not complaints):
+        return Situation.MISDIRECTED
     if stars == 3:
         return Situation.MIXED if complaints else Situation.NEUTRAL
     if stars <= 2:
         if complaints:
             return Situation.NEGATIVE
-        is_glowing = kinds == {MentionKind.PRAISE} and not any(
-            load_cue("en", name).search(text) for name in ("sarcasm", "contrast", "hostility")
+        is_glowing = (
+            MentionKind.IMPROVE not in kinds
+            and (kinds == {MentionKind.PRAISE} or ("brief" in tags and has_cue("delight", text)))
+            and not any(has_cue(name, text) for name in ("sarcasm", "contrast", "hostility"))
         )
         return Situation.UNCLEAR if is_glowing else Situation.DISAPPOINTED
-    if MentionKind.PRAISE not in kinds and load_cue("en", "hostility").search(text):
+    if MentionKind.PRAISE not in kinds and has_cue("hostility", text):
         return Situation.UNCLEAR
     if complaints:
         return Situation.MINOR
+    if "bereavement" in tags:
+        return Situation.BEREAVEMENT
     if "rating_only" in tags:
         return Situation.POSITIVE_RATING
     has_reservation = stars == 4 and (
-        MentionKind.IMPROVE in kinds or load_cue("en", "reservation").search(text)
+        MentionKind.IMPROVE in kinds or has_cue("reservation", text)
     )
     return Situation.RESERVED if has_reservation else Situation.POSITIVE
 

@@ -13,7 +13,7 @@ class Point:
     """One piece of praise or one complaint."""
 
     key: str
-    """The name of its phrases in `praise_points.toml` or `complaint_points.toml`."""
+    """The name of its phrases in `praise_points.toml` or `complaint_points_*.toml`."""
     topic: Topic | None = None
     subjects: tuple[str, ...] = ()
     """Noun phrases with their article, which fill the slot {subject} as a list."""
@@ -25,11 +25,13 @@ class Point:
 GENERAL_POINT = Point("general")
 
 
-def find_cue_points(language: str, kind: str, text: str) -> Iterator[tuple[Point, re.Match[str]]]:
+def find_cue_points(
+    language: str, kind: str, text: str, field: str = "match"
+) -> Iterator[tuple[Point, re.Match[str]]]:
     """Yield the first match of each cue group of `kind` ("praise" or "complaint") in `text`."""
     tables = load_cue_tables(language)[kind]
     matched_groups = set()
-    for key, cue in load_cue_group(language, kind).items():
+    for key, cue in load_cue_group(language, kind, field).items():
         table = tables[key]
         group = table.get("group", key)
         if group not in matched_groups and (match := cue.search(text)):
@@ -41,3 +43,7 @@ def find_cue_points(language: str, kind: str, text: str) -> Iterator[tuple[Point
 def get_captured_text(match: re.Match[str]) -> str:
     """Return the text of the named group that took part in `match`."""
     return next(text for text in match.groupdict().values() if text)
+
+
+def get_diet_slot(match: re.Match[str]) -> dict[str, str]:
+    return {"diet": get_captured_text(match).replace(" ", "-").replace("veggie", "vegetarian")}

@@ -1,16 +1,17 @@
 """Selection of the praise that a reply can safely answer."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
-    load_cue,
+    has_cue,
     locate_mention,
     normalise_text,
 )
-from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text
+from dinewick.analysis.suggestions.points import Point, find_cue_points, get_diet_slot
 from dinewick.analysis.suggestions.subjects import (
     MENU_TOPICS,
     describe_subject,
@@ -19,7 +20,7 @@ from dinewick.analysis.suggestions.subjects import (
     merge_subjects,
 )
 
-_MAX_PRAISE_COUNT = 4
+_MAX_PRAISE_COUNT = 3
 _MAX_SUBJECT_COUNTS = {Topic.FOOD: 3, Topic.DRINKS: 2}
 
 
@@ -30,13 +31,13 @@ def select_praise(
     if not _is_praise_credible(text, stars):
         return []
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    # Five stars without any criticism confirm the praise that topic analysis only inferred.
-    is_unreserved = stars == 5 and not criticisms and not complaints
+    # A high rating without any criticism confirms the dishes that topic analysis only inferred.
+    is_unreserved = stars >= 4 and not criticisms and not complaints
     mentions_by_topic: dict[Topic, list[Mention]] = {}
     for mention in mentions:
         if (
             mention.kind is MentionKind.PRAISE
-            and (mention.is_certain or (is_unreserved and mention.topic in MENU_TOPICS))
+            and (mention.is_certain or (is_unreserved and _is_chosen_dish(text, mention, stars)))
             and not _is_doubtful(text, mention, stars)
             and not _is_contradicted(text, mention, criticisms, complaints)
         ):
@@ -50,26 +51,55 @@ def select_praise(
         for mention in mentions_by_topic.get(Topic.SERVICE, ())
     ):
         mentions_by_topic.pop(Topic.SERVICE, None)
-    points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()] + stated
-    points.sort(key=lambda point: point.key not in MENU_TOPICS or _is_generic(point))
-    return points[:_MAX_PRAISE_COUNT]
+    points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()]
+    if any(point.topic is Topic.ATMOSPHERE for point in stated):
+        points = [point for point in points if point.subjects != ("the atmosphere",)]
+    return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]
+
+
+def _merge_menu_points(points: Sequence[Point]) -> list[Point]:
+    """Join food and drinks into one point: "the ravioli and the negroni"."""
+    menu = sorted((point for point in points if point.topic in MENU_TOPICS), key=_get_rank)
+    if len(menu) < 2:
+        return list(points)
+    first, second = menu
+    subjects = (*first.subjects[:2], *second.subjects)[: _MAX_SUBJECT_COUNTS[Topic.FOOD]]
+    others = [point for point in points if point.topic not in MENU_TOPICS]
+    return [Point(Topic.FOOD.value, Topic.FOOD, subjects), *others]
+
+
+def _get_rank(point: Point) -> int:
+    """Order the menu first, then what is particular to this review, then the common topics."""
+    if point.key in MENU_TOPICS:
+        return 1 if _is_generic(point) else 0
+    return 3 if point.key in (point.topic, "friendly_service") else 2
+
+
+def _is_chosen_dish(text: str, mention: Mention, stars: int) -> bool:
+    """Return whether an inferred `mention` names something that the guest had and liked."""
+    sentence = get_sentence(text, locate_mention(text, mention))
+    return (
+        mention.topic in MENU_TOPICS
+        and not has_cue("incidental_dish", sentence)
+        and (stars == 5 or not has_cue("criticism", sentence))
+    )
 
 
 def _is_praise_credible(text: str, stars: int) -> bool:
     """Return False where praise is likely to be sarcasm or a misreading."""
     if stars >= 4:
         return True
-    if stars == 1 or load_cue("en", "sarcasm").search(text):
+    if stars == 1 or has_cue("sarcasm", text):
         return False
-    return stars == 3 or load_cue("en", "contrast").search(text) is not None
+    return stars == 3 or has_cue("contrast", text)
 
 
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
-    if load_cue("en", "faint_praise").search(quotation):
+    if has_cue("faint_praise", quotation):
         return True
     sentence = get_sentence(text, locate_mention(text, mention))
-    return stars < 5 and load_cue("en", "doubtful_praise").search(sentence) is not None
+    return stars < 5 and has_cue("doubtful_praise", sentence)
 
 
 def _is_contradicted(
@@ -94,14 +124,19 @@ def _is_contradicted(
 
 
 def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]:
-    criticised_topics = {point.topic for point in complaints}
+    criticised_topics = {point.topic for point in complaints if not point.is_preference}
+    criticised_keys = {point.key for point in complaints}
     return [
-        replace(point, slots={"diet": get_captured_text(match).replace(" ", "-")})
-        if point.key == "dietary_options"
-        else point
+        _fill_slots(point, match)
         for point, match in find_cue_points("en", "praise", text)
-        if point.topic not in criticised_topics
+        if point.topic not in criticised_topics and point.key not in criticised_keys
     ]
+
+
+def _fill_slots(point: Point, match: re.Match[str]) -> Point:
+    if point.key == "dietary_options":
+        return replace(point, slots=get_diet_slot(match))
+    return replace(point, slots=match.groupdict())
 
 
 def _create_point(topic: Topic, mentions: Sequence[Mention]) -> Point:

@@ -21,14 +21,15 @@ class _PointSlot:
 
 
 _POINT_SLOTS = {
-    "praise": _PointSlot("praise_point", "clause", 2),
-    "other_praise": _PointSlot("praise_point", "clause", 2),
+    "praise": _PointSlot("praise_point", "clause", 1),
+    "remark": _PointSlot("praise_point", "remark", 1),
     "praise_nouns": _PointSlot("praise_point", "noun", 3),
     "complaints": _PointSlot("complaint_point", "clause", 2),
     "other_complaints": _PointSlot("complaint_point", "clause", 2),
     "complaint_nouns": _PointSlot("complaint_point", "noun", 6),
     "complaint_topics": _PointSlot("complaint_point", "noun", 6, tags=("neutral",)),
     "standard": _PointSlot("complaint_point", "standard", 1),
+    "concession": _PointSlot("complaint_point", "concession", 1),
 }
 _AVOIDED_TAG_PENALTY = 10
 # A business name that ends a sentence can bring its own punctuation: "Pizza Co."
@@ -82,10 +83,7 @@ class Writer:
 
     def _write_points(self, slot: _PointSlot) -> str:
         unanswered = self._unanswered[slot.kind]
-        # A list of dishes is long enough for one sentence of praise.
-        is_list = slot is _POINT_SLOTS["praise"] and len(unanswered[0].subjects) > 1
-        count = 1 if is_list else slot.max_count
-        points, unanswered[:] = unanswered[:count], unanswered[count:]
+        points, unanswered[:] = unanswered[: slot.max_count], unanswered[slot.max_count :]
         if slot.form == "noun":
             return self._phrasebook.join_items(self._write_nouns(slot, points))
         first, *others = (self._write_point(slot, point) for point in points)
