@@ -25,6 +25,7 @@ from dinewick.analysis.suggestions.subjects import (
 
 _MAX_COMPLAINT_COUNT = 6
 _MAX_SUBJECT_COUNT = 2
+_DESCRIPTION = re.compile(r" (?:was|were|tasted|smelled|smelt|looked) (?!ok|fine|good|nice|halal)")
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 _PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
 # Against five stars, a complaint of these kinds that names nothing is usually a misreading.
@@ -44,7 +45,8 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     criticisms = [
         replace(mention, is_certain=True) if _is_confirmed(mention, stars) else mention
         for mention in mentions
-        if mention.kind is MentionKind.IMPROVE
+        # A remark about the menu itself says nothing against the cooking.
+        if mention.kind is MentionKind.IMPROVE and describe_subject(mention) != "the menu"
     ]
     certain = [mention for mention in criticisms if mention.is_certain]
     stated = _find_stated_complaints(text, mentions, stars)
@@ -68,13 +70,13 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
 
 
 def _is_confirmed(mention: Mention, stars: int) -> bool:
-    """Return whether the wording of an inferred criticism is itself critical: "a bit heavy"."""
-    return (
-        not mention.is_certain
-        and stars <= 4
-        and mention.subject is not None
-        and has_cue("criticism", normalise_text(mention.quotation))
-    )
+    """Return whether the wording of an inferred criticism confirms it."""
+    if mention.is_certain or not mention.subject or stars == 5:
+        return False
+    quotation = normalise_text(mention.quotation)
+    following_text = quotation.partition(normalise_text(mention.subject))[2]
+    is_described = mention.topic in MENU_TOPICS and _DESCRIPTION.match(following_text) is not None
+    return has_cue("softener", quotation) or (stars <= 2 and is_described)
 
 
 def _find_stated_complaints(
@@ -91,9 +93,13 @@ def _find_stated_complaints(
         if mention.kind is MentionKind.PRAISE and mention.is_certain
     ]
     for point, match in find_cue_points("en", "complaint", text, "possible"):
-        is_critical = stars <= 2 or has_cue("criticism", get_sentence(text, match.start()))
+        sentence = get_sentence(text, match.start())
+        is_critical = stars <= 2 or has_cue("criticism", sentence)
         is_praised = any(match[0] in quotation for quotation in praise_quotations)
-        is_repeated = any(_is_same_complaint(point, other) for _, other in stated)
+        is_repeated = any(
+            _is_same_complaint(point, other) or get_sentence(text, index) == sentence
+            for index, other in stated
+        )
         if is_critical and not is_praised and not is_repeated:
             stated.append((match.start(), point))
     return stated
@@ -120,7 +126,8 @@ def _holds_despite_rating(
             or any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
         )
     if stars == 4:
-        return True
+        is_vague_preference = point.key == Topic.ATMOSPHERE and all(map(is_generic_subject, point.subjects))
+        return not is_vague_preference
     if point.is_preference:
         return has_cue("explicit_reservation", sentence)
     is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))

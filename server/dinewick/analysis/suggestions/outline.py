@@ -73,7 +73,8 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
     praise = select_praise(english_text, mentions, complaints, review.stars)
     if language != "en":
         native_praise, native_complaints = _find_native_points(language, texts[language], review.stars)
-        praise, complaints = praise or native_praise, complaints or native_complaints
+        praise = sorted(praise + native_praise, key=lambda point: point.topic is not Topic.FOOD)
+        complaints = complaints or native_complaints
         return _outline_short_reply(review.stars, praise, complaints, tags)
 
     situation = _classify_situation(review.stars, analysis, english_text, praise, complaints, tags)
@@ -131,11 +132,11 @@ def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Po
         "preference": stars >= 4 and has_only_preferences,
         "only_preferences": has_only_preferences,
         "only_wait": len(complaints) == 1 and complaints[0].key in _WAIT_KEYS,
-        "ends_with_preference": all(point.is_preference for point in complaints[2:]),
-        "kitchen": {point.topic for point in praise} == {Topic.FOOD},
+        "ends_with_preference": len(complaints) > 2 and complaints[2].is_preference,
+        "kitchen": [point.key for point in praise] == [Topic.FOOD],
         "kitchen_complaint": {point.topic for point in complaints} == {Topic.FOOD},
     }
-    lead_tags = [f"about_{point.key}" for point in complaints[:1]]
+    lead_tags = [f"about_{complaints[0].key}"] if 0 < len(complaints) <= 2 else []
     return lead_tags + [tag for tag, holds in conditions.items() if holds]
 
 
@@ -172,7 +173,8 @@ def _classify_situation(
     has_reservation = stars == 4 and (
         MentionKind.IMPROVE in kinds or has_cue("reservation", text)
     )
-    return Situation.RESERVED if has_reservation else Situation.POSITIVE
+    is_resolved = any(point.key == "resolution" for point in praise)
+    return Situation.RESERVED if has_reservation and not is_resolved else Situation.POSITIVE
 
 
 def _get_staff_slot(

@@ -21,6 +21,7 @@ from dinewick.analysis.suggestions.subjects import (
 )
 
 _MAX_PRAISE_COUNT = 3
+_NAMED_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE)
 _MAX_SUBJECT_COUNTS = {Topic.FOOD: 3, Topic.DRINKS: 2}
 
 
@@ -31,13 +32,13 @@ def select_praise(
     if not _is_praise_credible(text, stars):
         return []
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    # A high rating without any criticism confirms the dishes that topic analysis only inferred.
+    # A high rating without any criticism confirms the praise that topic analysis only inferred.
     is_unreserved = stars >= 4 and not criticisms and not complaints
     mentions_by_topic: dict[Topic, list[Mention]] = {}
     for mention in mentions:
         if (
             mention.kind is MentionKind.PRAISE
-            and (mention.is_certain or (is_unreserved and _is_chosen_dish(text, mention, stars)))
+            and (mention.is_certain or (is_unreserved and _is_enjoyed(text, mention, stars)))
             and not _is_doubtful(text, mention, stars)
             and not _is_contradicted(text, mention, criticisms, complaints)
         ):
@@ -63,7 +64,9 @@ def _merge_menu_points(points: Sequence[Point]) -> list[Point]:
     if len(menu) < 2:
         return list(points)
     first, second = menu
-    subjects = (*first.subjects[:2], *second.subjects)[: _MAX_SUBJECT_COUNTS[Topic.FOOD]]
+    # "The wings and the drinks" says no more than "the wings".
+    added = () if _is_generic(second) and not _is_generic(first) else second.subjects
+    subjects = (*first.subjects[: 2 if added else 3], *added)[: _MAX_SUBJECT_COUNTS[Topic.FOOD]]
     others = [point for point in points if point.topic not in MENU_TOPICS]
     return [Point(Topic.FOOD.value, Topic.FOOD, subjects), *others]
 
@@ -72,14 +75,15 @@ def _get_rank(point: Point) -> int:
     """Order the menu first, then what is particular to this review, then the common topics."""
     if point.key in MENU_TOPICS:
         return 1 if _is_generic(point) else 0
-    return 3 if point.key in (point.topic, "friendly_service") else 2
+    return 3 if point.key in (point.topic, "friendly_service", "discovery") else 2
 
 
-def _is_chosen_dish(text: str, mention: Mention, stars: int) -> bool:
+def _is_enjoyed(text: str, mention: Mention, stars: int) -> bool:
     """Return whether an inferred `mention` names something that the guest had and liked."""
     sentence = get_sentence(text, locate_mention(text, mention))
     return (
-        mention.topic in MENU_TOPICS
+        (mention.topic in MENU_TOPICS or (stars == 5 and mention.topic in _NAMED_TOPICS))
+        and mention.subject is not None
         and not has_cue("incidental_dish", sentence)
         and (stars == 5 or not has_cue("criticism", sentence))
     )

@@ -1,5 +1,6 @@
 """The stated faults of a dish or drink: cold, dry, too salty."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -13,12 +14,17 @@ from dinewick.analysis.suggestions.cues import (
 from dinewick.analysis.suggestions.subjects import MENU_TOPICS
 
 _RETRACTION_RADIUS = 60
+_SUBJECT_BOUNDARY = re.compile(r"[,;] (?!it |they |which )| (?:and|n|but) the ")
 
 
 def find_quality(mention: Mention) -> str | None:
     """Return the fault that the quotation states closest to the mention's subject."""
-    quotation = normalise_text(mention.quotation)
     subject = normalise_text(mention.subject or "")
+    quotation = normalise_text(mention.quotation)
+    if subject:
+        # In "big calzone, cold beer", the fault belongs to the next subject.
+        parts = _SUBJECT_BOUNDARY.split(quotation)
+        quotation = next((part for part in parts if subject in part), quotation)
     start = max(0, quotation.find(subject))
     distances = {
         quality: max(start - match.end(), match.start() - start - len(subject))

@@ -15,6 +15,7 @@ GENERIC_SUBJECTS = {
 
 _LISTS = load_file("subjects.toml")
 _GENERIC_WORDS = frozenset(f"{_LISTS['generic_food']} {_LISTS['generic_drinks']}".split())
+_FRAGMENTS = frozenset(_LISTS["fragments"].split())
 _DROPPED_MODIFIERS = frozenset(_LISTS["dropped_modifiers"].split())
 _SPELLINGS = {word: word.title() for word in _LISTS["proper_words"].split()} | {
     word: word.upper() for word in _LISTS["acronyms"].split()
@@ -65,6 +66,8 @@ def _name_menu_item(words: list[str]) -> str | None:
     start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)
     words = words[start:]
     if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
+        return None
+    if " ".join(words) in _FRAGMENTS:
         return None
     if words[-1] in _GENERIC_WORDS and " ".join(words) not in _LISTS["named_phrases"]:
         return None
