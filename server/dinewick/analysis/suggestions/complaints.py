@@ -16,6 +16,7 @@ from dinewick.analysis.suggestions.cues import (
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_captured_text, get_diet_slot
 from dinewick.analysis.suggestions.qualities import find_quality
 from dinewick.analysis.suggestions.subjects import (
+    GENERIC_SUBJECTS,
     MENU_TOPICS,
     describe_subject,
     is_generic_subject,
@@ -45,8 +46,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     criticisms = [
         replace(mention, is_certain=True) if _is_confirmed(mention, stars) else mention
         for mention in mentions
-        # A remark about the menu itself says nothing against the cooking.
-        if mention.kind is MentionKind.IMPROVE and describe_subject(mention) != "the menu"
+        if mention.kind is MentionKind.IMPROVE and not _is_too_vague(mention)
     ]
     certain = [mention for mention in criticisms if mention.is_certain]
     stated = _find_stated_complaints(text, mentions, stars)
@@ -54,9 +54,8 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     for mention in certain:
         if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
             located.append((locate_mention(text, mention), _create_topic_point(mention)))
-    if not located and stars <= 2:
-        # The rating confirms that something went wrong, and the first inferred topic says where.
-        located = [(0, _create_topic_point(mention)) for mention in criticisms[:1]]
+    if not located and stars <= 2 and not is_glowing(text):
+        return _infer_complaints(text, criticisms)[:1]
 
     points = [
         point
@@ -69,12 +68,33 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     return sorted(points, key=lambda point: point.is_preference)[:_MAX_COMPLAINT_COUNT]
 
 
+def is_glowing(text: str) -> bool:
+    """Return whether normalised `text` is plainly happy, whatever its rating."""
+    return has_cue("delight", text) and not any(
+        has_cue(name, text) for name in ("sarcasm", "contrast", "criticism", "hostility")
+    )
+
+
+def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
+    """Return the likely subjects of a low rating whose text states no complaint."""
+    inferred = [_create_topic_point(mention) for mention in criticisms]
+    return inferred + [point for point, _ in find_cue_points("en", "fallback", text)]
+
+
+def _is_too_vague(mention: Mention) -> bool:
+    subject = describe_subject(mention)
+    if subject == GENERIC_SUBJECTS[Topic.ATMOSPHERE]:
+        return not has_cue("atmosphere_word", normalise_text(mention.quotation))
+    # A remark about the menu itself says nothing against the cooking.
+    return subject == "the menu"
+
+
 def _is_confirmed(mention: Mention, stars: int) -> bool:
     """Return whether the wording of an inferred criticism confirms it."""
     if mention.is_certain or not mention.subject or stars == 5:
         return False
     quotation = normalise_text(mention.quotation)
-    following_text = quotation.partition(normalise_text(mention.subject))[2]
+    following_text = quotation.rpartition(normalise_text(mention.subject))[2]
     is_described = mention.topic in MENU_TOPICS and _DESCRIPTION.match(following_text) is not None
     return has_cue("softener", quotation) or (stars <= 2 and is_described)
 
@@ -126,8 +146,7 @@ def _holds_despite_rating(
             or any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
         )
     if stars == 4:
-        is_vague_preference = point.key == Topic.ATMOSPHERE and all(map(is_generic_subject, point.subjects))
-        return not is_vague_preference
+        return True
     if point.is_preference:
         return has_cue("explicit_reservation", sentence)
     is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))

@@ -6,7 +6,7 @@ from enum import StrEnum
 
 from dinewick.analysis.language import SUPPORTED_LANGUAGES
 from dinewick.analysis.mentions import MentionKind, Topic
-from dinewick.analysis.suggestions.complaints import select_complaints
+from dinewick.analysis.suggestions.complaints import is_glowing, select_complaints
 from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
 from dinewick.analysis.suggestions.incidents import find_incident
 from dinewick.analysis.suggestions.names import get_greeting_names
@@ -156,12 +156,7 @@ def _classify_situation(
     if stars <= 2:
         if complaints:
             return Situation.NEGATIVE
-        is_glowing = (
-            MentionKind.IMPROVE not in kinds
-            and (kinds == {MentionKind.PRAISE} or ("brief" in tags and has_cue("delight", text)))
-            and not any(has_cue(name, text) for name in ("sarcasm", "contrast", "hostility"))
-        )
-        return Situation.UNCLEAR if is_glowing else Situation.DISAPPOINTED
+        return Situation.UNCLEAR if is_glowing(text) else Situation.DISAPPOINTED
     if MentionKind.PRAISE not in kinds and has_cue("hostility", text):
         return Situation.UNCLEAR
     if complaints:

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.cues import load_cue_group, load_cue_tables
+from dinewick.analysis.suggestions.subjects import GENERIC_SUBJECTS, MENU_TOPICS
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,7 +29,7 @@ GENERAL_POINT = Point("general")
 def find_cue_points(
     language: str, kind: str, text: str, field: str = "match"
 ) -> Iterator[tuple[Point, re.Match[str]]]:
-    """Yield the first match of each cue group of `kind` ("praise" or "complaint") in `text`."""
+    """Yield the first match of each cue group of the tables `[kind.*]` in `text`."""
     tables = load_cue_tables(language)[kind]
     matched_groups = set()
     for key, cue in load_cue_group(language, kind, field).items():
@@ -37,7 +38,8 @@ def find_cue_points(
         if group not in matched_groups and (match := cue.search(text)):
             matched_groups.add(group)
             topic = Topic(table.get("topic", key))
-            yield Point(key, topic, is_preference=table.get("is_preference", False)), match
+            subjects = (GENERIC_SUBJECTS[topic],) if key in MENU_TOPICS else ()
+            yield Point(key, topic, subjects, is_preference=table.get("is_preference", False)), match
 
 
 def get_captured_text(match: re.Match[str]) -> str:

@@ -8,6 +8,7 @@ from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
     has_cue,
+    load_cue,
     locate_mention,
     normalise_text,
 )
@@ -44,6 +45,9 @@ def select_praise(
         ):
             mentions_by_topic.setdefault(mention.topic, []).append(mention)
 
+    if stars >= 4 and (dish := _find_unlisted_dish(text, mentions)):
+        mentions_by_topic.setdefault(Topic.FOOD, []).append(dish)
+
     stated = _select_stated_praise(text, complaints) if stars >= 4 else []
     # "Quick service" and "friendly staff" are answered by their more specific points.
     speed_quotations = {mention.quotation for mention in mentions_by_topic.get(Topic.WAIT_TIME, ())}
@@ -56,6 +60,14 @@ def select_praise(
     if any(point.topic is Topic.ATMOSPHERE for point in stated):
         points = [point for point in points if point.subjects != ("the atmosphere",)]
     return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]
+
+
+def _find_unlisted_dish(text: str, mentions: Sequence[Mention]) -> Mention | None:
+    """Return the praise of a dish that no mention names: "the tahdig was perfectly crisp"."""
+    match = load_cue("en", "unlisted_dish").search(text)
+    if not match or any(is_same_subject(match["dish"], other.subject or "") for other in mentions):
+        return None
+    return Mention(Topic.FOOD, MentionKind.PRAISE, match["dish"], match[0], is_certain=True)
 
 
 def _merge_menu_points(points: Sequence[Point]) -> list[Point]:
