@@ -28,6 +28,7 @@ _MARKER_WORDS = {
         increíble nada terrible horrible""",
     "fr": """le les et très tres est pas avec nous trop bonne bons bien délicieux délicieuse
         accueil repas parfait mauvais déçu déçue cher sympa merci recommande génial nul était
+        rapide cadre serveur serveuse plats vraiment
         excellent excellente service horrible""",
     "it": """molto tutto ottimo ottima ottimi buono buona buonissimo buonissima cibo servizio
         personale pessimo consigliato fantastici fantastico eccellente grazie""",

@@ -23,6 +23,7 @@ from dinewick.analysis.suggestions.subjects import (
     is_same_subject,
     merge_subjects,
 )
+from dinewick.analysis.topics.extraction import extract_topics
 
 _MAX_COMPLAINT_COUNT = 6
 _MAX_SUBJECT_COUNT = 2
@@ -45,7 +46,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
         return []
     criticisms = [
         replace(mention, is_certain=True) if _is_confirmed(mention, stars) else mention
-        for mention in mentions
+        for mention in (*mentions, *_find_unrated_dishes(text, mentions, stars))
         if mention.kind is MentionKind.IMPROVE and not _is_too_vague(mention)
     ]
     certain = [mention for mention in criticisms if mention.is_certain]
@@ -77,8 +78,26 @@ def is_glowing(text: str) -> bool:
 
 def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
     """Return the likely subjects of a low rating whose text states no complaint."""
-    inferred = [_create_topic_point(mention) for mention in criticisms]
-    return inferred + [point for point, _ in find_cue_points("en", "fallback", text)]
+    subjects = [describe_subject(mention) for mention in criticisms[:1]]
+    if match := load_cue("en", "troubled_feature").search(text):
+        subjects.insert(0, f"the {match['feature']}")
+    return [
+        *(Point("trouble", subjects=(subject,)) for subject in subjects if subject and not is_generic_subject(subject)),
+        *map(_create_topic_point, criticisms),
+        *(point for point, _ in find_cue_points("en", "fallback", text)),
+    ]
+
+
+def _find_unrated_dishes(text: str, mentions: Sequence[Mention], stars: int) -> list[Mention]:
+    """Return the dishes that three stars leave without a mention, as inferred criticisms."""
+    if stars != 3:
+        return []
+    rated_subjects = {normalise_text(mention.subject or "") for mention in mentions}
+    return [
+        replace(mention, is_certain=False)
+        for mention in extract_topics(text, 1)
+        if mention.topic in MENU_TOPICS and mention.subject not in rated_subjects
+    ]
 
 
 def _is_too_vague(mention: Mention) -> bool:
@@ -202,7 +221,7 @@ def _add_described_complaint(described: list[tuple[int, Point]], index: int, new
     subject = new.subjects[0]
     for position, (old_index, old) in enumerate(described):
         if old.slots == new.slots:
-            described[position] = (old_index, replace(old, subjects=(old.subjects[0], subject)))
+            described[position] = (old_index, replace(old, subjects=(*old.subjects, subject)[: _MAX_SUBJECT_COUNT + 1]))
             return
     if len(described) < _MAX_SUBJECT_COUNT:
         described.append((index, new))
@@ -247,6 +266,8 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
         return replace(point, slots={"duration": _format_duration(get_captured_text(match))})
     if point.key == "dietary_choice":
         return replace(point, slots=get_diet_slot(match))
+    if point.key == "feature":
+        return replace(point, subjects=(f"the {match['feature']}",))
     if point.key == "unclean_item":
         matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
         items = dict.fromkeys(f"the {get_captured_text(other)}" for other in matches)

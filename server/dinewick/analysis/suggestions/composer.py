@@ -79,7 +79,7 @@ def _address_guest(
 
 def _select_tone(tone: Tone, outline: Outline, stars: int) -> Tone:
     """Replace the playful tone by the warm one wherever the guest is not plainly happy."""
-    is_happy = stars >= 4 and outline.situation in _CHEERFUL_SITUATIONS
+    is_happy = stars >= 4 and outline.situation in _CHEERFUL_SITUATIONS and "hardship" not in outline.tags
     return Tone.WARM if tone is Tone.PLAYFUL and not is_happy else tone
 
 

@@ -197,7 +197,7 @@ def _outline_short_reply(
     stars: int, praise: Sequence[Point], complaints: Sequence[Point], tags: Sequence[str]
 ) -> Outline:
     """Return an outline with the main praised topic and the main criticised topic only."""
-    main_complaint = [Point(str(point.topic), point.topic) for point in complaints[:1]]
+    main_complaint = [Point(str(point.topic), point.topic) for point in complaints[:1] if point.topic]
     main_praise = [
         Point(str(point.topic), point.topic)
         for point in praise

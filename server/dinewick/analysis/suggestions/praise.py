@@ -141,18 +141,17 @@ def _is_contradicted(
 
 def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]:
     criticised_topics = {point.topic for point in complaints if not point.is_preference}
-    criticised_keys = {point.key for point in complaints}
     return [
         _fill_slots(point, match)
         for point, match in find_cue_points("en", "praise", text)
-        if point.topic not in criticised_topics and point.key not in criticised_keys
+        if point.topic not in criticised_topics and all(point.key != other.key for other in complaints)
     ]
 
 
 def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     if point.key == "dietary_options":
         return replace(point, slots=get_diet_slot(match))
-    return replace(point, slots=match.groupdict())
+    return replace(point, slots={"event": match["event"].replace("'", "’")}) if point.key == "entertainment" else point
 
 
 def _create_point(topic: Topic, mentions: Sequence[Mention]) -> Point:
