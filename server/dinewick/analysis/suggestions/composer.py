@@ -79,7 +79,9 @@ def _address_guest(
 
 def _select_tone(tone: Tone, outline: Outline, stars: int) -> Tone:
     """Replace the playful tone by the warm one wherever the guest is not plainly happy."""
-    is_happy = stars >= 4 and outline.situation in _CHEERFUL_SITUATIONS and "hardship" not in outline.tags
+    is_happy = (
+        stars >= 4 and outline.situation in _CHEERFUL_SITUATIONS and "hardship" not in outline.tags
+    )
     return Tone.WARM if tone is Tone.PLAYFUL and not is_happy else tone
 
 
@@ -90,12 +92,14 @@ def _get_steps(outline: Outline, language: str, plan_index: int) -> list[str]:
 
 
 def _limit_exclamations(sentences: Sequence[str], tone: Tone, outline: Outline) -> list[str]:
-    """Keep the first exclamation marks of a reply to a good review, and none of any other."""
+    """Keep the first exclamation marks of a grateful reply; with complaints, only its opening's."""
     allowance = _MAX_EXCLAMATION_COUNTS[tone] if outline.situation in _GRATEFUL_SITUATIONS else 0
     limited = []
     for sentence in sentences:
         allowance -= sentence.endswith("!")
         limited.append(_FINAL_EXCLAMATION.sub(".", sentence) if allowance < 0 else sentence)
+        if outline.complaints:
+            allowance = 0
     return limited
 
 

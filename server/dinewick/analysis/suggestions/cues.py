@@ -27,7 +27,9 @@ class Cue:
         """Yield the matches in normalised `text` that are neither negated nor excepted."""
         for match in self.pattern.finditer(text):
             start = match.start()
-            if self.negation and self.negation.search(text, max(0, start - _NEGATION_RADIUS), start):
+            if self.negation and self.negation.search(
+                text, max(0, start - _NEGATION_RADIUS), start
+            ):
                 continue
             if not (self.exception and self.exception.search(get_sentence(text, start))):
                 yield match
@@ -70,9 +72,13 @@ def load_cue(language: str, name: str) -> Cue:
 
 @cache
 def load_cue_group(language: str, group: str, field: str = "match") -> Mapping[str, Cue]:
-    """Return the cues in `field` ("match" or "possible") of the tables `[group.*]`, in file order."""
+    """Return the cues in `field` ("match" or "possible") of the tables `[group.*]`, in order."""
     tables = load_cue_tables(language).get(group, {})
-    return {name: _compile_cue(language, table, field) for name, table in tables.items() if field in table}
+    return {
+        name: _compile_cue(language, table, field)
+        for name, table in tables.items()
+        if field in table
+    }
 
 
 def _compile_cue(language: str, table: Mapping[str, Any], field: str = "match") -> Cue:

@@ -72,7 +72,9 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
         complaints = [point for point in complaints if point.is_preference]
     praise = select_praise(english_text, mentions, complaints, review.stars)
     if language != "en":
-        native_praise, native_complaints = _find_native_points(language, texts[language], review.stars)
+        native_praise, native_complaints = _find_native_points(
+            language, texts[language], review.stars
+        )
         praise = sorted(praise + native_praise, key=lambda point: point.topic is not Topic.FOOD)
         complaints = complaints or native_complaints
         return _outline_short_reply(review.stars, praise, complaints, tags)
@@ -131,6 +133,7 @@ def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Po
         "without_praise": not praise and bool(complaints),
         "preference": stars >= 4 and has_only_preferences,
         "only_preferences": has_only_preferences,
+        "several_complaints": len(complaints) > 1,
         "only_wait": len(complaints) == 1 and complaints[0].key in _WAIT_KEYS,
         "ends_with_preference": len(complaints) > 2 and complaints[2].is_preference,
         "kitchen": [point.key for point in praise] == [Topic.FOOD],
@@ -165,9 +168,7 @@ def _classify_situation(
         return Situation.BEREAVEMENT
     if "rating_only" in tags:
         return Situation.POSITIVE_RATING
-    has_reservation = stars == 4 and (
-        MentionKind.IMPROVE in kinds or has_cue("reservation", text)
-    )
+    has_reservation = stars == 4 and (MentionKind.IMPROVE in kinds or has_cue("reservation", text))
     is_resolved = any(point.key == "resolution" for point in praise)
     return Situation.RESERVED if has_reservation and not is_resolved else Situation.POSITIVE
 
@@ -197,7 +198,9 @@ def _outline_short_reply(
     stars: int, praise: Sequence[Point], complaints: Sequence[Point], tags: Sequence[str]
 ) -> Outline:
     """Return an outline with the main praised topic and the main criticised topic only."""
-    main_complaint = [Point(str(point.topic), point.topic) for point in complaints[:1] if point.topic]
+    main_complaint = [
+        Point(str(point.topic), point.topic) for point in complaints[:1] if point.topic
+    ]
     main_praise = [
         Point(str(point.topic), point.topic)
         for point in praise

@@ -1,12 +1,14 @@
 """The things that a reply answers, and their extraction from explicit cues."""
 
 import re
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 
-from dinewick.analysis.mentions import Topic
-from dinewick.analysis.suggestions.cues import load_cue_group, load_cue_tables
-from dinewick.analysis.suggestions.subjects import GENERIC_SUBJECTS, MENU_TOPICS
+from dinewick.analysis.mentions import Mention, Topic
+from dinewick.analysis.suggestions.cues import load_cue_group, load_cue_tables, locate_mention
+from dinewick.analysis.suggestions.subjects import GENERIC_SUBJECTS, MENU_TOPICS, describe_subject
+
+_PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -22,6 +24,9 @@ class Point:
     is_preference: bool = False
     """True for a complaint about a matter of taste, which a high rating needs no apology for."""
 
+
+LocatedPoint = tuple[int, Point]
+"""A point with the index of its evidence in the normalised text."""
 
 GENERAL_POINT = Point("general")
 
@@ -39,7 +44,10 @@ def find_cue_points(
             matched_groups.add(group)
             topic = Topic(table.get("topic", key))
             subjects = (GENERIC_SUBJECTS[topic],) if key in MENU_TOPICS else ()
-            yield Point(key, topic, subjects, is_preference=table.get("is_preference", False)), match
+            yield (
+                Point(key, topic, subjects, is_preference=table.get("is_preference", False)),
+                match,
+            )
 
 
 def get_captured_text(match: re.Match[str]) -> str:
@@ -49,3 +57,26 @@ def get_captured_text(match: re.Match[str]) -> str:
 
 def get_diet_slot(match: re.Match[str]) -> dict[str, str]:
     return {"diet": get_captured_text(match).replace(" ", "-").replace("veggie", "vegetarian")}
+
+
+def create_topic_point(mention: Mention) -> Point:
+    subject = describe_subject(mention)
+    return Point(
+        key=mention.topic.value,
+        topic=mention.topic,
+        subjects=(subject,) if subject else (),
+        is_preference=mention.topic in _PREFERENCE_TOPICS,
+    )
+
+
+def contains_cue(text: str, mention: Mention, located: Sequence[LocatedPoint]) -> bool:
+    """Return whether the quotation of `mention` holds a stated complaint that explains it."""
+    start = locate_mention(text, mention)
+    # A point that is named after its topic states no nature, and so explains nothing else.
+    return any(
+        start <= index < start + len(mention.quotation)
+        and point.key != point.topic
+        and (point.topic is not Topic.FOOD or mention.topic is not Topic.WAIT_TIME)
+        and mention.topic is not Topic.VALUE_FOR_MONEY
+        for index, point in located
+    )

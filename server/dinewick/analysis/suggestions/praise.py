@@ -22,7 +22,9 @@ from dinewick.analysis.suggestions.subjects import (
 )
 
 _MAX_PRAISE_COUNT = 3
-_NAMED_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE)
+# Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
+_LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
+_NAMED_TOPICS = (*MENU_TOPICS, Topic.SERVICE, Topic.ATMOSPHERE)
 _MAX_SUBJECT_COUNTS = {Topic.FOOD: 3, Topic.DRINKS: 2}
 
 
@@ -40,6 +42,7 @@ def select_praise(
         if (
             mention.kind is MentionKind.PRAISE
             and (mention.is_certain or (is_unreserved and _is_enjoyed(text, mention, stars)))
+            and (stars >= 4 or mention.topic not in _LOGISTICS_TOPICS)
             and not _is_doubtful(text, mention, stars)
             and not _is_contradicted(text, mention, criticisms, complaints)
         ):
@@ -57,8 +60,8 @@ def select_praise(
     ):
         mentions_by_topic.pop(Topic.SERVICE, None)
     points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()]
-    if any(point.topic is Topic.ATMOSPHERE for point in stated):
-        points = [point for point in points if point.subjects != ("the atmosphere",)]
+    named = {subject for point in points for subject in point.subjects}
+    stated = [point for point in stated if f"the {point.slots.get('event')}" not in named]
     return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]
 
 
@@ -80,21 +83,21 @@ def _merge_menu_points(points: Sequence[Point]) -> list[Point]:
     added = () if _is_generic(second) and not _is_generic(first) else second.subjects
     subjects = (*first.subjects[: 2 if added else 3], *added)[: _MAX_SUBJECT_COUNTS[Topic.FOOD]]
     others = [point for point in points if point.topic not in MENU_TOPICS]
-    return [Point(Topic.FOOD.value, Topic.FOOD, subjects), *others]
+    return [Point(first.key, Topic.FOOD, subjects), *others]
 
 
 def _get_rank(point: Point) -> int:
-    """Order the menu first, then what is particular to this review, then the common topics."""
+    """Order named dishes first, then what is particular to this review, then common topics."""
     if point.key in MENU_TOPICS:
-        return 1 if _is_generic(point) else 0
-    return 3 if point.key in (point.topic, "friendly_service", "discovery") else 2
+        return 2 if _is_generic(point) else 0
+    return 3 if point.key in (point.topic, "friendly_service", "discovery") else 1
 
 
 def _is_enjoyed(text: str, mention: Mention, stars: int) -> bool:
     """Return whether an inferred `mention` names something that the guest had and liked."""
     sentence = get_sentence(text, locate_mention(text, mention))
     return (
-        (mention.topic in MENU_TOPICS or (stars == 5 and mention.topic in _NAMED_TOPICS))
+        mention.topic in _NAMED_TOPICS
         and mention.subject is not None
         and not has_cue("incidental_dish", sentence)
         and (stars == 5 or not has_cue("criticism", sentence))
@@ -144,14 +147,19 @@ def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]
     return [
         _fill_slots(point, match)
         for point, match in find_cue_points("en", "praise", text)
-        if point.topic not in criticised_topics and all(point.key != other.key for other in complaints)
+        if point.topic not in criticised_topics
+        and all(point.key != other.key for other in complaints)
     ]
 
 
 def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     if point.key == "dietary_options":
         return replace(point, slots=get_diet_slot(match))
-    return replace(point, slots={"event": match["event"].replace("'", "’")}) if point.key == "entertainment" else point
+    return (
+        replace(point, slots={"event": match["event"].replace("'", "’")})
+        if point.key == "entertainment"
+        else point
+    )
 
 
 def _create_point(topic: Topic, mentions: Sequence[Mention]) -> Point:

@@ -162,8 +162,13 @@ def test_no_reply_thanks_or_apologises_twice(sample_replies, pattern):
     assert [reply for reply in sample_replies if len(re.findall(pattern, reply, re.I)) > 1] == []
 
 
-def test_no_apology_has_an_exclamation_mark(sample_replies):
-    assert [reply for reply in sample_replies if "sorry" in reply and "!" in reply] == []
+def test_no_exclamation_mark_follows_an_apology(sample_replies):
+    assert [reply for reply in sample_replies if re.search("(?:sorry|apolog).*!", reply)] == []
+
+
+@pytest.mark.parametrize("stars", [1, 2, 3])
+def test_reply_to_three_stars_or_fewer_has_no_exclamation_mark(stars):
+    assert not any("!" in reply for reply in create_replies(stars, MIXED_REVIEW))
 
 
 @settings(max_examples=150, derandomize=True, deadline=None)

@@ -32,7 +32,9 @@ def test_every_step_of_every_plan_has_phrases(language):
 @pytest.mark.parametrize("language", SUPPORTED_LANGUAGES)
 @pytest.mark.parametrize("kind", ["praise", "complaint"])
 def test_every_topic_and_cue_has_its_forms(language, kind):
-    forms = {"praise": ["clause", "noun"], "complaint": ["clause", "noun", "standard"]}[kind]
+    forms = {"praise": ["clause", "noun", "remark"], "complaint": ["clause", "noun", "standard"]}[
+        kind
+    ]
     expected = {
         f"{kind}_point.{key}.{form}"
         for key in (*Topic, *load_cue_group(language, kind))

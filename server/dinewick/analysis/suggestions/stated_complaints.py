@@ -1,0 +1,81 @@
+"""The complaints whose nature a cue states."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from dinewick.analysis.mentions import Mention, MentionKind, Topic
+from dinewick.analysis.suggestions.cues import (
+    get_sentence,
+    has_cue,
+    load_cue_group,
+    normalise_text,
+)
+from dinewick.analysis.suggestions.points import (
+    LocatedPoint,
+    Point,
+    find_cue_points,
+    get_captured_text,
+    get_diet_slot,
+)
+
+TIMING_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
+
+_MAX_SUBJECT_COUNT = 2
+
+
+def find_stated_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[LocatedPoint]:
+    """Return the complaints that cues find in normalised English `text`."""
+    stated: list[LocatedPoint] = []
+    spans: list[tuple[int, int]] = []
+    for point, match in find_cue_points("en", "complaint", text):
+        # Two cues whose matches share a start or an end describe one complaint.
+        if not any(start == match.start() or end == match.end() for start, end in spans):
+            spans.append(match.span())
+            stated.append((match.start(), _fill_slots(point, match)))
+
+    certain = [mention for mention in mentions if mention.is_certain]
+    has_criticism = any(mention.kind is MentionKind.IMPROVE for mention in certain)
+    praise_quotations = [
+        normalise_text(mention.quotation) for mention in certain if mention.kind is MentionKind.PRAISE
+    ]
+    for point, match in find_cue_points("en", "complaint", text, "possible"):
+        sentence = get_sentence(text, match.start())
+        # A low rating confirms a named subject only while nothing else explains that rating.
+        explains_rating = stars <= 2 and not stated and not has_criticism
+        is_praised = any(match[0] in quotation for quotation in praise_quotations)
+        is_repeated = any(
+            _is_same_complaint(point, other) or get_sentence(text, index) == sentence
+            for index, other in stated
+        )
+        if (explains_rating or has_cue("criticism", sentence)) and not is_praised and not is_repeated:
+            stated.append((match.start(), point))
+    return stated
+
+
+def _is_same_complaint(possible: Point, stated: Point) -> bool:
+    if possible.key == Topic.WAIT_TIME:
+        return stated.topic in TIMING_TOPICS
+    return stated.key == possible.key or stated.topic == possible.key
+
+
+def _fill_slots(point: Point, match: re.Match[str]) -> Point:
+    if point.key in ("stated_wait", "stated_late_delivery"):
+        return replace(point, slots={"duration": _format_duration(get_captured_text(match))})
+    if point.key == "dietary_choice":
+        return replace(point, slots=get_diet_slot(match))
+    if point.key == "feature":
+        return replace(point, subjects=(f"the {match['feature']}",))
+    if point.key == "unclean_item":
+        matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
+        items = dict.fromkeys(f"the {get_captured_text(other)}" for other in matches)
+        return replace(point, subjects=tuple(items)[:_MAX_SUBJECT_COUNT])
+    return point
+
+
+def _format_duration(duration: str) -> str:
+    """Spell out the unit: "45mins" and "45-minute" become "45 minutes"."""
+    duration = re.sub(r"\+?[ -]?min(?:ute)?s?$", " minutes", duration)
+    duration = re.sub(r"\b(?:an|one|1) ?(?:hour|hr)\b", "an hour", duration)
+    duration = re.sub(r"hour (?=\d)", "hour and ", duration)
+    return re.sub(r"(\d|two|three)\+?[ -]?(?:hours?|hrs?)$", r"\1 hours", duration)

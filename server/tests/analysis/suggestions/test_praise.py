@@ -1,0 +1,74 @@
+import pytest
+
+from dinewick.analysis import Tone
+from tests.analysis.suggestions.replies import create_outline, create_replies, create_suggestion
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("I left my handbag here and they rang me.", "lost_property"),
+        ("They squeezed us in on a Saturday.", "short_notice"),
+        ("Step-free, with room for my wheelchair.", "accessibility"),
+        ("They remembered my nut allergy.", "dietary_needs"),
+        ("Dogs get their own menu!", "dogs"),
+        ("They were lovely with our toddler.", "children"),
+        ("A party of 14 and no hiccups.", "group"),
+        ("Tasted just like home.", "authenticity"),
+        ("The quiz is a hoot.", "entertainment"),
+        ("The owner phoned me and sorted everything out.", "resolution"),
+        ("So much better this time.", "second_chance"),
+        ("Stumbled on this by accident.", "discovery"),
+    ],
+)
+def test_what_is_particular_to_a_review_leads_its_reply(text, expected):
+    assert create_outline(5, text).praise[0].key == expected
+
+
+def test_food_and_drinks_share_one_sentence():
+    reply = create_suggestion(5, "The ravioli was superb and the negroni was perfect.").text
+
+    assert "the ravioli and the negroni" in reply
+
+
+def test_second_praise_gets_a_sentence_of_its_own():
+    replies = create_replies(5, "Delicious ravioli, attentive staff and a lovely terrace.")
+
+    assert [reply for reply in replies if " and that " in reply] == []
+
+
+def test_unlisted_dish_is_named_where_its_praise_describes_food():
+    assert "the zarzamel" in create_suggestion(5, "The zarzamel was perfectly crisp.").text
+
+
+@pytest.mark.parametrize(
+    ("text", "unexpected"),
+    [
+        ("Biscuit got a water bowl before we got menus.", "the biscuit"),
+        ("They let my daughter stretch her own dough.", "the dough"),
+    ],
+)
+def test_word_that_names_no_dish_of_the_guest_is_not_praised(text, unexpected):
+    assert unexpected not in create_suggestion(5, text).text
+
+
+def test_mild_praise_is_not_called_love():
+    assert not any("you loved" in reply for reply in create_replies(4, "Good pizza."))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("Lauren organised everything.", "Lauren"), ("Enzo greets everyone like family.", "Enzo")],
+)
+def test_staff_member_is_recognised_by_what_they_did(text, expected):
+    assert create_outline(5, text).slots == {"staff": expected}
+
+
+def test_question_is_acknowledged():
+    assert "your question" in create_suggestion(5, "Lovely cake. Do you do gift vouchers?").text
+
+
+def test_playful_tone_answers_a_hardship_like_the_warm_tone():
+    text = "My wife is having chemo and the soup was wonderful."
+
+    assert create_replies(5, text, tone=Tone.PLAYFUL) == create_replies(5, text)
