@@ -32,6 +32,7 @@ from dinewick.analysis.suggestions.subjects import (
 )
 
 _MAX_COMPLAINT_COUNT = 6
+_PRONOUN = re.compile(r"\b(?:it|they)\b")
 _DESCRIPTION = re.compile(r" (?:was|were|tasted|smelled|smelt|looked) (?!ok|fine|good|nice)")
 # Against five stars, a complaint of these kinds that names nothing is usually a misreading.
 _VAGUE_KEYS = ("food", "drinks", "service", "booking")
@@ -49,11 +50,11 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     criticisms = [
         replace(mention, is_certain=True) if _is_confirmed(mention, stars) else mention
         for mention in (*mentions, *find_unrated_dishes(text, mentions, stars))
-        if mention.kind is MentionKind.IMPROVE and not _is_too_vague(mention)
+        if mention.kind is MentionKind.IMPROVE and not _is_too_vague(mention, stars)
     ]
     certain = [mention for mention in criticisms if mention.is_certain]
     stated = find_stated_complaints(text, mentions, stars)
-    located = stated + select_menu_complaints(text, criticisms, stated)
+    located = stated + select_menu_complaints(text, criticisms, stated, stars)
     for mention in certain:
         if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
             located.append((locate_mention(text, mention), create_topic_point(mention)))
@@ -89,15 +90,27 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
             for subject in subjects
             if subject and not is_generic_subject(subject)
         ),
-        *(create_topic_point(mention) for mention in criticisms if mention.topic not in MENU_TOPICS or not mention.subject),
+        *(
+            create_topic_point(mention)
+            for mention in criticisms
+            if mention.topic not in MENU_TOPICS or not mention.subject
+        ),
         *(point for point, _ in find_cue_points("en", "fallback", text)),
     ]
 
 
-def _is_too_vague(mention: Mention) -> bool:
+def _is_too_vague(mention: Mention, stars: int) -> bool:
     subject = describe_subject(mention)
+    quotation = normalise_text(mention.quotation)
     if subject == GENERIC_SUBJECTS[Topic.ATMOSPHERE]:
-        return not has_cue("atmosphere_word", normalise_text(mention.quotation))
+        return not has_cue("atmosphere_word", quotation)
+    # In "big calzone, cold Peroni", the subject was carried over from another clause.
+    if stars >= 4 and normalise_text(mention.subject or "") not in quotation:
+        return not has_cue("contrast", quotation) and not _PRONOUN.search(quotation)
+    # In "excellent starter, dull main", the word before the subject shows that it was praised.
+    preceding_words = quotation.partition(normalise_text(mention.subject or quotation))[0].split()
+    if stars >= 3 and preceding_words and has_cue("delight", preceding_words[-1]):
+        return not has_cue("contrast", quotation)
     # A remark about the menu itself says nothing against the cooking.
     return subject == "the menu"
 
@@ -110,6 +123,9 @@ def _is_confirmed(mention: Mention, stars: int) -> bool:
     following_text = quotation.rpartition(normalise_text(mention.subject))[2]
     is_described = mention.topic in MENU_TOPICS and _DESCRIPTION.match(following_text) is not None
     is_faulted = mention.topic is Topic.SERVICE and has_cue("criticism", quotation)
+    # The reply only takes note of these, which does no harm if the inference is wrong.
+    if stars == 4 and mention.topic is Topic.ATMOSPHERE:
+        return True
     return has_cue("softener", quotation) or (stars <= 2 and (is_described or is_faulted))
 
 

@@ -6,6 +6,7 @@ from dataclasses import replace
 from dinewick.analysis.mentions import Mention, Topic
 from dinewick.analysis.suggestions.cues import (
     load_cue,
+    load_cue_group,
     locate_mention,
     normalise_text,
 )
@@ -27,11 +28,12 @@ from dinewick.analysis.topics.extraction import extract_topics
 
 _MAX_SUBJECT_COUNT = 3
 _MAX_QUALITY_COUNT = 2
+_FOOD_ONLY_QUALITIES = ("too salty", "overcooked", "undercooked", "soggy", "short on seasoning")
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 
 
 def select_menu_complaints(
-    text: str, criticisms: Sequence[Mention], stated: Sequence[LocatedPoint]
+    text: str, criticisms: Sequence[Mention], stated: Sequence[LocatedPoint], stars: int
 ) -> list[LocatedPoint]:
     """Return one complaint per dish with a stated quality, and one for all the others."""
     described: list[LocatedPoint] = []
@@ -50,6 +52,9 @@ def select_menu_complaints(
     is_cold_described = any(point.key == "cold_food" for _, point in described)
     if not is_cold_described and (match := load_cue("en", "cold_arrival").search(text)):
         described.append((match.start(), _COLD_FOOD))
+
+    if not described and not undescribed and stars <= 3:
+        described += _find_unattached_quality(text)
 
     for topic in MENU_TOPICS:
         of_topic = [
@@ -73,6 +78,15 @@ def find_unrated_dishes(text: str, mentions: Sequence[Mention], stars: int) -> l
         for mention in extract_topics(text, 1)
         if mention.topic in MENU_TOPICS and mention.subject not in rated_subjects
     ]
+
+
+def _find_unattached_quality(text: str) -> list[LocatedPoint]:
+    """Return the first fault that can only be the food's: "too much salt in everything"."""
+    return [
+        (match.start(), Point("food_quality", Topic.FOOD, ("the food",), {"quality": quality}))
+        for quality in _FOOD_ONLY_QUALITIES
+        if (match := load_cue_group("en", "quality")[quality].search(text))
+    ][:1]
 
 
 def _is_dish_covered(mention: Mention, described: Sequence[LocatedPoint]) -> bool:

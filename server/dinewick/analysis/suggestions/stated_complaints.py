@@ -24,7 +24,9 @@ TIMING_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
 _MAX_SUBJECT_COUNT = 2
 
 
-def find_stated_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[LocatedPoint]:
+def find_stated_complaints(
+    text: str, mentions: Sequence[Mention], stars: int
+) -> list[LocatedPoint]:
     """Return the complaints that cues find in normalised English `text`."""
     stated: list[LocatedPoint] = []
     spans: list[tuple[int, int]] = []
@@ -37,7 +39,9 @@ def find_stated_complaints(text: str, mentions: Sequence[Mention], stars: int) -
     certain = [mention for mention in mentions if mention.is_certain]
     has_criticism = any(mention.kind is MentionKind.IMPROVE for mention in certain)
     praise_quotations = [
-        normalise_text(mention.quotation) for mention in certain if mention.kind is MentionKind.PRAISE
+        normalise_text(mention.quotation)
+        for mention in certain
+        if mention.kind is MentionKind.PRAISE
     ]
     for point, match in find_cue_points("en", "complaint", text, "possible"):
         sentence = get_sentence(text, match.start())
@@ -48,7 +52,11 @@ def find_stated_complaints(text: str, mentions: Sequence[Mention], stars: int) -
             _is_same_complaint(point, other) or get_sentence(text, index) == sentence
             for index, other in stated
         )
-        if (explains_rating or has_cue("criticism", sentence)) and not is_praised and not is_repeated:
+        if (
+            (explains_rating or has_cue("criticism", sentence))
+            and not is_praised
+            and not is_repeated
+        ):
             stated.append((match.start(), point))
     return stated
 

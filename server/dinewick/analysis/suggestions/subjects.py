@@ -22,6 +22,8 @@ _SPELLINGS = {word: word.title() for word in _LISTS["proper_words"].split()} | {
 }
 _WORD = re.compile(r"[^\W\d_]+(?:[-'][^\W\d_]+)*|&")
 _POSSESSIVE = re.compile(r"(?!shepherd|chef|goat|fisherman|ploughman)\w+'s")
+# "The fries" and "the eggs Benedict", but not "the sea bass" or "the steak with chips".
+_PLURAL = re.compile(r"^(?:(?! with | on | in ).)*[^siu’]s(?: [A-Z]\w+| with .*| on .*| in .*)?$")
 _MAX_WORD_COUNT = 4
 
 
@@ -53,6 +55,10 @@ def is_generic_subject(subject: str) -> bool:
     return subject in GENERIC_SUBJECTS.values()
 
 
+def is_plural(subjects: Sequence[str]) -> bool:
+    return len(subjects) > 1 or any(_PLURAL.search(subject) for subject in subjects)
+
+
 def is_same_subject(first: str, second: str) -> bool:
     """Return whether two noun phrases can mean one thing: "the pizzas", "the pizza crust"."""
     return bool(_get_stems(first) & _get_stems(second))
@@ -64,7 +70,7 @@ def _get_stems(subject: str) -> set[str]:
 
 def _name_menu_item(words: list[str]) -> str | None:
     start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)
-    words = words[start:]
+    words = [_LISTS["measures"].get(word, word) for word in words[start:]]
     if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
         return None
     if " ".join(words) in _FRAGMENTS:

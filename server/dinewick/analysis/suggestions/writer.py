@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from dinewick.analysis.suggestions.outline import Outline
 from dinewick.analysis.suggestions.phrasebook import Phrase, Phrasebook
 from dinewick.analysis.suggestions.points import Point
+from dinewick.analysis.suggestions.subjects import is_plural
 
 
 @dataclass(frozen=True, slots=True)
@@ -104,7 +105,8 @@ class Writer:
         key = f"{slot.kind}.{point.key}.{slot.form}"
         phrase = self._choose_phrase(key, self._phrasebook.get_pool(key, slot.tags))
         subject = self._phrasebook.join_items(point.subjects) if point.subjects else ""
-        return phrase.template.format_map({**self._slots, **point.slots, "subject": subject})
+        subject_slots = {"subject": subject, "was": "were" if is_plural(point.subjects) else "was"}
+        return phrase.template.format_map({**self._slots, **point.slots, **subject_slots})
 
     def _choose_phrase(self, key: str, candidates: Sequence[Phrase]) -> Phrase:
         # Each variant starts one phrase further on, so that a review's variants share few.

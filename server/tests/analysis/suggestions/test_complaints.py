@@ -141,3 +141,19 @@ def test_expired_voucher_is_no_incident():
 )
 def test_untranslated_review_is_answered_on_its_topic(text, expected):
     assert get_complaint_keys(2, text) == [expected]
+
+
+def test_verb_agrees_with_each_criticised_dish():
+    reply = create_suggestion(2, "Overcooked sea bass and soggy fries.").text
+
+    assert "the sea bass was overcooked and the fries were soggy" in reply
+
+
+def test_named_subjects_add_nothing_to_a_rating_that_is_explained():
+    text = "We had a voucher and found parking. The steak was tough."
+
+    assert get_complaint_keys(2, text) == ["food_quality"]
+
+
+def test_two_cues_on_the_same_words_give_one_complaint():
+    assert get_complaint_keys(3, "Toilets could do with a clean.") == ["unclean_item"]

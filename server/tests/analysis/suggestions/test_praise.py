@@ -72,3 +72,7 @@ def test_playful_tone_answers_a_hardship_like_the_warm_tone():
     text = "My wife is having chemo and the soup was wonderful."
 
     assert create_replies(5, text, tone=Tone.PLAYFUL) == create_replies(5, text)
+
+
+def test_companion_is_no_staff_member():
+    assert create_outline(5, "Went with Sarah and Emily. Emily was great fun.").slots == {}
