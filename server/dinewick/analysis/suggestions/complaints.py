@@ -159,4 +159,6 @@ def _is_covered(text: str, mention: Mention, located: Sequence[LocatedPoint]) ->
     # An implicit mention of a broad topic adds nothing to a complaint whose nature is stated.
     if mention.topic in _BROAD_TOPICS and not mention.subject and located:
         return True
+    if mention.topic is Topic.VALUE_FOR_MONEY and any(point.key == "bill" for _, point in located):
+        return True
     return mention.topic in TIMING_TOPICS and any(point.key in _DELAY_KEYS for _, point in located)

@@ -84,6 +84,8 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
     if slots and len(praise) > 1:
         # The sentence that names the staff member answers the praise of the service.
         praise = [point for point in praise if point.key not in ("service", "friendly_service")]
+    if slots and not praise:
+        praise = [Point(Topic.SERVICE.value, Topic.SERVICE)]
     if not praise and situation in _DEFAULT_PRAISE:
         praise = [_DEFAULT_PRAISE[situation]]
     tags = _get_point_tags(review.stars, praise, complaints) + tags

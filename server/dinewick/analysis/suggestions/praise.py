@@ -90,7 +90,7 @@ def _get_rank(point: Point) -> int:
     """Order named dishes first, then what is particular to this review, then common topics."""
     if point.key in MENU_TOPICS:
         return 2 if _is_generic(point) else 0
-    return 3 if point.key in (point.topic, "friendly_service", "discovery") else 1
+    return 3 if point.key in (point.topic, "friendly_service", "discovery", "fresh") else 1
 
 
 def _is_enjoyed(text: str, mention: Mention, stars: int) -> bool:
