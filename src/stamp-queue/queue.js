@@ -9,7 +9,7 @@ export const MAX_ENTRY_COUNT = 2_000;
 
 const STORAGE_MESSAGE =
   'That wasn’t saved, because this phone’s storage is full or unavailable. Free up some space and try again.';
-const FULL_MESSAGE = `This phone already holds ${formatNumber(MAX_ENTRY_COUNT)} unsent entries. Connect it before you add more stamps.`;
+const FULL_MESSAGE = `This phone already holds ${formatNumber(MAX_ENTRY_COUNT)} unsent entries. You can add more stamps once you’re back online.`;
 
 function throwStorageError(cause) {
   throw new Error(STORAGE_MESSAGE, { cause });

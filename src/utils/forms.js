@@ -21,7 +21,7 @@ export function buildEmailRules(limits) {
     requiredMessage: 'Enter an email address',
     validate: {
       format: (value) =>
-        /^[^\s@]+@[^\s@]+$/.test(value.trim()) || 'Enter an address like name@example.com',
+        /^[^\s@]+@[^\s@]+$/.test(value.trim()) || 'Enter an email address like name@example.com',
     },
   });
 }

@@ -33,7 +33,7 @@ export function QueueNotices() {
         <Notice
           icon="cloud-upload-outline"
           title={`${formatCount(unsentStampCount, 'stamp')} waiting to send`}
-          message="Saved on this phone. Sending is automatic, so keep stamping."
+          message="Saved on this phone and sent automatically. You can keep stamping."
         />
       )}
     </>

@@ -22,7 +22,7 @@ function getTexts({ peerCount, peerAvg, percentile }, hasRating, isOwner) {
   return {
     title: `Similar businesses average ${average}`,
     subtitle: hasRating
-      ? 'Your rank appears once there are three'
+      ? 'Your rank needs three or more businesses'
       : 'Your rank appears once you have a rating',
   };
 }

@@ -49,7 +49,7 @@ export function UpdateFields({ form, card }) {
           tone="primary"
           icon="people"
           title={formatReach(card)}
-          message={`Guests who turned on notifications get one, and every card shows the update.${lastUpdate}`}
+          message={`Every card shows the update. Guests who turned on notifications also get an alert.${lastUpdate}`}
         />
       )}
       <FormField
