@@ -21,7 +21,7 @@ export function TabHeader({ title }) {
   const locationLabel = (
     <View style={styles.location}>
       <Icon name="location" size={14} color="onBrand" />
-      <Text variant="label" color="onBrand" style={styles.locationName}>
+      <Text variant="label" color="onBrand" maxFontSizeMultiplier={1.5} style={styles.locationName}>
         {location.name}
       </Text>
       {canSwitch && <Icon name="chevron-down" size={14} color="onBrand" />}

@@ -5,7 +5,7 @@ export const useStyles = createStyles(({ colors }) => ({
 
   balanceCard: { overflow: 'hidden' },
   balanceHeader: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  name: { flexGrow: 1, flexShrink: 1 },
 
   celebration: {
     ...layout.centered,

@@ -5,7 +5,13 @@ import { LineChart } from 'react-native-gifted-charts';
 
 import { Text } from '../../components';
 import { useTheme } from '../../theme';
-import { describeMonth, formatMonth, getAxisValues, getPeerLineValues } from './figures';
+import {
+  describeMonth,
+  formatAxisLabel,
+  formatMonth,
+  getAxisValues,
+  getPeerLineValues,
+} from './figures';
 import { AXIS_LABEL_WIDTH, PLOT_HEIGHT, useStyles } from './styles';
 
 const POINT_RADIUS = 4;
@@ -100,11 +106,10 @@ function Lines({ months, selectedMonth, monthWidth }) {
       spacing={monthWidth}
       initialSpacing={monthWidth / 2}
       endSpacing={0}
-      overflowBottom={SELECTED_POINT_RADIUS}
       disableScroll
       maxValue={axisValues.at(-1) - axisValues[0]}
       noOfSections={axisValues.length - 1}
-      yAxisLabelTexts={axisValues.map((value) => value.toFixed(1))}
+      yAxisLabelTexts={axisValues.map(formatAxisLabel)}
       yAxisLabelWidth={AXIS_LABEL_WIDTH}
       yAxisTextStyle={styles.axisLabel}
       allowFontScaling={false}

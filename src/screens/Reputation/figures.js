@@ -6,7 +6,7 @@ const MIN_RATING = 1;
 const MAX_RATING = 5;
 /** The axis spans at least 1 star, so that a change of a tenth is not exaggerated. */
 const MIN_AXIS_RANGE = 1;
-/** Keeps the lowest point off the bottom edge, unless that edge is MIN_RATING. */
+/** The chart clips a point that lies on its bottom edge. */
 const BOTTOM_MARGIN_IN_STEPS = 0.2;
 
 /** Formats a "YYYY-MM" `month` with a Day.js `template`. */
@@ -26,9 +26,14 @@ export function getAxisValues(ratings) {
   const lowestRating = Math.min(...ratings);
   const step = lowestRating - 0.5 * BOTTOM_MARGIN_IN_STEPS >= 3 ? 0.5 : 1;
   const valueBelowLowest = Math.floor(lowestRating / step - BOTTOM_MARGIN_IN_STEPS) * step;
-  const minimum = Math.min(Math.max(valueBelowLowest, MIN_RATING), MAX_RATING - MIN_AXIS_RANGE);
+  const minimum = Math.min(valueBelowLowest, MAX_RATING - MIN_AXIS_RANGE);
   const labelCount = (MAX_RATING - minimum) / step + 1;
   return Array.from({ length: labelCount }, (_, index) => minimum + index * step);
+}
+
+/** The line below MIN_RATING is only a margin, so its label is blank. */
+export function formatAxisLabel(value) {
+  return value < MIN_RATING ? ' ' : value.toFixed(1);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { getAxisValues, getPeerLineValues } from './figures';
+import { formatAxisLabel, getAxisValues, getPeerLineValues } from './figures';
 
 test.each([
   [[5], [4, 4.5, 5]],
@@ -7,10 +7,14 @@ test.each([
   [[3], [2, 3, 4, 5]],
   [
     [5, 1],
-    [1, 2, 3, 4, 5],
+    [0, 1, 2, 3, 4, 5],
   ],
 ])('the axis for the ratings %j is %j', (ratings, expected) => {
   expect(getAxisValues(ratings)).toEqual(expected);
+});
+
+test('the axis has no label below one star', () => {
+  expect([0, 1, 2].map(formatAxisLabel)).toEqual([' ', '1.0', '2.0']);
 });
 
 test.each([

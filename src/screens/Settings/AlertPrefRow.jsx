@@ -27,7 +27,7 @@ export function AlertPrefRow({ name, icon, title, subtitle }) {
           accessibilityState={{ checked: isOn, disabled: !isOnline }}
           value={isOn}
           trackColor={{ false: colors.outline, true: colors.brand }}
-          thumbColor={colors.onBrand}
+          color={colors.onBrand}
           ios_backgroundColor={colors.outline}
           disabled={!isOnline}
           onValueChange={togglePref}

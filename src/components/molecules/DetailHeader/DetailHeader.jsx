@@ -18,7 +18,7 @@ export function DetailHeader({ title, accessory }) {
       <View style={styles.row}>
         <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         <View style={styles.content}>
-          <Text variant="heading" role="heading" style={styles.title}>
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
             {title}
           </Text>
           {accessory}

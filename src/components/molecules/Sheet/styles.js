@@ -19,5 +19,5 @@ export const useStyles = createStyles(({ colors }) => ({
   content: { ...layout.column, gap: spacing.sm, paddingHorizontal: spacing.lg },
   // The negative margin aligns the Close icon, not its touch target, with the content.
   header: { ...layout.row, marginTop: spacing.xs, marginRight: -spacing.sm },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 }));
