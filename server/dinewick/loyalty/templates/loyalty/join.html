@@ -15,7 +15,9 @@
 {% block content %}
   <p class="lead">It’s free, and there’s no app to install.</p>
   <form method="post">
-    {% for error in form.form_errors %}<p class="error" role="alert">{{ error }}</p>{% endfor %}
+    {% for error in form.form_errors %}
+      <div class="field"><p class="error" role="alert">{{ error }}</p></div>
+    {% endfor %}
     {{ form.submission_id }}
     {{ render_field(form.name, autocomplete="name", autocapitalize="words", dir="auto") }}
     {{ render_field(form.email, type="email", autocomplete="email") }}

@@ -4,7 +4,9 @@
 {% block content %}
   <p class="lead">Enter the email address you joined with, and we’ll send you the link again.</p>
   <form method="post">
-    {% for error in form.form_errors %}<p class="error" role="alert">{{ error }}</p>{% endfor %}
+    {% for error in form.form_errors %}
+      <div class="field"><p class="error" role="alert">{{ error }}</p></div>
+    {% endfor %}
     {{ render_field(form.email, type="email", autocomplete="email") }}
     <button class="button">Email my link</button>
   </form>
