@@ -10,7 +10,7 @@ from dinewick.accounts.memberships import accept_invitation
 from dinewick.accounts.models import Member, MemberSession, Membership, Role
 from dinewick.accounts.sessions import resume_session
 from dinewick.core.api import Blueprint
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.errors import ForbiddenError, NotFoundError, UnauthorizedError
 
 
@@ -58,7 +58,7 @@ def load_resource(
     model: type[ResourceModel], resource_id: UUID, role: Role | None = None, *, lock: bool = False
 ) -> ResourceModel:
     """Load a row of one of the member's locations, optionally with a row lock."""
-    lock_mode = {"key_share": True} if lock else None
+    lock_mode = ROW_LOCK if lock else None
     resource = db.session.get(model, resource_id, with_for_update=lock_mode)
     if resource is None:
         raise NotFoundError

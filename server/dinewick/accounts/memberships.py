@@ -22,6 +22,7 @@ from dinewick.core.live_updates import (
 )
 from dinewick.core.mail import queue_mail
 from dinewick.locations.models import Location
+from dinewick.locations.service import lock_location
 
 INVITATION_LIFETIME = timedelta(days=7)
 
@@ -107,7 +108,7 @@ def _set_role(membership: Membership, role: Role) -> None:
 
 def _lock_membership(location: Location, member: Member) -> Membership | None:
     """Serialise role changes at the location, so that two owners cannot remove each other."""
-    db.session.refresh(location, with_for_update={"key_share": True})
+    lock_location(location)
     db.session.expire(member, ["memberships"])
     return member.find_membership(location.id)
 

@@ -18,6 +18,12 @@ from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 from dinewick.core.clock import get_current_time
 from dinewick.core.settings import Settings
 
+# Arguments for `with_for_update`, named because SQLAlchemy's flags do not say what they select.
+ROW_LOCK: dict[str, Any] = {"key_share": True}
+"""FOR NO KEY UPDATE: excludes other writers, and still admits new rows that reference this one."""
+KEY_SHARE_LOCK: dict[str, Any] = {"read": True, "key_share": True}
+"""FOR KEY SHARE: only prevents the row's deletion."""
+
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
 

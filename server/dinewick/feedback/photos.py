@@ -14,7 +14,7 @@ from sqlalchemy import delete, select
 
 from dinewick.core.clock import get_current_time
 from dinewick.core.context import get_settings
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.feedback.images import reencode_image
 from dinewick.feedback.models import FeedbackCase, PhotoJob, PhotoStatus
@@ -50,7 +50,7 @@ def run_photo_job(job_id: UUID) -> None:
     if job is None:
         return
     # The lock makes a concurrent deletion wait, so that its job finds the file written here.
-    case = db.session.get(FeedbackCase, job.case_id, with_for_update={"key_share": True})
+    case = db.session.get(FeedbackCase, job.case_id, with_for_update=ROW_LOCK)
     if case is None:
         get_photo_path(job.case_id).unlink(missing_ok=True)
     elif case.photo_status == PhotoStatus.PROCESSING:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from blinker import Signal
 
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.errors import NotFoundError
 from dinewick.locations.models import Location
 
@@ -16,3 +16,8 @@ def get_location(location_id: UUID) -> Location:
     if location is None:
         raise NotFoundError("This restaurant could not be found")
     return location
+
+
+def lock_location(location: Location) -> None:
+    """Serialise changes that check a rule across several of the location's rows."""
+    db.session.refresh(location, with_for_update=ROW_LOCK)

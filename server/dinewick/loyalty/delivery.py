@@ -15,7 +15,7 @@ from sqlalchemy import exists, select
 
 from dinewick.core.clock import get_current_time
 from dinewick.core.context import get_gateways
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.outbox import MAX_RETRY_DELAY, get_retry_time
 from dinewick.gateways.push import (
@@ -127,7 +127,7 @@ def _delete_subscriptions(endpoints: dict[UUID, str]) -> None:
     """Delete each holder's subscription, unless the holder has since subscribed again."""
     # All holders are locked before the card's counter, the lock order of every other writer.
     holders = db.session.scalars(
-        select(CardHolder).where(CardHolder.id.in_(endpoints)).with_for_update(key_share=True)
+        select(CardHolder).where(CardHolder.id.in_(endpoints)).with_for_update(**ROW_LOCK)
     ).all()
     for holder in holders:
         if holder.push_endpoint == endpoints[holder.id]:
@@ -154,7 +154,7 @@ def _record_progress(update: CardUpdate, delivered_count: int, unsubscribed_coun
     """Adjust the update's counts, and set its final status if no batch remains."""
     db.session.flush()
     # With this lock, the last of two concurrent batches sees that the other has ended.
-    db.session.refresh(update, with_for_update={"key_share": True})
+    db.session.refresh(update, with_for_update=ROW_LOCK)
     update.delivered_count += delivered_count
     update.recipient_count -= unsubscribed_count
     if not db.session.scalar(select(exists().where(UpdateBatch.update_id == update.id))):

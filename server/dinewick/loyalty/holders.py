@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.errors import NotFoundError
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.tokens import generate_token, hash_token
@@ -21,7 +21,7 @@ _LOCK_HOLDER = (
     select(CardHolder)
     .where(CardHolder.id == bindparam("holder_id"))
     .options(joinedload(CardHolder.card, innerjoin=True))
-    .with_for_update(of=CardHolder, key_share=True)
+    .with_for_update(of=CardHolder, **ROW_LOCK)
     .execution_options(populate_existing=True)
 )
 
@@ -36,7 +36,7 @@ def lock_holder(holder_id: UUID | None) -> CardHolder:
 
 def find_holder_by_token(token: str, *, lock: bool = False) -> CardHolder | None:
     statement = select(CardHolder).filter_by(token_hash=hash_token(token))
-    return db.session.scalar(statement.with_for_update(key_share=True) if lock else statement)
+    return db.session.scalar(statement.with_for_update(**ROW_LOCK) if lock else statement)
 
 
 def get_holder_by_token(token: str, *, lock: bool = False) -> CardHolder:

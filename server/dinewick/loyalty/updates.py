@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dinewick.core.clock import get_current_time
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.errors import ConflictError, TooManyRequestsError
 from dinewick.core.outbox import add_outbox_row
 from dinewick.core.pagination import Page, paginate
@@ -35,7 +35,7 @@ def list_updates(location_id: UUID, cursor: str | None, limit: int) -> Page:
 def queue_update(location_id: UUID, title: str, body: str) -> CardUpdate:
     """Create the update. A task reads its recipients, so the request's cost is constant."""
     # The card's row lock serialises concurrent requests.
-    card = db.session.get(LoyaltyCard, location_id, with_for_update={"key_share": True})
+    card = db.session.get(LoyaltyCard, location_id, with_for_update=ROW_LOCK)
     if card is None:
         raise ConflictError("no_card", "Set up your stamp card first")
     latest_update = find_latest_update(location_id)

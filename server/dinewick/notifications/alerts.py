@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 
 from dinewick.accounts.models import Member, MemberSession, Membership
 from dinewick.core.context import get_gateways
-from dinewick.core.database import db
+from dinewick.core.database import KEY_SHARE_LOCK, db
 from dinewick.core.live_updates import emit_after_commit, get_member_room
 from dinewick.core.outbox import add_outbox_row
 from dinewick.notifications.alert_text import clean_alert_text
@@ -99,5 +99,5 @@ def _lock_push_tokens(location_id: UUID, members: list[Member]) -> Sequence[Row[
             PushToken.platform.in_(list(get_gateways().push_senders)),
             ~PushToken.is_disabled,
         )
-        .with_for_update(read=True, key_share=True, of=[PushToken, Membership])
+        .with_for_update(of=[PushToken, Membership], **KEY_SHARE_LOCK)
     ).all()

@@ -14,6 +14,7 @@ from dinewick.core.database import db
 from dinewick.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.locations.models import Location
+from dinewick.locations.service import lock_location
 from dinewick.reputation.models import Peer, PeerRating
 from dinewick.reputation.months import Month
 
@@ -103,7 +104,7 @@ def _compute_percentile(own_rating: Decimal | None, ratings: list[Decimal]) -> i
 
 def _lock_peers(location: Location) -> list[Peer]:
     """The location's row lock serialises changes, which keeps the limit and the names exact."""
-    db.session.refresh(location, with_for_update={"key_share": True})
+    lock_location(location)
     return list_peers(location.id)
 
 

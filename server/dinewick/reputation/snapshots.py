@@ -8,7 +8,7 @@ from sqlalchemy import func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from dinewick.analysis import MentionKind, Topic
-from dinewick.core.database import db
+from dinewick.core.database import KEY_SHARE_LOCK, db
 from dinewick.core.wording import SNIPPET_LENGTH
 from dinewick.reputation.models import MonthTotals, ReputationSnapshot, TopicTotals
 from dinewick.reputation.months import Month, list_months
@@ -52,9 +52,7 @@ def load_snapshot(connection: GoogleConnection, timezone: str) -> ReputationSnap
 def _store_snapshot(connection_id: UUID, values: dict[str, Any]) -> None:
     # FOR KEY SHARE does not block the sync. It finds no row after a concurrent disconnect.
     lock_connection = (
-        select(GoogleConnection.id)
-        .filter_by(id=connection_id)
-        .with_for_update(read=True, key_share=True)
+        select(GoogleConnection.id).filter_by(id=connection_id).with_for_update(**KEY_SHARE_LOCK)
     )
     if db.session.scalar(lock_connection):
         db.session.execute(

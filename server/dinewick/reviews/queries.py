@@ -10,7 +10,7 @@ from dinewick.accounts.models import Membership
 from dinewick.accounts.unread import build_unread_column, get_unread_parameters
 from dinewick.analysis import MentionKind, Topic
 from dinewick.core.clock import get_current_time
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.pagination import Page, SortColumns, paginate
 from dinewick.core.wording import SNIPPET_LENGTH
 from dinewick.reviews.models import IS_PUBLISHED, IS_UNANSWERED, Review, ReviewTopic, UnreadReview
@@ -73,6 +73,4 @@ def list_reviews(
 
 def lock_review(review_id: UUID) -> Review | None:
     """Lock and reload the review. The lock does not block rows that reference it."""
-    return db.session.get(
-        Review, review_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return db.session.get(Review, review_id, with_for_update=ROW_LOCK, populate_existing=True)

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.locations.models import Location
 from dinewick.reviews.google.connections import increment_analysis_version
@@ -29,7 +29,7 @@ def reanalyse_in_batches(location: Location) -> Iterator[int]:
             .where(Review.id.in_(review_ids[start_index : start_index + BATCH_SIZE]))
             .options(selectinload(Review.topics))
             .order_by(Review.id)
-            .with_for_update(key_share=True)
+            .with_for_update(**ROW_LOCK)
         ).all()
         analyser = ReviewAnalyser(location)
         for review in reviews:

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from dinewick.accounts.models import Member
 from dinewick.core.clock import get_current_time
 from dinewick.core.context import get_gateways
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.errors import ConflictError, NotFoundError
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.gateways import google
@@ -93,9 +93,7 @@ def claim_overdue_replies() -> list[UUID]:
     """Return the ids of the reviews to publish again, and fail those past POSTING_TIMEOUT."""
     now = get_current_time()
     reviews = db.session.scalars(
-        select(Review)
-        .where(Review.retry_at <= now)
-        .with_for_update(skip_locked=True, key_share=True)
+        select(Review).where(Review.retry_at <= now).with_for_update(skip_locked=True, **ROW_LOCK)
     ).all()
     for review in reviews:
         assert review.posting_started_at is not None, "retry_at is set only while posting"

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select, update
 from dinewick.accounts.memberships import list_memberships
 from dinewick.accounts.models import Role
 from dinewick.core.clock import get_current_time
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.mail import queue_mail
 from dinewick.gateways.google import Listing
@@ -73,7 +73,7 @@ def increment_analysis_version(location_id: UUID) -> None:
 
 def mark_connection_lost(connection: GoogleConnection) -> None:
     """Stop syncing and mail the owners, once."""
-    db.session.refresh(connection, with_for_update={"key_share": True})
+    db.session.refresh(connection, with_for_update=ROW_LOCK)
     if connection.lost_at:
         return
     connection.lost_at = get_current_time()

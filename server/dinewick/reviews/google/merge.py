@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from dinewick.accounts.unread import mark_unread
 from dinewick.core.clock import get_current_time
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.gateways.google import GoogleReply, GoogleReview, ReplyState
 from dinewick.reviews import transitions
@@ -77,7 +77,7 @@ def _lock_reviews(connection: GoogleConnection, external_ids: list[str]) -> dict
         select(Review)
         .where(Review.location_id == connection.location_id, Review.external_id.in_(external_ids))
         .order_by(Review.id)
-        .with_for_update(key_share=True)
+        .with_for_update(**ROW_LOCK)
         .execution_options(populate_existing=True)
     )
     return {review.external_id: review for review in reviews}

@@ -9,7 +9,7 @@ from sqlalchemy.orm import load_only
 
 from dinewick.core.clock import get_current_time
 from dinewick.core.context import get_settings
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.gateways.google import (
     GoogleError,
     GrantRevokedError,
@@ -40,7 +40,7 @@ def claim_due_locations() -> list[UUID]:
         .where(GoogleConnection.next_sync_at <= now, GoogleConnection.lost_at.is_(None))
         .order_by(GoogleConnection.imported_at.is_not(None), GoogleConnection.next_sync_at)
         .limit(MAX_CLAIM_COUNT)
-        .with_for_update(skip_locked=True, key_share=True)
+        .with_for_update(skip_locked=True, **ROW_LOCK)
     ).all()
     location_ids = []
     for connection in connections:

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from dinewick.core.database import db
+from dinewick.core.database import ROW_LOCK, db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.locations.models import Location
 from dinewick.locations.service import get_location
@@ -48,7 +48,7 @@ def rewrite_outdated_suggestions(location: Location, limit: int) -> int:
         )
         .order_by(Review.created_at.desc(), Review.id.desc())
         .limit(limit)
-        .with_for_update(skip_locked=True, key_share=True)
+        .with_for_update(skip_locked=True, **ROW_LOCK)
     ).all()
     for review in reviews:
         analyser.rewrite_suggestion(review)
