@@ -37,7 +37,7 @@ _DESCRIPTION = re.compile(r" (?:was|were|tasted|smelled|smelt|looked) (?!ok|fine
 # Against five stars, a complaint of these kinds that names nothing is usually a misreading.
 _VAGUE_KEYS = ("food", "drinks", "service", "booking")
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
-_BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING)
+_BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING, Topic.PORTIONS, Topic.NOISE)
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
 # Topic analysis can file one problem, such as slow service, under any of these.
 _OPERATIONAL_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
@@ -104,6 +104,8 @@ def _is_too_vague(mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
     if subject == GENERIC_SUBJECTS[Topic.ATMOSPHERE]:
         return not has_cue("atmosphere_word", quotation)
+    if stars >= 4 and mention.topic is Topic.PORTIONS:
+        return not has_cue("criticism", quotation)
     # In "big calzone, cold Peroni", the subject was carried over from another clause.
     if stars >= 4 and normalise_text(mention.subject or "") not in quotation:
         return not has_cue("contrast", quotation) and not _PRONOUN.search(quotation)

@@ -14,6 +14,7 @@ from dinewick.analysis.suggestions.cues import (
 )
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_diet_slot
 from dinewick.analysis.suggestions.subjects import (
+    GENERIC_SUBJECTS,
     MENU_TOPICS,
     describe_subject,
     is_generic_subject,
@@ -50,6 +51,11 @@ def select_praise(
 
     if stars >= 4 and (dish := _find_unlisted_dish(text, mentions)):
         mentions_by_topic.setdefault(Topic.FOOD, []).append(dish)
+
+    # A drink that is only named must not displace what the guest did praise.
+    is_drink_praised = any(mention.is_certain for mention in mentions_by_topic.get(Topic.DRINKS, ()))
+    if not is_drink_praised and len(mentions_by_topic) > 1:
+        mentions_by_topic.pop(Topic.DRINKS, None)
 
     stated = _select_stated_praise(text, complaints) if stars >= 4 else []
     # "Quick service" and "friendly staff" are answered by their more specific points.
@@ -115,6 +121,8 @@ def _is_praise_credible(text: str, stars: int) -> bool:
 
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
+    if describe_subject(mention) == GENERIC_SUBJECTS[Topic.ATMOSPHERE] and not has_cue("atmosphere_word", quotation):
+        return True
     if has_cue("faint_praise", quotation):
         return True
     sentence = get_sentence(text, locate_mention(text, mention))

@@ -73,7 +73,7 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     if point.key == "dietary_choice":
         return replace(point, slots=get_diet_slot(match))
     if point.key == "feature":
-        return replace(point, subjects=(f"the {match['feature']}",))
+        return replace(point, subjects=(f"the {get_captured_text(match)}",))
     if point.key == "unclean_item":
         matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
         items = dict.fromkeys(f"the {get_captured_text(other)}" for other in matches)

@@ -24,6 +24,7 @@ _WORD = re.compile(r"[^\W\d_]+(?:[-'][^\W\d_]+)*|&")
 _POSSESSIVE = re.compile(r"(?!shepherd|chef|goat|fisherman|ploughman)\w+'s")
 # "The fries" and "the eggs Benedict", but not "the sea bass" or "the steak with chips".
 _PLURAL = re.compile(r"^(?:(?! with | on | in ).)*[^siu’]s(?: [A-Z]\w+| with .*| on .*| in .*)?$")
+_NAME_START = re.compile(r"\b(?:\w+ (?:al|alla|au|aux|con)|blood) $")
 _MAX_WORD_COUNT = 4
 
 
@@ -33,7 +34,7 @@ def describe_subject(mention: Mention) -> str | None:
         return None
     words = (mention.subject or "").lower().replace("’", "'").split()
     if mention.topic in MENU_TOPICS:
-        noun = _name_menu_item(words)
+        noun = _name_menu_item(_get_leading_words(mention) + words)
     else:
         nouns = _LISTS["atmosphere"]
         noun = next((nouns[word] for word in reversed(words) if word in nouns), None)
@@ -66,6 +67,15 @@ def is_same_subject(first: str, second: str) -> bool:
 
 def _get_stems(subject: str) -> set[str]:
     return {word.removesuffix("s") for word in subject.lower().split()} - {"the", "and", "with"}
+
+
+def _get_leading_words(mention: Mention) -> list[str]:
+    """Return the start of a dish's name that its subject lacks: "tagliatelle al" for "ragù"."""
+    if not mention.subject:
+        return []
+    preceding_text, _, _ = mention.quotation.lower().partition(mention.subject.lower())
+    match = _NAME_START.search(preceding_text)
+    return match[0].split() if match else []
 
 
 def _name_menu_item(words: list[str]) -> str | None:

@@ -157,3 +157,13 @@ def test_named_subjects_add_nothing_to_a_rating_that_is_explained():
 
 def test_two_cues_on_the_same_words_give_one_complaint():
     assert get_complaint_keys(3, "Toilets could do with a clean.") == ["unclean_item"]
+
+
+def test_leaving_hungry_after_a_wait_is_no_complaint_about_portions():
+    text = "Fifty minutes and no food. We paid for our drinks and left hungry with two children."
+
+    assert get_complaint_keys(1, text) == ["stated_wait"]
+
+
+def test_fault_without_a_dish_belongs_to_the_food():
+    assert get_complaint_keys(2, "Far too much salt in everything.") == ["food_quality"]

@@ -76,3 +76,11 @@ def test_playful_tone_answers_a_hardship_like_the_warm_tone():
 
 def test_companion_is_no_staff_member():
     assert create_outline(5, "Went with Sarah and Emily. Emily was great fun.").slots == {}
+
+
+def test_dish_keeps_its_whole_name():
+    assert "the tagliatelle al ragù" in create_suggestion(5, "The tagliatelle al ragù is superb.").text
+
+
+def test_drink_that_is_only_named_does_not_displace_the_praise():
+    assert "coffee" not in create_suggestion(5, "Excellent value. I had a coffee.").text
