@@ -170,7 +170,10 @@ def _classify_situation(
         return Situation.BEREAVEMENT
     if "rating_only" in tags:
         return Situation.POSITIVE_RATING
-    has_reservation = stars == 4 and (MentionKind.IMPROVE in kinds or has_cue("reservation", text))
+    has_reservation = stars == 4 and (
+        has_cue("reservation", text)
+        or (MentionKind.IMPROVE in kinds and has_cue("criticism", text))
+    )
     is_resolved = any(point.key == "resolution" for point in praise)
     return Situation.RESERVED if has_reservation and not is_resolved else Situation.POSITIVE
 

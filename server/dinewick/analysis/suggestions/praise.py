@@ -53,7 +53,9 @@ def select_praise(
         mentions_by_topic.setdefault(Topic.FOOD, []).append(dish)
 
     # A drink that is only named must not displace what the guest did praise.
-    is_drink_praised = any(mention.is_certain for mention in mentions_by_topic.get(Topic.DRINKS, ()))
+    is_drink_praised = any(
+        mention.is_certain for mention in mentions_by_topic.get(Topic.DRINKS, ())
+    )
     if not is_drink_praised and len(mentions_by_topic) > 1:
         mentions_by_topic.pop(Topic.DRINKS, None)
 
@@ -105,6 +107,7 @@ def _is_enjoyed(text: str, mention: Mention, stars: int) -> bool:
     return (
         mention.topic in _NAMED_TOPICS
         and mention.subject is not None
+        and not is_generic_subject(describe_subject(mention) or "")
         and not has_cue("incidental_dish", sentence)
         and (stars == 5 or not has_cue("criticism", sentence))
     )
@@ -121,7 +124,9 @@ def _is_praise_credible(text: str, stars: int) -> bool:
 
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
-    if describe_subject(mention) == GENERIC_SUBJECTS[Topic.ATMOSPHERE] and not has_cue("atmosphere_word", quotation):
+    if describe_subject(mention) == GENERIC_SUBJECTS[Topic.ATMOSPHERE] and not has_cue(
+        "atmosphere_word", quotation
+    ):
         return True
     if has_cue("faint_praise", quotation):
         return True

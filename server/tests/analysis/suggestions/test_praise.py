@@ -79,8 +79,20 @@ def test_companion_is_no_staff_member():
 
 
 def test_dish_keeps_its_whole_name():
-    assert "the tagliatelle al ragù" in create_suggestion(5, "The tagliatelle al ragù is superb.").text
+    assert (
+        "the tagliatelle al ragù" in create_suggestion(5, "The tagliatelle al ragù is superb.").text
+    )
 
 
 def test_drink_that_is_only_named_does_not_displace_the_praise():
     assert "coffee" not in create_suggestion(5, "Excellent value. I had a coffee.").text
+
+
+def test_every_variant_acknowledges_a_hardship():
+    replies = create_replies(5, "My wife is having chemo and the soup was wonderful.")
+
+    assert all(" hard" in reply for reply in replies)
+
+
+def test_misread_criticism_is_not_acknowledged():
+    assert create_outline(4, "Small menu, all of it good.").situation == "positive"
