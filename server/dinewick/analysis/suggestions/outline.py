@@ -121,7 +121,6 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
         "rating_only": not review.has_words,
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
         "explained": word_count >= _MIN_EXPLAINED_WORD_COUNT,
-        "delighted": is_delighted,
         "measured": not is_delighted,
         "high_rating": review.stars >= 4,
         "low_rating": review.stars <= 2,
@@ -154,7 +153,7 @@ def _classify_situation(
     tags: Sequence[str],
 ) -> Situation:
     kinds = {mention.kind for mention in analysis.mentions}
-    if "misdirected" in tags or ("not_visited" in tags and not complaints):
+    if "misdirected" in tags or ("not_visited" in tags and not praise and not complaints):
         return Situation.MISDIRECTED
     if stars == 3:
         return Situation.MIXED if complaints else Situation.NEUTRAL

@@ -35,6 +35,25 @@ def select_praise(
     """Return the praise of normalised English `text`, with named dishes first."""
     if not _is_praise_credible(text, stars):
         return []
+    mentions_by_topic = _group_safe_praise(text, mentions, complaints, stars)
+    stated = _select_stated_praise(text, complaints) if stars >= 4 else []
+    # "Quick service" and "friendly staff" are answered by their more specific points.
+    speed_quotations = {mention.quotation for mention in mentions_by_topic.get(Topic.WAIT_TIME, ())}
+    if any(point.topic is Topic.SERVICE for point in stated) or all(
+        mention.quotation in speed_quotations
+        for mention in mentions_by_topic.get(Topic.SERVICE, ())
+    ):
+        mentions_by_topic.pop(Topic.SERVICE, None)
+    points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()]
+    named = {subject for point in points for subject in point.subjects}
+    stated = [point for point in stated if f"the {point.slots.get('event')}" not in named]
+    return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]
+
+
+def _group_safe_praise(
+    text: str, mentions: Sequence[Mention], complaints: Sequence[Point], stars: int
+) -> dict[Topic, list[Mention]]:
+    """Return the praise mentions that the rest of the review does not put in doubt."""
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
     # A high rating without any criticism confirms the praise that topic analysis only inferred.
     is_unreserved = stars >= 4 and not criticisms and not complaints
@@ -58,19 +77,7 @@ def select_praise(
     )
     if not is_drink_praised and len(mentions_by_topic) > 1:
         mentions_by_topic.pop(Topic.DRINKS, None)
-
-    stated = _select_stated_praise(text, complaints) if stars >= 4 else []
-    # "Quick service" and "friendly staff" are answered by their more specific points.
-    speed_quotations = {mention.quotation for mention in mentions_by_topic.get(Topic.WAIT_TIME, ())}
-    if any(point.topic is Topic.SERVICE for point in stated) or all(
-        mention.quotation in speed_quotations
-        for mention in mentions_by_topic.get(Topic.SERVICE, ())
-    ):
-        mentions_by_topic.pop(Topic.SERVICE, None)
-    points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()]
-    named = {subject for point in points for subject in point.subjects}
-    stated = [point for point in stated if f"the {point.slots.get('event')}" not in named]
-    return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]
+    return mentions_by_topic
 
 
 def _find_unlisted_dish(text: str, mentions: Sequence[Mention]) -> Mention | None:
@@ -124,9 +131,8 @@ def _is_praise_credible(text: str, stars: int) -> bool:
 
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
-    if describe_subject(mention) == GENERIC_SUBJECTS[Topic.ATMOSPHERE] and not has_cue(
-        "atmosphere_word", quotation
-    ):
+    is_general_atmosphere = describe_subject(mention) == GENERIC_SUBJECTS[Topic.ATMOSPHERE]
+    if is_general_atmosphere and not has_cue("atmosphere_word", quotation):
         return True
     if has_cue("faint_praise", quotation):
         return True
@@ -168,11 +174,9 @@ def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]
 def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     if point.key == "dietary_options":
         return replace(point, slots=get_diet_slot(match))
-    return (
-        replace(point, slots={"event": match["event"].replace("'", "’")})
-        if point.key == "entertainment"
-        else point
-    )
+    if point.key == "entertainment":
+        return replace(point, slots={"event": match["event"].replace("'", "’")})
+    return point
 
 
 def _create_point(topic: Topic, mentions: Sequence[Mention]) -> Point:

@@ -96,3 +96,7 @@ def test_every_variant_acknowledges_a_hardship():
 
 def test_misread_criticism_is_not_acknowledged():
     assert create_outline(4, "Small menu, all of it good.").situation == "positive"
+
+
+def test_guest_who_had_never_been_before_is_a_guest():
+    assert create_outline(5, "We'd never been, but loved it.").situation == "positive"
