@@ -33,7 +33,7 @@ _MARKER_WORDS = {
     "it": """molto tutto ottimo ottima ottimi buono buona buonissimo buonissima cibo servizio
         personale pessimo consigliato fantastici fantastico eccellente grazie""",
     "pt": """muito bom boa ótimo ótima atendimento não tudo recomendo obrigado maravilhoso comida
-        excelente""",
+        excelente delicioso deliciosa impecável lugar""",
     "nl": "het een heel erg lekker heerlijk eten goed gezellig niet slecht bediening",
 }
 _MARKERS_BY_LANGUAGE = {code: frozenset(words.split()) for code, words in _MARKER_WORDS.items()}

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, Topic
 from dinewick.analysis.suggestions.cues import (
+    has_cue,
     load_cue,
     load_cue_group,
     locate_mention,
@@ -29,6 +30,7 @@ from dinewick.analysis.topics.extraction import extract_topics
 _MAX_SUBJECT_COUNT = 3
 _MAX_QUALITY_COUNT = 2
 _FOOD_ONLY_QUALITIES = ("too salty", "overcooked", "undercooked", "soggy", "short on seasoning")
+_MEAL_WORDS = ("meal", "dinner", "lunch")
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 
 
@@ -46,7 +48,7 @@ def select_menu_complaints(
             key = "cold_food" if quality in ("cold", "lukewarm") else "food_quality"
             point = replace(create_topic_point(mention), key=key, slots={"quality": quality})
             _add_described_complaint(described, locate_mention(text, mention), point)
-        elif mention.is_certain and not contains_cue(text, mention, stated):
+        elif mention.is_certain and not _is_about_something_else(text, mention, stated):
             undescribed.append(mention)
 
     is_cold_described = any(point.key == "cold_food" for _, point in described)
@@ -78,6 +80,16 @@ def find_unrated_dishes(text: str, mentions: Sequence[Mention], stars: int) -> l
         for mention in extract_topics(text, 1)
         if mention.topic in MENU_TOPICS and mention.subject not in rated_subjects
     ]
+
+
+def _is_about_something_else(text: str, mention: Mention, stated: Sequence[LocatedPoint]) -> bool:
+    """Return whether `mention` blames a price or a stated complaint, and not the dish itself."""
+    is_whole_meal = (mention.subject or "").lower() in _MEAL_WORDS
+    return (
+        (is_whole_meal and bool(stated))
+        or has_cue("price_of_item", normalise_text(mention.quotation))
+        or contains_cue(text, mention, stated)
+    )
 
 
 def _find_unattached_quality(text: str) -> list[LocatedPoint]:

@@ -19,6 +19,7 @@ from dinewick.analysis.suggestions.subjects import (
     describe_subject,
     is_generic_subject,
     is_same_subject,
+    join_adjacent_subjects,
     merge_subjects,
 )
 
@@ -45,6 +46,9 @@ def select_praise(
     ):
         mentions_by_topic.pop(Topic.SERVICE, None)
     points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()]
+    points = [
+        replace(point, subjects=join_adjacent_subjects(text, point.subjects)) for point in points
+    ]
     named = {subject for point in points for subject in point.subjects}
     stated = [point for point in stated if f"the {point.slots.get('event')}" not in named]
     return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]

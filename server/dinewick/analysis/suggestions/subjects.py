@@ -52,6 +52,14 @@ def merge_subjects(mentions: Sequence[Mention], max_count: int) -> tuple[str, ..
     return tuple(named[:max_count] or subjects[:1])
 
 
+def join_adjacent_subjects(text: str, subjects: tuple[str, ...]) -> tuple[str, ...]:
+    """Join a pair that normalised `text` names as one, as it may be: "steak and kidney pie"."""
+    if len(subjects) != 2:
+        return subjects
+    joined = f"{subjects[0]} and {subjects[1].removeprefix('the ')}"
+    return (joined,) if joined.removeprefix("the ").lower() in text else subjects
+
+
 def is_generic_subject(subject: str) -> bool:
     return subject in GENERIC_SUBJECTS.values()
 

@@ -167,3 +167,14 @@ def test_leaving_hungry_after_a_wait_is_no_complaint_about_portions():
 
 def test_fault_without_a_dish_belongs_to_the_food():
     assert get_complaint_keys(2, "Far too much salt in everything.") == ["food_quality"]
+
+
+@pytest.mark.parametrize(
+    ("stars", "text", "expected"),
+    [
+        (3, "£5.20 for a latte is a bit much", "value_for_money"),
+        (2, "Kids were running wild. Couldn't enjoy our meal.", "other_guests"),
+    ],
+)
+def test_dish_is_not_blamed_for_another_complaint(stars, text, expected):
+    assert get_complaint_keys(stars, text) == [expected]

@@ -51,3 +51,7 @@ def test_english_text_is_preferred_to_its_german_translation():
     review = ReviewContent(None, 5, "The soup was great", "Die Suppe war sehr gut")
 
     assert analyse_review(review).english_text == "The soup was great"
+
+
+def test_short_portuguese_text_is_not_taken_for_spanish():
+    assert detect_language("Comida deliciosa e atendimento impecável") == "pt"

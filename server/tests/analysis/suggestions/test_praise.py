@@ -100,3 +100,9 @@ def test_misread_criticism_is_not_acknowledged():
 
 def test_guest_who_had_never_been_before_is_a_guest():
     assert create_outline(5, "We'd never been, but loved it.").situation == "positive"
+
+
+def test_dish_with_a_conjunction_stays_one_dish():
+    reply = create_suggestion(5, "The steak and kidney pudding was excellent.").text
+
+    assert "the steak and kidney pudding" in reply
