@@ -60,6 +60,10 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
             located.append((locate_mention(text, mention), create_topic_point(mention)))
     if not located and stars <= 2 and not is_glowing(text):
         return _infer_complaints(text, criticisms)[:1]
+    if not located and stars == 3:
+        # In "cute place but our waiter was new", the reservation follows the conjunction.
+        reservation = get_sentence(text.partition(" but ")[2], 0)
+        return [] if has_cue("concession", reservation) else _infer_complaints(reservation, [])[:1]
 
     points = [
         point
@@ -93,7 +97,7 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
         *(
             create_topic_point(mention)
             for mention in criticisms
-            if mention.topic not in MENU_TOPICS or not mention.subject
+            if mention.topic not in MENU_TOPICS
         ),
         *(point for point, _ in find_cue_points("en", "fallback", text)),
     ]

@@ -116,7 +116,8 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
         if cue.search(text)
     ]
     word_count = len((review.translated_text or review.text or "").split())
-    is_delighted = review.stars == 5 or (review.stars == 4 and "enthusiastic" in tags)
+    is_enthusiastic = review.stars >= 4 and "enthusiastic" in tags
+    is_delighted = is_enthusiastic or (review.stars == 5 and "mild" not in tags)
     conditions = {
         "rating_only": not review.has_words,
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,

@@ -102,7 +102,8 @@ def _merge_menu_points(points: Sequence[Point]) -> list[Point]:
     added = () if _is_generic(second) and not _is_generic(first) else second.subjects
     subjects = (*first.subjects[: 2 if added else 3], *added)[: _MAX_SUBJECT_COUNTS[Topic.FOOD]]
     others = [point for point in points if point.topic not in MENU_TOPICS]
-    return [Point(first.key, Topic.FOOD, subjects), *others]
+    # The phrases for drinks suit any list, because none of them credits the kitchen.
+    return [Point(Topic.DRINKS.value if added else first.key, Topic.FOOD, subjects), *others]
 
 
 def _get_rank(point: Point) -> int:

@@ -178,3 +178,7 @@ def test_fault_without_a_dish_belongs_to_the_food():
 )
 def test_dish_is_not_blamed_for_another_complaint(stars, text, expected):
     assert get_complaint_keys(stars, text) == [expected]
+
+
+def test_reservation_at_three_stars_is_answered_on_its_subject():
+    assert get_complaint_keys(3, "Cute place but our waiter was on another planet.") == ["service"]

@@ -106,3 +106,9 @@ def test_dish_with_a_conjunction_stays_one_dish():
     reply = create_suggestion(5, "The steak and kidney pudding was excellent.").text
 
     assert "the steak and kidney pudding" in reply
+
+
+def test_kitchen_is_not_credited_with_a_drink():
+    replies = create_replies(5, "The sole was superb and the wine list is a joy.")
+
+    assert not any("kitchen" in reply for reply in replies)
