@@ -99,7 +99,8 @@ def attach_opinion(
     if subject and _is_predicate(terms, subject, index):
         return Attachment(subject.nouns, is_direct=True)
     if subject and following and _is_classification(terms, subject, index, following):
-        return Attachment(subject.nouns, is_direct=True)
+        # "A nice idea" says less about a dish than "a nice starter".
+        return Attachment(subject.nouns, is_direct=following.nouns[0].class_name == "dish")
     if subject and gap and _is_transitive_verb(terms, subject, index):
         return Attachment(subject.nouns, is_direct=True)
     if following and _is_attribute_or_object(gap):

@@ -93,10 +93,6 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
             _add_opinions(result, clause, opinions, groups, antecedent)
         keeps_subject = antecedent and (not groups or groups[0].is_oblique)
         result.last_groups = [antecedent] if antecedent and keeps_subject else groups
-    if result.contrast_start:
-        _offset_complaints(result)
-    if len(result.items) > 1:
-        _offset_weak_evidence(result)
     return result
 
 
@@ -144,33 +140,6 @@ def _extend_opinion(
         _add_opinion(result, clause, opposite, Attachment(group.nouns, is_direct=False))
 
 
-def _offset_complaints(result: SentenceEvidence) -> None:
-    """Mark the complaints that the text after "but" plays down: "loud, but who cares"."""
-    contrast_start = result.contrast_start
-    later_items = [item for item in result.items.values() if item.start >= contrast_start]
-    praised_topics = {item.topic for item in later_items if item.score > 0}
-    has_approval = result.general_score > 0 or any(
-        Role.DISMISSAL in clause.roles for clause in result.sentence.clauses
-    )
-    for item in result.items.values():
-        if item.score >= 0 or item.end > contrast_start:
-            continue
-        if later_items:
-            item.is_offset |= item.is_mild and item.topic in praised_topics
-        else:
-            item.is_dismissed = has_approval
-            item.is_offset |= item.is_mild or has_approval
-
-
-def _offset_weak_evidence(result: SentenceEvidence) -> None:
-    """Mark the weak opinions that an explicit one about the same topic contradicts."""
-    items = result.items.values()
-    explicit_kinds = {(item.topic, item.score > 0) for item in items if item.is_explicit}
-    for item in items:
-        if not item.is_explicit and (item.topic, item.score < 0) in explicit_kinds:
-            item.is_offset = True
-
-
 def _add_opinion(
     result: SentenceEvidence, clause: Clause, opinion: Opinion, attachment: Attachment
 ) -> None:
@@ -180,10 +149,8 @@ def _add_opinion(
         target, sense = select_sense(opinion.senses, noun, clause)
         if sense is None and noun is None and result.items:
             previous = next(reversed(result.items.values()))
-            target, sense = (
-                previous.noun,
-                select_implicit_sense(opinion.senses, previous.topic, clause),
-            )
+            target = previous.noun
+            sense = select_implicit_sense(opinion.senses, previous.topic, clause)
         is_guess = noun is not None and target is noun and not attachment.is_direct
         # A word such as "small" has a sense only for the noun that it describes.
         if sense is None or (is_guess and None not in opinion.senses):

@@ -8,6 +8,7 @@ from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence, collec
 from dinewick.analysis.topics.frames import guess_nouns
 from dinewick.analysis.topics.inference import infer_evidence
 from dinewick.analysis.topics.lexicon import SCORES
+from dinewick.analysis.topics.offsets import mark_offsets
 from dinewick.analysis.topics.terms import find_terms
 
 # A part of the room can be the subject of these topics too: "loud music", "dirty terrace".
@@ -24,6 +25,7 @@ def extract_topics(text: str, stars: int | None = None) -> list[Mention]:
     sentences: list[SentenceEvidence] = []
     for sentence in split_sentences(terms):
         sentences.append(collect_evidence(sentence, sentences[-1].last_groups if sentences else []))
+        mark_offsets(sentences[-1])
     items = [evidence for sentence in sentences for evidence in sentence.items.values()]
     items += infer_evidence(sentences, stars)
     certain_items = find_certain_evidence(sentences, stars)

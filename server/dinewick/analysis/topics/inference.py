@@ -10,8 +10,8 @@ from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence
 from dinewick.analysis.topics.terms import Term
 from dinewick.analysis.topics.tone import NEGATIVE_ROLES, Tone, measure_tone
 
-# The score of a noun in a sentence without any tone. Most stories about the staff are complaints.
-_DEFAULT_SCORES = {Topic.SERVICE: -1, Topic.VALUE_FOR_MONEY: -1, Topic.ATMOSPHERE: 1}
+# The score of a noun in a sentence without any tone.
+_DEFAULT_SCORES = {Topic.VALUE_FOR_MONEY: -1, Topic.ATMOSPHERE: 1}
 
 
 class _Candidate(NamedTuple):
@@ -29,12 +29,13 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
     judged_nouns = {item.noun for result in sentences for item in result.items.values()}
     for result in sentences:
         covered_topics = {topic for topic, _ in result.items}
+        # An opinion about its price or speed leaves a dish unjudged, and implies nothing more.
         candidates = [
             candidate
             for candidate in _find_candidates(result)
             if candidate.topic not in covered_topics
-            and candidate.noun
-            not in (attached_nouns if candidate.topic in MENU_TOPICS else judged_nouns)
+            and candidate.noun not in judged_nouns
+            and not (candidate.topic in MENU_TOPICS and candidate.noun in attached_nouns)
         ]
         if not candidates:
             continue
@@ -57,15 +58,16 @@ def _find_candidates(result: SentenceEvidence) -> Iterator[_Candidate]:
                 noun_class = noun.entry.noun_class
                 if not (noun_class and noun_class.topic and noun_class.is_inferable):
                     continue
-                if Role.ATTRIBUTION not in clause.roles:
-                    is_incidental = group.is_oblique or Role.NARRATION in clause.roles
+                earlier_roles = {term.role for term in clause.terms[: group.first_index]}
+                if Role.ATTRIBUTION not in earlier_roles:
+                    is_incidental = group.is_oblique or Role.NARRATION in earlier_roles
                     yield _Candidate(noun, noun_class.topic, clause, is_incidental)
 
 
 def _infer_dish_score(
     candidate: _Candidate, tone: Tone, stars: int | None, review_has_complaint: bool
 ) -> float:
-    """Dishes appear in stories about every topic, so the tone never implies a complaint."""
+    """Dishes appear in stories about every topic, so a negative tone implies no complaint."""
     if stars in (1, 2):
         return 0 if review_has_complaint else -1
     if not tone.topic_score and _is_denied(candidate):
@@ -97,4 +99,8 @@ def _infer_topic_score(candidate: _Candidate, tone: Tone, stars: int | None) -> 
         return score
     if stars is not None:
         return stars - 3
-    return tone.cue_score or _DEFAULT_SCORES.get(topic, 0)
+    if tone.cue_score:
+        return tone.cue_score
+    if topic is Topic.SERVICE:
+        return -1 if tone.is_anecdote else 0  # Most stories about the staff are complaints.
+    return _DEFAULT_SCORES.get(topic, 0)

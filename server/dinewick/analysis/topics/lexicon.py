@@ -24,6 +24,7 @@ SCORES = {
     "negative": -1.75,
     "strong_negative": -2.5,
 }
+_NESTED_GROUP = re.compile(r"\([^)]*\(")
 _PUNCTUATION = {Role.COMMA: ",()", Role.TERMINATOR: ".!?\n"}
 
 
@@ -47,6 +48,8 @@ class Lexicon:
     def expand_phrases(self, phrase_list: str) -> Iterator[str]:
         """Yield the phrases of a comma-separated list, with macros and "(a|b)" groups expanded."""
         for pattern in phrase_list.split(","):
+            if _NESTED_GROUP.search(pattern):
+                raise ValueError(f"Pattern {pattern.strip()!r} has a nested group")
             # A macro inside a group adds alternatives to it; elsewhere it is a group of its own.
             grouped = re.sub(r"\{\w+\}(?![^(]*\))", r"(\g<0>)", pattern).format_map(self._macros)
             for parts in product(*(part.split("|") for part in re.split(r"[()]", grouped))):

@@ -13,7 +13,6 @@ _INERT_ROLES = frozenset(
     | {Role.ANAPHOR, Role.INTENSIFIER, Role.VERB, Role.NARRATION, Role.CONJUNCTION, Role.COMMA}
 )
 _DEGREE_ROLES = frozenset({Role.EXCESS, Role.DIMINISHER})
-_FRAGMENT_ROLES = frozenset({Role.NEGATOR, Role.PREPOSITION, Role.DETERMINER, Role.NOUN})
 _NEGATION_SCOPE_TERMS = 8
 # The factors of the word before an opinion, and of the word that opens its clause.
 _WEIGHTS: dict[Role | None, float] = {
@@ -67,7 +66,7 @@ def find_opinions(clause: Clause) -> list[Opinion]:
         is_counterfactual |= is_exception and role is Role.COPULA
         if role in _INERT_ROLES:
             continue
-        if role is Role.NEGATOR and (sense := _find_denial(clause, index)):
+        if role is Role.NEGATOR and (sense := _find_denial(terms, index)):
             opinions.append(Opinion(index, {None: sense}))
         elif role is Role.NEGATOR:
             negation_end = -1 if _is_cancelled(terms, index) else index + _NEGATION_SCOPE_TERMS
@@ -111,19 +110,14 @@ def _is_cancelled(terms: list[Term], index: int) -> bool:
     )
 
 
-def _find_denial(clause: Clause, index: int) -> Sense | None:
+def _find_denial(terms: list[Term], index: int) -> Sense | None:
     """Return the sense of a negator that is a complaint without any opinion word after it."""
-    terms = clause.terms
     if 0 < index == len(terms) - 1 and terms[index - 1].role is Role.COPULA:
         return _IMPLIED_COMPLAINT  # "But the service was not".
-    if any(term.role in _OPINION_ROLES for term in terms[index + 1 :]):
-        return None
     is_absence = index > 0 and terms[index].phrase in load_lexicon().word_lists["absences"]
-    is_fragment = (
-        terms[0].phrase == "not" and clause.opener is not None and clause.roles <= _FRAGMENT_ROLES
-    )
-    # "The sauce lacks body", and "come for the view, not the food".
-    return _PROBABLE_COMPLAINT if is_absence or is_fragment else None
+    if is_absence and not any(term.role in _OPINION_ROLES for term in terms[index + 1 :]):
+        return _PROBABLE_COMPLAINT  # "The sauce lacks body".
+    return None
 
 
 def _implies_complaint(terms: list[Term], index: int) -> bool:

@@ -8,6 +8,7 @@ from dinewick.analysis.topics.lexicon import load_lexicon
 from dinewick.analysis.topics.terms import Term
 
 NEGATIVE_ROLES = frozenset({Role.NEGATOR, Role.COUNTERFACTUAL, Role.COMPARISON})
+_FIRST_PERSON = frozenset({"i", "me", "my", "we", "us", "our"})
 
 
 @dataclass(slots=True)
@@ -20,6 +21,8 @@ class Tone:
     score_after_contrast: float
     cue_score: int
     """The number of positive cues less the number of negative cues."""
+    is_anecdote: bool
+    """True if the sentence is in the first person."""
 
     @property
     def topic_score(self) -> float:
@@ -37,11 +40,11 @@ def measure_tone(result: SentenceEvidence) -> Tone:
     word_lists = load_lexicon().word_lists
     positive_cues, negative_cues = word_lists["positive_cues"], word_lists["negative_cues"]
     sentence = result.sentence
+    terms = [term for clause in sentence.clauses for term in clause.terms]
     cue_score = sum(
         (term.phrase in positive_cues)
         - (term.phrase in negative_cues or term.role in NEGATIVE_ROLES)
-        for clause in sentence.clauses
-        for term in clause.terms
+        for term in terms
     )
     cue_score += (sentence.terminator == "!") - (sentence.terminator == "?")
     items, contrast_start = result.items.values(), result.contrast_start
@@ -51,4 +54,5 @@ def measure_tone(result: SentenceEvidence) -> Tone:
         score_before_contrast=sum(item.score for item in items if item.start < contrast_start),
         score_after_contrast=sum(item.score for item in items if item.start >= contrast_start),
         cue_score=cue_score,
+        is_anecdote=any(term.phrase in _FIRST_PERSON for term in terms),
     )

@@ -17,8 +17,15 @@ def test_unconceded_praise_in_a_bad_review_is_not_certain():
     assert extract_certain_praise("Wow, what a wonderful risotto.", stars=1) == []
 
 
-def test_explicit_complaint_is_certain():
-    assert [mention.is_certain for mention in extract_topics("Soggy chips.")] == [True]
+@pytest.mark.parametrize("text", ["Soggy chips.", "Average food", "Food was not hot"])
+def test_explicit_complaint_is_certain(text):
+    assert [mention.is_certain for mention in extract_topics(text)] == [True]
+
+
+def test_complaint_that_the_guest_withdraws_is_not_certain():
+    mentions = extract_topics("Took 3 hours but we loved it", stars=4)
+
+    assert [(mention.topic, mention.is_certain) for mention in mentions] == [("wait_time", False)]
 
 
 def test_mention_inferred_from_the_stars_is_not_certain():
@@ -50,6 +57,11 @@ def test_mention_inferred_from_the_stars_is_not_certain():
         "The soup was tasty but cold.",
         "Lovely soup. Then the soup made me sick.",
         "I asked for rare and the steak was well done.",
+        "Loved the cold fries.",
+        "I love pizza but not this one.",
+        "The brownie was a nice idea.",
+        "The burger was a good 20 minutes late.",
+        "The steak was paper thin.",
     ],
 )
 def test_dish_that_the_guest_did_not_enjoy_is_never_certain_praise(text, stars):

@@ -15,6 +15,11 @@ def test_expands_groups_and_macros(lexicon):
     assert list(phrases) == ["fine", "is very good", "is good", "was very good", "was good"]
 
 
+def test_rejects_a_nested_group(lexicon):
+    with pytest.raises(ValueError, match="nested group"):
+        list(lexicon.expand_phrases("(call (them|) back|wave)"))
+
+
 def test_rejects_a_phrase_with_two_roles(lexicon):
     lexicon.add_entry("jerk", Entry(Role.MODIFIER))
 

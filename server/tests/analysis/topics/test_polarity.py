@@ -86,3 +86,27 @@ def test_low_stars_do_not_blame_a_dish_when_the_review_names_another_cause():
 )
 def test_complaint_that_is_not_the_guests_own_is_ignored(text):
     assert extract_pairs(text) == {("food", "praise")}
+
+
+def test_bare_adjective_takes_its_sense_from_the_previous_opinion():
+    assert extract_pairs("Tasty but cold", stars=4) == {("food", "improve")}
+
+
+def test_absence_is_a_complaint():
+    assert extract_pairs("The broth lacks body.") == {("food", "improve")}
+
+
+def test_opinion_that_an_excess_prevents_is_not_praise():
+    assert extract_pairs("Too loud to be romantic.") == {("noise", "improve")}
+
+
+def test_filler_inside_a_phrase_keeps_its_meaning():
+    assert extract_pairs("They never actually apologised.") == {("service", "improve")}
+
+
+def test_adjective_that_describes_a_praised_dish_is_no_complaint():
+    assert extract_pairs("Loved the cold cucumber soup.") == {("food", "praise")}
+
+
+def test_change_of_ownership_is_not_a_service_complaint():
+    assert extract_pairs("New owners and it has gone downhill.", stars=2) == set()

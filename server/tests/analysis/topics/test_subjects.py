@@ -85,3 +85,21 @@ def test_regret_about_one_topic_spares_the_dish_before_it():
         ("pizza", "praise"),
         (None, "improve"),
     ]
+
+
+def test_dish_names_with_negative_words_are_praised():
+    assert extract_subjects("Loved the dry rub ribs and burnt ends") == [
+        ("dry-rub ribs", "praise"),
+        ("burnt ends", "praise"),
+    ]
+
+
+@pytest.mark.parametrize(
+    "text", ["Pork belly was crackling heaven", "The pork belly was a wonderful dish."]
+)
+def test_noun_in_the_predicate_is_not_the_subject(text):
+    assert extract_subjects(text) == [("pork belly", "praise")]
+
+
+def test_opinion_verb_concerns_its_subject_rather_than_its_object():
+    assert extract_subjects("The music ruined the meal.") == [("music", "improve")]

@@ -1,0 +1,39 @@
+"""Offsets: the opinions that their own sentence plays down, and that only the stars can decide."""
+
+from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.evidence import SentenceEvidence
+
+
+def mark_offsets(result: SentenceEvidence) -> None:
+    """Set `is_offset` and `is_dismissed` on the items of `result`."""
+    if result.contrast_start:
+        _mark_conceded_complaints(result)
+    if len(result.items) > 1:
+        _mark_contradictions(result)
+
+
+def _mark_conceded_complaints(result: SentenceEvidence) -> None:
+    """Mark the complaints that the text after "but" plays down: "loud, but who cares"."""
+    later_items = [item for item in result.items.values() if item.start >= result.contrast_start]
+    praised_topics = {item.topic for item in later_items if item.score > 0}
+    has_approval = result.general_score > 0 or any(
+        Role.DISMISSAL in clause.roles for clause in result.sentence.clauses
+    )
+    for item in result.items.values():
+        if item.score >= 0 or item.end > result.contrast_start:
+            continue
+        if later_items:
+            item.is_offset |= item.is_mild and item.topic in praised_topics
+        else:
+            item.is_dismissed = has_approval
+            item.is_offset |= item.is_mild or result.general_score >= 0
+
+
+def _mark_contradictions(result: SentenceEvidence) -> None:
+    """Mark a weak opinion, or a complaint without a subject, against an explicit opposite."""
+    items = result.items.values()
+    explicit_kinds = {(item.topic, item.score > 0) for item in items if item.is_explicit}
+    for item in items:
+        if (item.topic, item.score < 0) in explicit_kinds:
+            has_own_noun = item.noun is not None and item.noun.topic is item.topic
+            item.is_offset |= not item.is_explicit or (item.score < 0 and not has_own_noun)
