@@ -35,7 +35,8 @@ class Cue:
                 yield match
 
     def search(self, text: str) -> re.Match[str] | None:
-        return next(self.find_matches(text), None)
+        # Most cues do not occur, and a plain search is cheaper than starting the generator.
+        return next(self.find_matches(text), None) if self.pattern.search(text) else None
 
 
 def normalise_text(text: str) -> str:
