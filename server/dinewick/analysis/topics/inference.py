@@ -46,9 +46,16 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
                 score = _infer_dish_score(candidate, tone, stars, has_complaint)
             else:
                 score = _infer_topic_score(candidate, tone, stars)
-            if topic not in covered_topics and (score > 0 or (score < 0 and stars not in (4, 5))):
+            if topic not in covered_topics and _is_plausible(score, topic, stars):
                 covered_topics.add(topic)
                 yield Evidence(topic, noun, clause.terms[0].start, clause.terms[-1].end, score)
+
+
+def _is_plausible(score: float, topic: Topic, stars: int | None) -> bool:
+    if score >= 0:
+        return score > 0
+    # A complaint about another topic often names the room as its concession.
+    return topic is not Topic.ATMOSPHERE if stars is None else stars <= 3
 
 
 def _find_candidates(result: SentenceEvidence) -> Iterator[_Candidate]:
