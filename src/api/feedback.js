@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useEffect } from 'react';
 
 import { useApi } from './ApiProvider';
+import { fetchLocationItem } from './locationItems';
 import { memberKeys } from './member';
 import { buildPagedQuery, updateCachedRow } from './paging';
 import { buildLocationKey } from './queryKeys';
@@ -27,7 +28,7 @@ export const getPhotoPath = (caseId) => `${getCasePath(caseId)}/photo`;
 function buildCaseQuery(api, locationId, caseId) {
   return {
     queryKey: feedbackKeys.detail(locationId, caseId),
-    queryFn: ({ signal }) => api.get(getCasePath(caseId), { signal }),
+    queryFn: ({ signal }) => fetchLocationItem(api, getCasePath(caseId), locationId, signal),
   };
 }
 

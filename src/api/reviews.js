@@ -8,6 +8,7 @@ import {
 import { useEffect } from 'react';
 
 import { useApi } from './ApiProvider';
+import { fetchLocationItem } from './locationItems';
 import { buildPagedQuery, updateCachedRow } from './paging';
 import { REFETCH_INTERVAL_MS } from './queryClient';
 import { buildLocationKey } from './queryKeys';
@@ -35,7 +36,8 @@ function getRefetchInterval(reviews) {
 function buildReviewQuery(api, locationId, reviewId) {
   return {
     queryKey: reviewKeys.detail(locationId, reviewId),
-    queryFn: ({ signal }) => api.get(`/reviews/${encodeURIComponent(reviewId)}`, { signal }),
+    queryFn: ({ signal }) =>
+      fetchLocationItem(api, `/reviews/${encodeURIComponent(reviewId)}`, locationId, signal),
   };
 }
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from './ApiProvider';
+import { fetchLocationItem } from './locationItems';
 import { buildLocationKey } from './queryKeys';
 
 /** @typedef {import('./schema').components['schemas']['WeeklySummary']} WeeklySummary */
@@ -21,7 +22,7 @@ export function useWeeklySummary(locationId, summaryId) {
     queryKey: weeklySummaryKeys.detail(locationId, summaryId),
     queryFn: async ({ signal }) =>
       summaryId
-        ? api.get(`/weekly-summaries/${summaryId}`, { signal })
+        ? fetchLocationItem(api, `/weekly-summaries/${summaryId}`, locationId, signal)
         : (await api.get(`/locations/${locationId}/weekly-summary`, { signal })).summary,
   });
 }

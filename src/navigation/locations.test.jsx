@@ -86,6 +86,14 @@ test('the app starts at the last-used location', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a link cannot show a review under another location', async () => {
+  const app = await renderTwoLocations();
+
+  await app.restart({ initialUrl: 'dinewick://locations/l2/reviews/r1' });
+
+  expect(await screen.findByText('This review is no longer available')).toBeOnTheScreen();
+});
+
 test('a revoked role closes the open review and moves to another location', async () => {
   const app = await renderTwoLocations();
   await press(/^Maya Keller/);

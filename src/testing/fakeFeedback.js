@@ -50,7 +50,7 @@ export function applyCaseChange(feedbackCase, { status, notes, notesVersion }) {
 }
 
 /** A fake server that also answers feedback requests from `server.cases`. */
-export function createFeedbackServer({ cases = [], ...options } = {}) {
+function createFeedbackServer({ cases = [], ...options } = {}) {
   const server = Object.assign(createFakeServer(options), { cases });
   const { api } = server;
   const findCase = (url) => server.cases.find(({ id }) => url === `/feedback/${id}`);
