@@ -168,6 +168,21 @@ test('an owner creates the card of a location that has none', async ({ page }) =
   await expect(getText(page, '9 stamps needed')).toBeVisible();
 });
 
+test('a toast stays above the Scan button', async ({ page }) => {
+  const location = await createCardLocation();
+  await signInToLoyalty(page, location.owner);
+
+  await getButton(page, 'Edit card').click();
+  await page.getByLabel('Reward', { exact: true }).fill('Free tiramisu');
+  await getButton(page, 'Save card').click();
+
+  await expect(async () => {
+    const toast = await getText(page, 'Stamp card saved').boundingBox();
+    const button = await getButton(page, 'Scan').boundingBox();
+    expect(toast.y + toast.height).toBeLessThan(button.y);
+  }).toPass({ timeout: 20_000 });
+});
+
 test('a sent update is listed with its status', async ({ page }) => {
   await signInToLoyalty(page, (await createCardLocation()).owner);
 

@@ -82,7 +82,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { tile: 10, control: 14, card: 16, sheet: 28, pill: 999 };
 
-export const sizes = { touchTarget: 48, control: 52, contentMaxWidth: 640 };
+export const sizes = { touchTarget: 48, control: 52, tabBar: 66, contentMaxWidth: 640 };
 
 export const fontFamilies = {
   regular: 'PlusJakartaSans_400Regular',

@@ -1,4 +1,4 @@
-import { createStyles, layout, radii, spacing } from '../../theme';
+import { createStyles, layout, radii, sizes, spacing } from '../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   bar: {
@@ -6,7 +6,7 @@ export const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  tabs: { ...layout.column, flexDirection: 'row' },
+  tabs: { ...layout.column, flexDirection: 'row', minHeight: sizes.tabBar },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   pressed: { opacity: 0.7 },
   indicator: { ...layout.centered, width: 56, height: 32, borderRadius: radii.pill },

@@ -6,7 +6,7 @@ import { useMember, usePushPermission, usePushPromptState } from '../../session'
 import { createStyles, spacing } from '../../theme';
 
 const useStyles = createStyles(() => ({
-  actions: { gap: spacing.xs, marginTop: spacing.sm },
+  actions: { gap: spacing.xs, marginTop: spacing.xs },
 }));
 
 /** Gives the reason for notifications before the system asks, once a toggle of the member is on. */

@@ -1,12 +1,14 @@
 import PropTypes from 'prop-types';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { sizes } from '../../../theme';
 import { useScrollToFocusedInput } from '../../../utils/useScrollToFocusedInput';
 import { DetailHeader } from '../DetailHeader/DetailHeader';
 import { OfflineBanner } from '../OfflineBanner/OfflineBanner';
 import { RefreshControl } from '../RefreshControl/RefreshControl';
+import { useSetToastClearance } from '../ToastHost/clearance';
 import { useStyles } from './styles';
 
 /**
@@ -29,6 +31,8 @@ export function Screen({
   const bottomInset = title ? insets.bottom : 0;
   const scrollViewRef = useRef(null);
   useScrollToFocusedInput(() => scrollViewRef.current);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSetToastClearance((footer ? footerHeight : 0) + (title ? 0 : sizes.tabBar));
 
   return (
     <KeyboardAvoidingView
@@ -55,7 +59,12 @@ export function Screen({
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <View style={styles.footerContent}>{footer}</View>
+          <View
+            style={styles.footerContent}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

@@ -16,8 +16,13 @@ export const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
-  content: { ...layout.column, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  // The negative margin aligns the Close icon, not its touch target, with the content.
-  header: { ...layout.row, marginTop: spacing.xs, marginRight: -spacing.sm },
+  content: { ...layout.column, gap: spacing.md, paddingHorizontal: spacing.lg },
+  // The negative margins align the Close icon, not its touch target, with the content.
+  header: {
+    ...layout.row,
+    marginTop: spacing.xs,
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.sm,
+  },
   title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 }));

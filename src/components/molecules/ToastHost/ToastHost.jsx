@@ -9,10 +9,9 @@ import { Button } from '../../atoms/Button/Button';
 import { Icon } from '../../atoms/Icon/Icon';
 import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Text } from '../../atoms/Text/Text';
+import { useToastClearance } from './clearance';
 import { useStyles } from './styles';
 
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 88;
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
 
@@ -49,6 +48,8 @@ function ToastCard({
   onPress,
 }) {
   const styles = useStyles();
+  // Not `bottomOffset`, which is read only when a toast is shown; a toast outlives its screen.
+  const toastStyle = [styles.toast, { marginBottom: useToastClearance() }];
 
   function hideAndCall(callback) {
     Toast.hide();
@@ -71,7 +72,7 @@ function ToastCard({
         role="button"
         aria-label={spokenText}
         onPress={() => hideAndCall(onPress)}
-        style={({ pressed }) => [styles.toast, pressed && styles.pressed]}
+        style={({ pressed }) => [toastStyle, pressed && styles.pressed]}
       >
         {content}
         <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
@@ -79,7 +80,7 @@ function ToastCard({
     );
   }
   return (
-    <View style={styles.toast}>
+    <View style={toastStyle}>
       {content}
       {action && (
         <Button variant="text" label={action.label} onPress={() => hideAndCall(action.onPress)} />
@@ -110,7 +111,7 @@ export function ToastHost() {
     <Toast
       config={toastConfig}
       topOffset={insets.top + spacing.sm}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + spacing.md}
     />
   );
 }
