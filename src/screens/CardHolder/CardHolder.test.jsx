@@ -130,7 +130,7 @@ test('offline, Redeem reward is disabled and says why', async () => {
   await app.setOnline(false);
 
   expect(getButton('Redeem reward')).toBeDisabled();
-  expect(screen.getByText('Redeem once back online')).toBeOnTheScreen();
+  expect(screen.getByText('Not while offline')).toBeOnTheScreen();
 });
 
 test('a card stamped in the last 10 minutes says so', async () => {

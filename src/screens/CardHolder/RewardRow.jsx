@@ -58,7 +58,7 @@ export function RewardRow({ holder, rewardCount, history, hasUnsentEntries, onRe
           </Text>
           {hasReward && !isOnline && (
             <Text variant="caption" color={color}>
-              Redeem once back online
+              Not while offline
             </Text>
           )}
         </View>

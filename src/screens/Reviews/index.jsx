@@ -38,7 +38,7 @@ const EMPTY_STATES = {
 const IMPORTING_EMPTY_STATE = {
   icon: 'cloud-download-outline',
   title: 'Your reviews are on their way',
-  message: 'They’ll appear here in a moment.',
+  message: 'They’ll appear here as they arrive.',
 };
 
 export function ReviewsScreen() {

@@ -26,7 +26,7 @@ export function AlertPrefRow({ name, icon, title, subtitle }) {
           accessibilityLabel={title}
           accessibilityState={{ checked: isOn, disabled: !isOnline }}
           value={isOn}
-          trackColor={{ false: colors.outline, true: colors.brand }}
+          trackColor={{ false: colors.outline, true: isOnline ? colors.brand : colors.outline }}
           color={colors.onBrand}
           ios_backgroundColor={colors.outline}
           disabled={!isOnline}

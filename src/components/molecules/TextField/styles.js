@@ -13,6 +13,8 @@ export const useStyles = createStyles(({ colors }) => ({
   multilineContent: {
     minHeight: 112,
     maxHeight: 240,
+    // Keeps scrolled text off the outline.
+    marginVertical: 2,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlign: 'auto',

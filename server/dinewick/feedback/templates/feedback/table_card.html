@@ -23,6 +23,7 @@
         overflow-wrap: anywhere;
         print-color-adjust: exact;
       }
+      @media screen { body { margin-top: 8mm; } }
       h1 {
         margin: 0;
         padding: 6mm;
@@ -43,7 +44,7 @@
       section { display: flex; flex: 1; flex-direction: column; align-items: center; padding: 0 8mm; }
       section + section { border-left: 0.3mm solid #e1e7f6; }
       h2 { margin: 0 0 1.5mm; color: #1f2757; font-size: 16pt; }
-      p { flex: 1; margin: 0; }
+      p { flex: 1; margin: 0; text-wrap: balance; }
       img { width: 62mm; height: 62mm; }
       strong { margin-bottom: 2mm; color: #4350d8; }
     </style>
