@@ -182,3 +182,9 @@ def test_dish_is_not_blamed_for_another_complaint(stars, text, expected):
 
 def test_reservation_at_three_stars_is_answered_on_its_subject():
     assert get_complaint_keys(3, "Cute place but our waiter was on another planet.") == ["service"]
+
+
+def test_mushy_in_a_dish_name_is_not_its_fault():
+    [complaint] = create_outline(3, "The mushy peas were bland.").complaints
+
+    assert complaint.slots == {"quality": "bland"}

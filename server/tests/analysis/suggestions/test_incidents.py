@@ -24,6 +24,8 @@ from tests.analysis.suggestions.replies import create_outline, create_replies
         (1, "There was glass in my salad!", "hygiene"),
         (2, "Chicken was raw in the middle.", "hygiene"),
         (1, "Lebensmittelvergiftung nach dem Essen", "illness"),
+        (1, "Three of us had the wings. Three of us were off work on Monday.", "illness"),
+        (1, "The host looked at my dreadlocks and cited a dress code.", "discrimination"),
         (1, "Die Bedienung war rassistisch.", "discrimination"),
         (1, "Había una cucaracha en la mesa", "hygiene"),
         (2, "Tuve una reacción alérgica muy fuerte", "allergy"),

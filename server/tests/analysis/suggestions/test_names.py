@@ -45,6 +45,7 @@ def test_couple_is_addressed_by_both_names():
         "Mr Patel",
         "Mrs Grace",
         "Brightside Plumbing Ltd",
+        "Oak Lane Nursery",
         "Joe's Diner",
         "Smith & Sons",
         "Hungry Traveller",
