@@ -4,12 +4,13 @@ from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.names import is_given_name
 from dinewick.analysis.topics.entries import MENU_TOPICS, Entry, NounClass, Role
 from dinewick.analysis.topics.lexicon import load_lexicon
-from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term
+from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, get_role
 
 _DISH_CLASS = NounClass("dish", Topic.FOOD, is_inferable=True)
 _STAFF_CLASS = NounClass("staff", Topic.SERVICE, is_inferable=False)
 _ARTICLES = frozenset({"the", "their", "my", "our", "his", "her"})
 _NOT_BEFORE_NAME = frozenset({Role.NOUN, Role.DETERMINER, Role.PREPOSITION})
+_AFTER_CUISINE = frozenset({None, Role.PREPOSITION, Role.PRONOUN, Role.TERMINATOR, Role.NEGATOR})
 _MAX_NAME_TERMS = 3
 _MAX_PREDICATE_TERMS = 4
 
@@ -23,6 +24,8 @@ def guess_nouns(text: str, terms: list[Term]) -> None:
                 _convert_to_noun(term, _STAFF_CLASS)
             elif _is_dish_frame(terms, index):
                 _convert_to_noun(term, _DISH_CLASS)
+        elif term.role is Role.MODIFIER and _is_cuisine_frame(terms, index):
+            _convert_to_noun(term, _DISH_CLASS)
         elif (
             term.class_name == "dish"
             and index > 1
@@ -58,6 +61,12 @@ def _is_staff_frame(terms: list[Term], index: int) -> bool:
         return False
     opinion = next((term for term in predicate if term.role is Role.OPINION), None)
     return opinion is not None and opinion.phrase not in word_lists["feelings"]
+
+
+def _is_cuisine_frame(terms: list[Term], index: int) -> bool:
+    """Match X in "best X in town", where the modifier X stands for its food: Thai, vegan."""
+    is_judged = index > 0 and terms[index - 1].role is Role.OPINION
+    return is_judged and get_role(terms, index + 1) in _AFTER_CUISINE
 
 
 def _is_dish_frame(terms: list[Term], index: int) -> bool:

@@ -28,7 +28,7 @@ _NESTED_GROUP = re.compile(r"\([^)]*\(")
 _PUNCTUATION = {Role.COMMA: ",()", Role.TERMINATOR: ".!?\n"}
 
 
-@dataclass(slots=True)
+@dataclass(frozen=True, slots=True)
 class TrieNode:
     entry: Entry | None = None
     children: dict[str, "TrieNode"] = field(default_factory=dict)
@@ -39,6 +39,7 @@ class Lexicon:
 
     def __init__(self, grammar: dict[str, Any]) -> None:
         self.root = TrieNode()
+        self._last_leaf = TrieNode()
         self.vocabulary: set[str] = set()
         self.spellings: dict[str, str] = grammar["spellings"]
         self._macros: dict[str, str] = grammar["macros"]
@@ -58,13 +59,24 @@ class Lexicon:
 
     def add_entry(self, phrase: str, entry: Entry) -> None:
         """Add `phrase`, or raise ValueError if it already has another meaning."""
-        node = self.root
-        for part in phrase.split(" "):
-            for word in self._get_words(part):
-                if word not in node.children:
-                    node.children[word] = TrieNode()
-                node = node.children[word]
-        node.entry = _merge_entries(phrase, node.entry, entry) if node.entry else entry
+        *prefix, last_word = (word for part in phrase.split(" ") for word in self._get_words(part))
+        children = self.root.children
+        for word in prefix:
+            node = children.get(word)
+            if node is None or not node.children:  # A leaf may be shared, so it is replaced.
+                node = children[word] = TrieNode(node.entry if node else None)
+            children = node.children
+        if known := children.get(last_word):
+            merged_entry = _merge_entries(phrase, known.entry, entry) if known.entry else entry
+            children[last_word] = TrieNode(merged_entry, known.children)
+        else:
+            children[last_word] = self._get_leaf(entry)
+
+    def _get_leaf(self, entry: Entry) -> TrieNode:
+        """Consecutive phrases of one entry share a leaf, which saves about 6 MB."""
+        if self._last_leaf.entry is not entry:
+            self._last_leaf = TrieNode(entry)
+        return self._last_leaf
 
     def _get_words(self, text: str) -> list[str]:
         """Return the normalised words of `text`, and add them to the vocabulary."""

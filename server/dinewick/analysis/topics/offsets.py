@@ -1,7 +1,11 @@
 """Offsets: the opinions that their own sentence plays down, and that only the stars can decide."""
 
+from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.evidence import SentenceEvidence
+
+# General approval after "but" does not withdraw these: "a bit rude, but we had a great night".
+_LASTING_COMPLAINT_TOPICS = (Topic.SERVICE, Topic.VALUE_FOR_MONEY)
 
 
 def mark_offsets(result: SentenceEvidence) -> None:
@@ -26,7 +30,8 @@ def _mark_conceded_complaints(result: SentenceEvidence) -> None:
             item.is_offset |= item.is_mild and item.topic in praised_topics
         else:
             item.is_dismissed = has_approval
-            item.is_offset |= item.is_mild or result.general_score >= 0
+            if item.topic not in _LASTING_COMPLAINT_TOPICS:
+                item.is_offset |= item.is_mild or result.general_score >= 0
 
 
 def _mark_contradictions(result: SentenceEvidence) -> None:

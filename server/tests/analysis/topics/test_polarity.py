@@ -110,3 +110,17 @@ def test_adjective_that_describes_a_praised_dish_is_no_complaint():
 
 def test_change_of_ownership_is_not_a_service_complaint():
     assert extract_pairs("New owners and it has gone downhill.", stars=2) == set()
+
+
+def test_out_of_this_world_is_not_read_as_sold_out():
+    assert extract_pairs("The risotto was out of this world.") == {("food", "praise")}
+
+
+def test_never_treated_so_badly_is_a_complaint():
+    assert extract_pairs("I have never been treated so badly.") == {("service", "improve")}
+
+
+def test_general_approval_does_not_withdraw_a_service_complaint():
+    text = "The waiter was a bit rude, but we had a great night."
+
+    assert extract_pairs(text) == {("service", "improve")}

@@ -46,3 +46,11 @@ def test_derived_word_is_not_certain():
 
 def test_capitalised_adjective_in_a_dish_name_is_no_complaint():
     assert extract_pairs("We had the Nasty Burger.", stars=5) == {("food", "praise")}
+
+
+def test_cuisine_without_a_noun_stands_for_its_food():
+    assert extract_pairs("Best Thai in the city.") == {("food", "praise")}
+
+
+def test_tea_room_is_not_a_drink():
+    assert ("drinks", "praise") not in extract_pairs("A lovely little tea room.")
