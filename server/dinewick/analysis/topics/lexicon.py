@@ -72,10 +72,13 @@ class Lexicon:
         else:
             children[last_word] = self._get_leaf(entry)
 
+    def clear_word_cache(self) -> None:
+        self._words_by_text.clear()
+
     def _get_leaf(self, entry: Entry) -> TrieNode:
-        """Consecutive phrases of one entry share a leaf, which saves about 6 MB."""
+        """To save memory, an entry's phrases share a leaf, and all leaves one empty dictionary."""
         if self._last_leaf.entry is not entry:
-            self._last_leaf = TrieNode(entry)
+            self._last_leaf = TrieNode(entry, self._last_leaf.children)
         return self._last_leaf
 
     def _get_words(self, text: str) -> list[str]:
@@ -117,6 +120,7 @@ def load_lexicon() -> Lexicon:
             _add_nouns(lexicon, table)
         for table in document.get("opinions", []):
             _add_opinions(lexicon, table)
+    lexicon.clear_word_cache()
     return lexicon
 
 
