@@ -6,6 +6,7 @@ that commits by itself says so in its docstring.
 
 import uuid
 from collections.abc import Callable
+from contextlib import suppress
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
@@ -13,6 +14,7 @@ from typing import Annotated, Any, ClassVar
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from dinewick.core.clock import get_current_time
@@ -64,6 +66,14 @@ def init_database(app: Flask, settings: Settings) -> None:
         "pool_size": 10,
     }
     db.init_app(app)
+    # Registered later, so it runs before Flask-SQLAlchemy's own teardown.
+    app.teardown_appcontext(_end_transaction)
+
+
+def _end_transaction(_error: BaseException | None) -> None:
+    """A connection lost after the last statement must not turn a finished response into a 500."""
+    with suppress(OperationalError):
+        db.session.close()
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

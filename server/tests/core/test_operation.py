@@ -8,11 +8,12 @@ from alembic.migration import MigrationContext
 from environs import EnvValidationError
 from flask_migrate import downgrade, upgrade
 from kombu.exceptions import OperationalError
-from sqlalchemy import inspect
+from sqlalchemy import func, inspect, select
 
 from dinewick.core.database import Model, db
 from dinewick.core.settings import load_settings
 from dinewick.core.tasks import FlaskTask
+from tests.factories import rows_session
 
 
 @pytest.mark.parametrize("name", ["SECRET_KEY", "ENCRYPTION_KEY", "DATABASE_URL"])
@@ -80,3 +81,12 @@ def test_access_log_has_the_route_instead_of_a_secret_path(client, caplog):
 
 def test_font_is_served_from_the_same_host(client):
     assert client.get("/assets/plus-jakarta-sans.ttf").status_code == 200
+
+
+def test_connection_lost_after_a_read_does_not_fail_the_teardown(app):
+    with app.app_context():
+        backend_pid = db.session.scalar(select(func.pg_backend_pid()))
+        is_terminated = rows_session.scalar(select(func.pg_terminate_backend(backend_pid, 5000)))
+
+    with app.app_context():
+        assert (is_terminated, db.session.scalar(select(1))) == (True, 1)
