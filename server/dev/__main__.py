@@ -40,6 +40,8 @@ def prepare() -> None:
         if is_database_empty():
             click.echo("Seeding the database…")
             seed_database(GOOGLE_STATE_FILE)
+        elif not GOOGLE_STATE_FILE.exists():
+            click.echo("The fake Google has no data for this database. Run: npm run dev:reset")
 
 
 @commands.command()
