@@ -12,7 +12,7 @@ test('an invited member sets a password and joins the team', async ({ page, cont
   await page.getByRole('textbox', { name: 'Name' }).fill('Léa Petit');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await getButton(page, 'Send invitation').click();
-  await getText(page, 'Invited').waitFor();
+  await getText(page, /^Invited/).waitFor();
 
   const password = randomUUID();
   const mailPage = await context.newPage();

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import {
   buildMember,
@@ -60,7 +60,8 @@ describe('offline', () => {
 
     app.server.isReachable = true;
 
-    await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
+    await waitForElementToBeRemoved(() => screen.queryByText('Offline'));
+    expect(screen.getByText('Maya Keller')).toBeOnTheScreen();
   });
 
   test('reconnecting refetches the list', async () => {

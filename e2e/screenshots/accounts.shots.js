@@ -53,7 +53,7 @@ defineTour('team', async ({ page, capture }) => {
   await signIn(page, owner);
   await getButton(page, 'Settings').click();
   await getButton(page, /^Team/).click();
-  await getText(page, 'Invited').waitFor();
+  await getText(page, /^Invited/).waitFor();
   await capture('team');
 
   await getButton(page, /^Maximiliana/).click();

@@ -2,15 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useTeam } from '../../api/team';
-import {
-  Avatar,
-  ListCard,
-  ListRow,
-  OnlineButton,
-  QueryContent,
-  Screen,
-  StatusPill,
-} from '../../components';
+import { Avatar, ListCard, ListRow, OnlineButton, QueryContent, Screen } from '../../components';
 import { useCurrentLocation, useMember } from '../../session';
 import { MemberSheet } from './MemberSheet';
 
@@ -31,8 +23,7 @@ export function TeamScreen() {
         key={member.id}
         leading={<Avatar name={member.displayName} />}
         title={isSelf ? `${member.displayName} (you)` : member.displayName}
-        subtitle={member.email}
-        trailing={member.isInvited ? <StatusPill label="Invited" tone="info" /> : undefined}
+        subtitle={member.isInvited ? `Invited\n${member.email}` : member.email}
         onPress={isSelf ? undefined : () => setSheet({ isOpen: true, member })}
       />
     );
