@@ -15,7 +15,7 @@ from dev.seed.loyalty import seed_loyalty
 from dev.seed.reputation import seed_peers
 from dev.seed.reviews import build_reviews
 from dev.seed.summaries import seed_weekly_summary
-from dinewick.accounts.models import Member, Role
+from dinewick.accounts.models import Role
 from dinewick.analysis import Tone
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
@@ -55,7 +55,7 @@ def seed_database(google_state_file: Path) -> None:
     db.session.commit()
 
 
-def _create_members(riverside: Location, old_town: Location, wharf: Location) -> list[Member]:
+def _create_members(riverside: Location, old_town: Location, wharf: Location) -> None:
     profiles = [
         ("Sofia Conti", dict.fromkeys([riverside, old_town, wharf], Role.OWNER)),
         ("Marco Silva", {riverside: Role.STAFF}),
@@ -63,10 +63,8 @@ def _create_members(riverside: Location, old_town: Location, wharf: Location) ->
         ("Noah Adeyemi", {}),
     ]
     accounts = json.loads(ACCOUNTS_FILE.read_text())
-    return [
+    for account, (name, roles) in zip(accounts, profiles, strict=True):
         fixtures.create_member(account["email"], account["password"], name, roles)
-        for account, (name, roles) in zip(accounts, profiles, strict=True)
-    ]
 
 
 def _import_reviews(

@@ -72,20 +72,14 @@ def emit_after_commit(event: str, payload: dict[str, str | None], room: str) -> 
     run_after_commit(lambda: emitter.emit(event, payload, namespace=NAMESPACE, room=room))
 
 
-def announce_change(
-    location_id: UUID,
-    resource: Resource,
-    resource_id: UUID | None = None,
-    *,
-    room: str | None = None,
-) -> None:
+def announce_change(location_id: UUID, resource: Resource, resource_id: UUID | None = None) -> None:
     """Tell the location's members, after commit. Without `resource_id`, any row may differ."""
     payload = {
         "locationId": str(location_id),
         "resource": resource.value,
         "id": str(resource_id) if resource_id else None,
     }
-    emit_after_commit("change", payload, room or get_location_room(location_id))
+    emit_after_commit("change", payload, get_location_room(location_id))
 
 
 def enter_room_after_commit(socket_id: str, room: str) -> None:

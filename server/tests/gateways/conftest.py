@@ -1,5 +1,5 @@
 import socket
-from contextlib import ExitStack, closing
+from contextlib import ExitStack
 
 import pytest
 from werkzeug.wrappers import Response
@@ -26,8 +26,7 @@ def google_urls(google):
 
 @pytest.fixture
 def google_client(google_urls):
-    with closing(GoogleClient("client-id", "client-secret", google_urls)) as client:
-        yield client
+    return GoogleClient("client-id", "client-secret", google_urls)
 
 
 @pytest.fixture

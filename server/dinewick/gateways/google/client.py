@@ -45,9 +45,6 @@ class GoogleClient:
         self._list_timeout_seconds = list_timeout_seconds
         self._transport = Transport()
 
-    def close(self) -> None:
-        self._transport.close()
-
     def build_authorization_url(self, redirect_uri: str, state: str) -> str:
         query = {
             "client_id": self._client_id,

@@ -38,9 +38,6 @@ class Transport:
     def __init__(self) -> None:
         self._http = httpx.Client()
 
-    def close(self) -> None:
-        self._http.close()
-
     def send_request(
         self,
         method: str,
