@@ -5,8 +5,10 @@ import threading
 import time
 from collections import deque
 from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime, timedelta
 from urllib.parse import urlsplit
 
+import time_machine
 from flask.testing import FlaskClient
 from sqlalchemy import text
 
@@ -45,6 +47,11 @@ class TaskQueue:
     def clear(self):
         """Lose the enqueued tasks, as a Redis restart does."""
         self._calls.clear()
+
+
+def advance_clock(**duration):
+    """Return a context in which the time is later by `timedelta(**duration)`."""
+    return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
 
 
 def run_concurrently(functions):

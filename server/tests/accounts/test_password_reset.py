@@ -1,9 +1,6 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
-import time_machine
 
-from tests.support import find_link_path
+from tests.support import advance_clock, find_link_path
 
 NEW_PASSWORD = "a new password"
 
@@ -59,7 +56,7 @@ def test_opening_the_link_does_not_use_it(client, link_path):
 
 
 def test_link_expires_after_an_hour(client, link_path):
-    with time_machine.travel(datetime.now(UTC) + timedelta(minutes=61)):
+    with advance_clock(minutes=61):
         assert client.get(link_path).status_code == 410
 
 

@@ -1,12 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime, timedelta
 
 import pytest
-import time_machine
 
 from dinewick.accounts.models import Role
 from tests.factories import PASSWORD, MemberFactory, rows_session
-from tests.support import is_any_transaction_blocked, wait_until
+from tests.support import advance_clock, is_any_transaction_blocked, wait_until
 
 
 @pytest.fixture
@@ -22,10 +20,6 @@ def post_login(client, email="sofia@example.com", password=PASSWORD, address="12
         json={"email": email, "password": password},
         environ_base={"REMOTE_ADDR": address},
     )
-
-
-def travel_days(day_count):
-    return time_machine.travel(datetime.now(UTC) + timedelta(days=day_count))
 
 
 def test_sign_in_returns_the_member(client, member, location):
@@ -118,15 +112,15 @@ def test_sign_out_keeps_other_sessions(owner, sign_in):
 
 
 def test_session_expires_after_thirty_idle_days(owner):
-    with travel_days(31):
+    with advance_clock(days=31):
         assert owner.get("/me").status_code == 401
 
 
 def test_use_extends_a_session(owner):
-    with travel_days(29):
+    with advance_clock(days=29):
         owner.get("/me")
 
-    with travel_days(58):
+    with advance_clock(days=58):
         assert owner.get("/me").status_code == 200
 
 

@@ -11,6 +11,7 @@ from dinewick.locations.models import Location
 from dinewick.notifications.models import OutgoingPush, PushToken
 from dinewick.notifications.tasks import enqueue_overdue_pushes
 from tests.factories import rows_session
+from tests.support import advance_clock
 
 
 @pytest.fixture
@@ -18,7 +19,7 @@ def retry_after(task_queue):
     """Return a function that runs the periodic retry as if the given time had passed."""
 
     def retry(**duration):
-        with time_machine.travel(datetime.now(UTC) + timedelta(**duration)):
+        with advance_clock(**duration):
             enqueue_overdue_pushes()
         task_queue.run_all()
 

@@ -1,17 +1,15 @@
 import re
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime, timedelta
 from urllib.parse import urlsplit
 
 import httpx
 import pytest
-import time_machine
 from sqlalchemy import text
 
 from dinewick.accounts.models import Role
 from dinewick.reviews.tasks import enqueue_due_syncs
 from tests.factories import LocationFactory, MemberFactory, rows_session
-from tests.support import is_any_transaction_blocked, wait_until
+from tests.support import advance_clock, is_any_transaction_blocked, wait_until
 
 
 @pytest.fixture
@@ -88,7 +86,7 @@ def test_state_works_once(client, give_consent):
 def test_state_expires_after_fifteen_minutes(client, give_consent):
     callback_path = give_consent()
 
-    with time_machine.travel(datetime.now(UTC) + timedelta(minutes=16)):
+    with advance_clock(minutes=16):
         assert client.get(callback_path).status_code == 410
 
 

@@ -1,13 +1,10 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
-import time_machine
 from sqlalchemy import select
 
 from dinewick.reviews.models import ReplyApproval
 from dinewick.reviews.tasks import enqueue_overdue_replies
 from tests.factories import rows_session
-from tests.support import run_concurrently
+from tests.support import advance_clock, run_concurrently
 
 
 @pytest.fixture
@@ -35,7 +32,7 @@ def get_review(owner, review):
 @pytest.fixture
 def run_retry(task_queue):
     def run(seconds):
-        with time_machine.travel(datetime.now(UTC) + timedelta(seconds=seconds)):
+        with advance_clock(seconds=seconds):
             enqueue_overdue_replies()
             task_queue.run_all()
 

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from dinewick.reviews.google.models import GoogleConnection
 from dinewick.reviews.tasks import enqueue_due_syncs
 from tests.factories import LocationFactory, rows_session
+from tests.support import advance_clock
 
 
 @pytest.fixture
@@ -47,7 +48,7 @@ def test_failures_double_the_delay(listing, google, count_sync_requests):
 
 
 def test_location_whose_task_was_lost_is_polled_again(listing, task_queue, count_sync_requests):
-    with time_machine.travel(datetime.now(UTC) + timedelta(seconds=61)):
+    with advance_clock(seconds=61):
         enqueue_due_syncs()
     task_queue.clear()
 

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
 import pytest
 import time_machine
@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 
 from dinewick.reviews.models import Review
 from tests.factories import rows_session
+from tests.support import advance_clock
 
 
 @pytest.fixture
@@ -28,10 +29,6 @@ def large_listing(create_listing, location):
 
 def count_reviews():
     return rows_session.scalar(select(func.count()).select_from(Review))
-
-
-def travel(**duration):
-    return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
 
 
 def test_import_reads_every_page(large_listing):
@@ -105,7 +102,7 @@ def test_sync_leaves_a_posting_review_alone(owner, review, listing, get_review, 
 def test_reply_deleted_on_google_needs_a_reply_again(answered_review, listing, get_review, google):
     google.delete_reply(answered_review.external_id)
 
-    with travel(minutes=11):
+    with advance_clock(minutes=11):
         listing.sync()
 
     assert get_review(answered_review)["state"] == "needs_reply"
@@ -171,7 +168,7 @@ def test_review_missing_only_from_the_list_is_kept(large_listing, google):
     large_listing.connect()
     google.hide_review(large_listing.external_ids[-1])
 
-    with travel(days=2):
+    with advance_clock(days=2):
         large_listing.sync()
 
     assert count_reviews() == 120
@@ -182,7 +179,7 @@ def test_daily_pass_finds_a_review_that_the_import_missed(large_listing, google)
     large_listing.connect()
     google.hide_review(large_listing.external_ids[-1], is_hidden=False)
 
-    with travel(days=2):
+    with advance_clock(days=2):
         large_listing.sync()
 
     assert count_reviews() == 120
@@ -194,7 +191,7 @@ def test_failed_listing_deletes_nothing(large_listing, google, failure):
     google.delete_review(large_listing.external_ids[0])
     google.set_failure(**failure)
 
-    with travel(days=2):
+    with advance_clock(days=2):
         large_listing.sync()
 
     assert count_reviews() == 120
@@ -203,7 +200,7 @@ def test_failed_listing_deletes_nothing(large_listing, google, failure):
 def test_edit_that_also_drops_the_reply_is_unread(owner, answered_review, listing, google):
     google.edit_review(answered_review.external_id, stars=1, reply=None)
 
-    with travel(minutes=11):
+    with advance_clock(minutes=11):
         listing.sync()
 
     assert owner.get("/me/counts").json["items"][0]["unreadCount"] == 1
