@@ -4,8 +4,8 @@ import re
 from collections.abc import Container, Sequence
 
 from dinewick.analysis.language import SUPPORTED_LANGUAGES
+from dinewick.analysis.names import get_greeting_names
 from dinewick.analysis.suggestions.data_files import load_file
-from dinewick.analysis.suggestions.names import get_greeting_names
 from dinewick.analysis.suggestions.outline import Outline, Situation, build_outline
 from dinewick.analysis.suggestions.phrasebook import Phrasebook, load_phrasebook
 from dinewick.analysis.suggestions.types import (

@@ -6,10 +6,10 @@ from enum import StrEnum
 
 from dinewick.analysis.language import SUPPORTED_LANGUAGES
 from dinewick.analysis.mentions import MentionKind, Topic
+from dinewick.analysis.names import get_greeting_names
 from dinewick.analysis.suggestions.complaints import is_glowing, select_complaints
 from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
 from dinewick.analysis.suggestions.incidents import find_incident
-from dinewick.analysis.suggestions.names import get_greeting_names
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise import select_praise
 from dinewick.analysis.suggestions.qualities import apply_retractions

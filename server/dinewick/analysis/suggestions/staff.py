@@ -3,12 +3,10 @@
 import re
 from collections.abc import Sequence
 
+from dinewick.analysis.names import NON_STAFF_WORDS, is_given_name
 from dinewick.analysis.suggestions.cues import load_cue_tables
-from dinewick.analysis.suggestions.data_files import load_file
-from dinewick.analysis.suggestions.names import is_given_name
 
 _PATTERNS = {key: re.compile(source) for key, source in load_cue_tables("en")["staff_name"].items()}
-_NON_STAFF_WORDS = frozenset(load_file("names.toml")["non_staff_words"].split())
 _MAX_NAME_COUNT = 2
 _COMPANIONS = re.compile(load_cue_tables("en")["companion_names"])
 
@@ -31,4 +29,4 @@ def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
 
 
 def _can_be_name(word: str) -> bool:
-    return word.istitle() and word.lower() not in _NON_STAFF_WORDS
+    return word.istitle() and word.lower() not in NON_STAFF_WORDS

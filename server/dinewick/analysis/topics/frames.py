@@ -1,7 +1,7 @@
 """Frames: a noun class for an unknown word, from the words around it."""
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.suggestions.names import is_given_name
+from dinewick.analysis.names import is_given_name
 from dinewick.analysis.topics.entries import MENU_TOPICS, Entry, NounClass, Role
 from dinewick.analysis.topics.lexicon import load_lexicon
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, get_role

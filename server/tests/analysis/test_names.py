@@ -1,6 +1,6 @@
 import pytest
 
-from dinewick.analysis.suggestions.names import get_greeting_names
+from dinewick.analysis.names import get_greeting_names
 from dinewick.analysis.suggestions.staff import find_staff_names
 
 

@@ -1,11 +1,13 @@
-"""How to address a reviewer, given the display name of their Google account."""
+"""People's names: which words are given names, and how to address a reviewer."""
 
 import re
+import tomllib
 import unicodedata
+from pathlib import Path
 
-from dinewick.analysis.suggestions.data_files import load_file
-
-_WORD_LISTS = {key: frozenset(words.split()) for key, words in load_file("names.toml").items()}
+_DOCUMENT = tomllib.loads(Path(__file__).with_name("names.toml").read_text("utf-8"))
+_WORD_LISTS = {key: frozenset(words.split()) for key, words in _DOCUMENT.items()}
+NON_STAFF_WORDS = _WORD_LISTS["non_staff_words"]
 _GIVEN_NAMES = _WORD_LISTS["given_names"]
 _FAMILY_NAMES_WRITTEN_FIRST = _WORD_LISTS["family_names_written_first"]
 _GIVEN_NAMES_USED_AS_FAMILY_NAMES = _WORD_LISTS["given_names_used_as_family_names"]
