@@ -54,6 +54,16 @@ def select_praise(
     return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]
 
 
+def get_praise_tags(praise: Sequence[Point]) -> list[str]:
+    """Return the tags that select phrase pools by the number and kind of `praise` points."""
+    conditions = {
+        "three_praise_points": len(praise) > 2,
+        "several_praise_points": len(praise) > 1,
+        "kitchen": [point.key for point in praise] == [Topic.FOOD],
+    }
+    return [tag for tag, holds in conditions.items() if holds]
+
+
 def _group_safe_praise(
     text: str, mentions: Sequence[Mention], complaints: Sequence[Point], stars: int
 ) -> dict[Topic, list[Mention]]:
