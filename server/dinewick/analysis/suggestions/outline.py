@@ -11,7 +11,7 @@ from dinewick.analysis.suggestions.complaints import is_glowing, select_complain
 from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
 from dinewick.analysis.suggestions.incidents import find_incident
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
-from dinewick.analysis.suggestions.praise import select_praise
+from dinewick.analysis.suggestions.praise import get_praise_tags, select_praise
 from dinewick.analysis.suggestions.qualities import apply_retractions
 from dinewick.analysis.suggestions.staff import find_staff_names
 from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
@@ -19,6 +19,7 @@ from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 _MAX_BRIEF_WORD_COUNT = 12
 _MIN_EXPLAINED_WORD_COUNT = 7
 _WAIT_KEYS = ("stated_wait", "slow_service", "wait_time")
+_STAFF_PRAISE_KEYS = ("service", "friendly_service", "extra_care")
 
 
 class Situation(StrEnum):
@@ -83,7 +84,7 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
     slots = _get_staff_slot(review, analysis, complaints)
     if slots and len(praise) > 1:
         # The sentence that names the staff member answers the praise of the service.
-        praise = [point for point in praise if point.key not in ("service", "friendly_service")]
+        praise = [point for point in praise if point.key not in _STAFF_PRAISE_KEYS]
     if slots and not praise:
         praise = [Point(Topic.SERVICE.value, Topic.SERVICE)]
     if not praise and situation in _DEFAULT_PRAISE:
@@ -138,11 +139,10 @@ def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Po
         "several_complaints": len(complaints) > 1,
         "only_wait": len(complaints) == 1 and complaints[0].key in _WAIT_KEYS,
         "ends_with_preference": len(complaints) > 2 and complaints[2].is_preference,
-        "kitchen": [point.key for point in praise] == [Topic.FOOD],
         "kitchen_complaint": {point.topic for point in complaints} == {Topic.FOOD},
     }
     lead_tags = [f"about_{complaints[0].key}"] if 0 < len(complaints) <= 2 else []
-    return lead_tags + [tag for tag, holds in conditions.items() if holds]
+    return lead_tags + [tag for tag, holds in conditions.items() if holds] + get_praise_tags(praise)
 
 
 def _classify_situation(

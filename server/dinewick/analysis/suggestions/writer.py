@@ -24,7 +24,7 @@ class _PointSlot:
 _POINT_SLOTS = {
     "praise": _PointSlot("praise_point", "clause", 1),
     "remark": _PointSlot("praise_point", "remark", 1),
-    "praise_nouns": _PointSlot("praise_point", "noun", 3),
+    "praise_nouns": _PointSlot("praise_point", "noun", 4),
     "complaints": _PointSlot("complaint_point", "clause", 2),
     "other_complaints": _PointSlot("complaint_point", "clause", 2),
     "complaint_nouns": _PointSlot("complaint_point", "noun", 6),
@@ -33,6 +33,8 @@ _POINT_SLOTS = {
     "concession": _PointSlot("complaint_point", "concession", 1),
 }
 _AVOIDED_TAG_PENALTY = 10
+# The dishes of one point in a list that it shares with other points.
+_MAX_SHARED_SUBJECT_COUNT = 2
 # A business name that ends a sentence can bring its own punctuation: "Pizza Co."
 _DOUBLED_PUNCTUATION = re.compile(r"([.!?])[.!]$")
 
@@ -94,12 +96,13 @@ class Writer:
     def _write_nouns(self, slot: _PointSlot, points: Sequence[Point]) -> list[str]:
         """Return a flat list, in which each praised dish is an item of its own."""
         nouns: list[str] = []
+        max_subject_count = _MAX_SHARED_SUBJECT_COUNT if len(points) > 1 else None
         for point in points:
             if slot.kind == "praise_point" and point.subjects:
-                nouns += point.subjects
+                nouns += point.subjects[:max_subject_count]
             else:
                 nouns.append(self._write_point(slot, point))
-        return nouns[: slot.max_count]
+        return list(dict.fromkeys(nouns))[: slot.max_count]
 
     def _write_point(self, slot: _PointSlot, point: Point) -> str:
         key = f"{slot.kind}.{point.key}.{slot.form}"
