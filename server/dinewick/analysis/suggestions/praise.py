@@ -8,26 +8,26 @@ from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
     has_cue,
-    load_cue,
+    load_cue_group,
     locate_mention,
     normalise_text,
 )
+from dinewick.analysis.suggestions.menu_praise import select_menu_praise
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_diet_slot
 from dinewick.analysis.suggestions.subjects import (
-    GENERIC_SUBJECTS,
     MENU_TOPICS,
     describe_subject,
     is_generic_subject,
     is_same_subject,
-    join_adjacent_subjects,
     merge_subjects,
 )
 
-_MAX_PRAISE_COUNT = 3
+_MAX_PRAISE_COUNT = 4
 # Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
-_NAMED_TOPICS = (*MENU_TOPICS, Topic.SERVICE, Topic.ATMOSPHERE)
-_MAX_SUBJECT_COUNTS = {Topic.FOOD: 3, Topic.DRINKS: 2}
+# These points are answered only where the review has at most one other.
+_FILLER_KEYS = ("discovery", "fresh")
+_COMMON_KEYS = (*Topic, "friendly_service")
 
 
 def select_praise(
@@ -36,103 +36,28 @@ def select_praise(
     """Return the praise of normalised English `text`, with named dishes first."""
     if not _is_praise_credible(text, stars):
         return []
-    mentions_by_topic = _group_safe_praise(text, mentions, complaints, stars)
+    praise = _select_safe_mentions(text, mentions, complaints, stars)
     stated = _select_stated_praise(text, complaints) if stars >= 4 else []
-    # "Quick service" and "friendly staff" are answered by their more specific points.
-    speed_quotations = {mention.quotation for mention in mentions_by_topic.get(Topic.WAIT_TIME, ())}
-    if any(point.topic is Topic.SERVICE for point in stated) or all(
-        mention.quotation in speed_quotations
-        for mention in mentions_by_topic.get(Topic.SERVICE, ())
-    ):
-        mentions_by_topic.pop(Topic.SERVICE, None)
-    points = [_create_point(topic, group) for topic, group in mentions_by_topic.items()]
-    points = [
-        replace(point, subjects=join_adjacent_subjects(text, point.subjects)) for point in points
-    ]
+    menu_point = select_menu_praise(text, praise, mentions, stars)
+    points = [menu_point] if menu_point else []
+    points += _create_topic_points(praise, stated)
     named = {subject for point in points for subject in point.subjects}
-    stated = [point for point in stated if f"the {point.slots.get('event')}" not in named]
-    return sorted(_merge_menu_points(points) + stated, key=_get_rank)[:_MAX_PRAISE_COUNT]
+    points += [point for point in stated if f"the {point.slots.get('event')}" not in named]
+    if len(points) > 2:
+        points = [point for point in points if point.key not in _FILLER_KEYS]
+    return sorted(points, key=_get_rank)[:_MAX_PRAISE_COUNT]
 
 
 def get_praise_tags(praise: Sequence[Point]) -> list[str]:
     """Return the tags that select phrase pools by the number and kind of `praise` points."""
+    is_common = all(point.key in _COMMON_KEYS and len(point.subjects) < 2 for point in praise)
     conditions = {
+        "praise_list": len(praise) > 2 and is_common,
         "three_praise_points": len(praise) > 2,
         "several_praise_points": len(praise) > 1,
         "kitchen": [point.key for point in praise] == [Topic.FOOD],
     }
     return [tag for tag, holds in conditions.items() if holds]
-
-
-def _group_safe_praise(
-    text: str, mentions: Sequence[Mention], complaints: Sequence[Point], stars: int
-) -> dict[Topic, list[Mention]]:
-    """Return the praise mentions that the rest of the review does not put in doubt."""
-    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    # A high rating without any criticism confirms the praise that topic analysis only inferred.
-    is_unreserved = stars >= 4 and not criticisms and not complaints
-    mentions_by_topic: dict[Topic, list[Mention]] = {}
-    for mention in mentions:
-        if (
-            mention.kind is MentionKind.PRAISE
-            and (mention.is_certain or (is_unreserved and _is_enjoyed(text, mention, stars)))
-            and (stars >= 4 or mention.topic not in _LOGISTICS_TOPICS)
-            and not _is_doubtful(text, mention, stars)
-            and not _is_contradicted(text, mention, criticisms, complaints)
-        ):
-            mentions_by_topic.setdefault(mention.topic, []).append(mention)
-
-    if stars >= 4 and (dish := _find_unlisted_dish(text, mentions)):
-        mentions_by_topic.setdefault(Topic.FOOD, []).append(dish)
-
-    # A drink that is only named must not displace what the guest did praise.
-    is_drink_praised = any(
-        mention.is_certain for mention in mentions_by_topic.get(Topic.DRINKS, ())
-    )
-    if not is_drink_praised and len(mentions_by_topic) > 1:
-        mentions_by_topic.pop(Topic.DRINKS, None)
-    return mentions_by_topic
-
-
-def _find_unlisted_dish(text: str, mentions: Sequence[Mention]) -> Mention | None:
-    """Return the praise of a dish that no mention names: "the tahdig was perfectly crisp"."""
-    match = load_cue("en", "unlisted_dish").search(text)
-    if not match or any(is_same_subject(match["dish"], other.subject or "") for other in mentions):
-        return None
-    return Mention(Topic.FOOD, MentionKind.PRAISE, match["dish"], match[0], is_certain=True)
-
-
-def _merge_menu_points(points: Sequence[Point]) -> list[Point]:
-    """Join food and drinks into one point: "the ravioli and the negroni"."""
-    menu = sorted((point for point in points if point.topic in MENU_TOPICS), key=_get_rank)
-    if len(menu) < 2:
-        return list(points)
-    first, second = menu
-    # "The wings and the drinks" says no more than "the wings".
-    added = () if _is_generic(second) and not _is_generic(first) else second.subjects
-    subjects = (*first.subjects[: 2 if added else 3], *added)[: _MAX_SUBJECT_COUNTS[Topic.FOOD]]
-    others = [point for point in points if point.topic not in MENU_TOPICS]
-    # The phrases for drinks suit any list, because none of them credits the kitchen.
-    return [Point(Topic.DRINKS.value if added else first.key, Topic.FOOD, subjects), *others]
-
-
-def _get_rank(point: Point) -> int:
-    """Order named dishes first, then what is particular to this review, then common topics."""
-    if point.key in MENU_TOPICS:
-        return 2 if _is_generic(point) else 0
-    return 3 if point.key in (point.topic, "friendly_service", "discovery", "fresh") else 1
-
-
-def _is_enjoyed(text: str, mention: Mention, stars: int) -> bool:
-    """Return whether an inferred `mention` names something that the guest had and liked."""
-    sentence = get_sentence(text, locate_mention(text, mention))
-    return (
-        mention.topic in _NAMED_TOPICS
-        and mention.subject is not None
-        and not is_generic_subject(describe_subject(mention) or "")
-        and not has_cue("incidental_dish", sentence)
-        and (stars == 5 or not has_cue("criticism", sentence))
-    )
 
 
 def _is_praise_credible(text: str, stars: int) -> bool:
@@ -144,12 +69,42 @@ def _is_praise_credible(text: str, stars: int) -> bool:
     return stars == 3 or has_cue("contrast", text)
 
 
+def _select_safe_mentions(
+    text: str, mentions: Sequence[Mention], complaints: Sequence[Point], stars: int
+) -> list[Mention]:
+    """Return the praise mentions that the rest of the review does not put in doubt."""
+    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
+    return [
+        mention
+        for mention in mentions
+        if mention.kind is MentionKind.PRAISE
+        and (mention.is_certain or _is_inference_confirmed(text, mention, stars))
+        and (stars >= 4 or mention.topic not in _LOGISTICS_TOPICS)
+        and _names_topic(mention)
+        and not _is_doubtful(text, mention, stars)
+        and not _is_contradicted(text, mention, criticisms, complaints)
+    ]
+
+
+def _is_inference_confirmed(text: str, mention: Mention, stars: int) -> bool:
+    """Return whether a high rating and an approving sentence confirm an inferred `mention`."""
+    sentence = get_sentence(text, locate_mention(text, mention))
+    return (
+        stars >= 4
+        and mention.subject is not None
+        and has_cue("approval", normalise_text(mention.quotation))
+        and not has_cue("caveat", sentence)
+    )
+
+
+def _names_topic(mention: Mention) -> bool:
+    """Return False if the topic has a `[topic_word.*]` cue that the quotation lacks."""
+    cue = load_cue_group("en", "topic_word").get(mention.topic)
+    return cue is None or bool(cue.pattern.search(normalise_text(mention.quotation)))
+
+
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
-    quotation = normalise_text(mention.quotation)
-    is_general_atmosphere = describe_subject(mention) == GENERIC_SUBJECTS[Topic.ATMOSPHERE]
-    if is_general_atmosphere and not has_cue("atmosphere_word", quotation):
-        return True
-    if has_cue("faint_praise", quotation):
+    if has_cue("faint_praise", normalise_text(mention.quotation)):
         return True
     sentence = get_sentence(text, locate_mention(text, mention))
     return stars < 5 and has_cue("doubtful_praise", sentence)
@@ -176,6 +131,21 @@ def _is_contradicted(
     return False
 
 
+def _create_topic_points(praise: Sequence[Mention], stated: Sequence[Point]) -> list[Point]:
+    """Return a point for each praised topic other than food and drinks."""
+    groups: dict[Topic, list[Mention]] = {}
+    for mention in praise:
+        if mention.topic not in MENU_TOPICS:
+            groups.setdefault(mention.topic, []).append(mention)
+    # "Quick service" and "friendly staff" are answered by their more specific points.
+    speed_quotations = {mention.quotation for mention in groups.get(Topic.WAIT_TIME, ())}
+    if any(point.key in ("friendly_service", "extra_care") for point in stated) or all(
+        mention.quotation in speed_quotations for mention in groups.get(Topic.SERVICE, ())
+    ):
+        groups.pop(Topic.SERVICE, None)
+    return [Point(topic.value, topic, merge_subjects(group, 1)) for topic, group in groups.items()]
+
+
 def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]:
     criticised_topics = {point.topic for point in complaints if not point.is_preference}
     return [
@@ -194,14 +164,10 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     return point
 
 
-def _create_point(topic: Topic, mentions: Sequence[Mention]) -> Point:
-    certain = [mention for mention in mentions if mention.is_certain]
-    max_count = _MAX_SUBJECT_COUNTS.get(topic, 1)
-    point = Point(topic.value, topic, merge_subjects(certain, max_count))
-    if _is_generic(point):
-        return replace(point, subjects=merge_subjects(mentions, max_count))
-    return point
-
-
-def _is_generic(point: Point) -> bool:
-    return all(is_generic_subject(subject) for subject in point.subjects)
+def _get_rank(point: Point) -> int:
+    """Order named dishes first, then what is particular to this review, then common topics."""
+    if point.key in MENU_TOPICS:
+        return 2 if all(map(is_generic_subject, point.subjects)) else 0
+    if point.key in ("service", "friendly_service", "extra_care"):
+        return 3
+    return 4 if point.key in (point.topic, *_FILLER_KEYS) else 1

@@ -5,28 +5,83 @@ from collections.abc import Sequence
 
 from dinewick.analysis.names import NON_STAFF_WORDS, is_given_name
 from dinewick.analysis.suggestions.cues import load_cue_tables
+from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, find_terms
 
-_PATTERNS = {key: re.compile(source) for key, source in load_cue_tables("en")["staff_name"].items()}
-_MAX_NAME_COUNT = 2
-_COMPANIONS = re.compile(load_cue_tables("en")["companion_names"])
+_MAX_NAME_COUNT = 3
+_CONTEXT_RADIUS = 60
+_TITLE = r"(?:Chef|Khun|Miss|Mrs?|Ms)\b\.? ?"
+_NAME = r"[A-ZÀ-Ý][a-zà-ÿ]+(?:-?[A-Z][a-zà-ÿ]+)?\b"
+_PERSON = re.compile(rf"(?P<title>{_TITLE})?(?P<name>{_NAME})(?: {_NAME}| [A-Z]\b(?<!I)\.?)?")
+_SEPARATOR = re.compile(r"(?:,? (?:and|&) |, ?)")
+
+
+def _compile_contexts(side: str, template: str) -> dict[str, re.Pattern[str]]:
+    tables = load_cue_tables("en")["staff_name"]
+    words = tables["words"]
+    return {
+        kind: re.compile(template.format("|".join(alternatives).format_map(words)), re.IGNORECASE)
+        for kind, alternatives in tables[side].items()
+    }
+
+
+_PRECEDING = _compile_contexts("before", r"\b(?:{})[ ,:(-]*$")
+_FOLLOWING = _compile_contexts("after", r"[ ,()-]*(?:{})\b")
 
 
 def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
     """Return the given names of staff members in English `text`, which keeps its original case."""
-    names: list[str] = []
-    companions = [name for match in _COMPANIONS.finditer(text) for name in match.groups()]
-    excluded_names = (*guest_names, *companions)
-    for key, pattern in _PATTERNS.items():
-        for match in pattern.finditer(text):
-            for word in filter(None, match.groups()):
-                name = word.title()
-                # Only a role before it makes an unlisted word a name: "our server Thandi".
-                is_unlisted_name = key == "after_role" and _can_be_name(word) and not text.istitle()
-                is_listed_name = is_given_name(word) and word[0].isupper()
-                if (is_listed_name or is_unlisted_name) and name not in (*names, *excluded_names):
-                    names.append(name)
-    return names[:_MAX_NAME_COUNT]
+    labels: dict[str, str] = {}
+    excluded_names = set(guest_names)
+    for people in _find_name_lists(text):
+        kinds = _classify_context(text, people[0].start(), people[-1].end())
+        if "companion" in kinds:
+            excluded_names.update(person["name"] for person in people)
+        elif "other" not in kinds:
+            for person in people:
+                if _is_staff_member(person, kinds):
+                    labels.setdefault(person["name"], _get_label(person))
+    return [label for name, label in labels.items() if name not in excluded_names][:_MAX_NAME_COUNT]
+
+
+def _find_name_lists(text: str) -> list[list[re.Match[str]]]:
+    """Return the possible names of `text`, grouped by enumeration: "Tom, Lisa and Thandi"."""
+    lists: list[list[re.Match[str]]] = []
+    index = 0
+    while person := _PERSON.search(text, index):
+        index = person.end("name")
+        if not _can_be_name(person["name"]):
+            continue
+        index = person.end()
+        if lists and _SEPARATOR.fullmatch(text, lists[-1][-1].end(), person.start()):
+            lists[-1].append(person)
+        else:
+            lists.append([person])
+    return lists
 
 
 def _can_be_name(word: str) -> bool:
-    return word.istitle() and word.lower() not in NON_STAFF_WORDS
+    if is_given_name(word):
+        return True
+    is_unknown = all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
+    return is_unknown and len(word) > 2 and word.lower() not in NON_STAFF_WORDS
+
+
+def _classify_context(text: str, start: int, end: int) -> set[str]:
+    """Return the kinds in `staff.toml` whose patterns precede `start` or follow `end`."""
+    preceding_text = text[max(0, start - _CONTEXT_RADIUS) : start].replace("’", "'")
+    following_text = text[end : end + _CONTEXT_RADIUS].replace("’", "'")
+    return {kind for kind, pattern in _PRECEDING.items() if pattern.search(preceding_text)} | {
+        kind for kind, pattern in _FOLLOWING.items() if pattern.match(following_text)
+    }
+
+
+def _is_staff_member(person: re.Match[str], kinds: set[str]) -> bool:
+    if "certain" in kinds or (person["title"] or "").startswith(("Chef", "Khun")):
+        return is_given_name(person["name"]) or not person.string.istitle()
+    return "probable" in kinds and (is_given_name(person["name"]) or bool(person["title"]))
+
+
+def _get_label(person: re.Match[str]) -> str:
+    """Return the name with its title, since a word after "Mr" can be a family name."""
+    title = (person["title"] or "").rstrip(". ")
+    return f"{title} {person['name']}".lstrip()

@@ -32,13 +32,34 @@ def describe_subject(mention: Mention) -> str | None:
     """Return "the truffle risotto" or "the food"; None for a topic whose phrases name nothing."""
     if mention.topic not in GENERIC_SUBJECTS:
         return None
-    words = (mention.subject or "").lower().replace("’", "'").split()
+    subject = mention.subject or ""
     if mention.topic in MENU_TOPICS:
-        noun = _name_menu_item(_get_leading_words(mention) + words)
+        preceding_text = mention.quotation.lower().partition(subject.lower())[0] if subject else ""
+        noun = name_menu_item(subject, preceding_text)
     else:
         nouns = _LISTS["atmosphere"]
-        noun = next((nouns[word] for word in reversed(words) if word in nouns), None)
+        words = reversed(subject.lower().split())
+        noun = next((nouns[word] for word in words if word in nouns), None)
     return f"the {noun}" if noun else GENERIC_SUBJECTS[mention.topic]
+
+
+def name_menu_item(subject: str, preceding_text: str) -> str | None:
+    """Return the name of a dish or drink without an article, or None if `subject` names none.
+
+    Lower-case `preceding_text` can hold the start of the name: "tagliatelle al" for "ragù".
+    """
+    name_start = _NAME_START.search(preceding_text)
+    words = f"{name_start[0] if name_start else ''}{subject}".replace("’", "'").split()
+    start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)
+    words = [_LISTS["measures"].get(word, word) for word in words[start:]]
+    name = " ".join(words).lower()
+    if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
+        return None
+    if name in _FRAGMENTS or name.removesuffix("s") in _FRAGMENTS:
+        return None
+    if words[-1] in _GENERIC_WORDS and name not in _LISTS["named_phrases"]:
+        return None
+    return " ".join(_SPELLINGS.get(word, word) for word in words).replace("'", "’")
 
 
 def merge_subjects(mentions: Sequence[Mention], max_count: int) -> tuple[str, ...]:
@@ -52,16 +73,14 @@ def merge_subjects(mentions: Sequence[Mention], max_count: int) -> tuple[str, ..
     return tuple(named[:max_count] or subjects[:1])
 
 
-def join_adjacent_subjects(text: str, subjects: tuple[str, ...]) -> tuple[str, ...]:
-    """Join a pair that normalised `text` names as one, as it may be: "steak and kidney pie"."""
-    if len(subjects) != 2:
-        return subjects
-    joined = f"{subjects[0]} and {subjects[1].removeprefix('the ')}"
-    return (joined,) if joined.removeprefix("the ").lower() in text else subjects
-
-
 def is_generic_subject(subject: str) -> bool:
     return subject in GENERIC_SUBJECTS.values()
+
+
+def is_minor_subject(subject: str) -> bool:
+    """Return whether `subject` is a sauce, a plain side or a whole course: "the starters"."""
+    name = subject.removeprefix("the ")
+    return name in _LISTS["minor_items"] or name.split()[-1] in _LISTS["condiments"]
 
 
 def is_plural(subjects: Sequence[str]) -> bool:
@@ -75,27 +94,6 @@ def is_same_subject(first: str, second: str) -> bool:
 
 def _get_stems(subject: str) -> set[str]:
     return {word.removesuffix("s") for word in subject.lower().split()} - {"the", "and", "with"}
-
-
-def _get_leading_words(mention: Mention) -> list[str]:
-    """Return the start of a dish's name that its subject lacks: "tagliatelle al" for "ragù"."""
-    if not mention.subject:
-        return []
-    preceding_text, _, _ = mention.quotation.lower().partition(mention.subject.lower())
-    match = _NAME_START.search(preceding_text)
-    return match[0].split() if match else []
-
-
-def _name_menu_item(words: list[str]) -> str | None:
-    start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)
-    words = [_LISTS["measures"].get(word, word) for word in words[start:]]
-    if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
-        return None
-    if " ".join(words) in _FRAGMENTS:
-        return None
-    if words[-1] in _GENERIC_WORDS and " ".join(words) not in _LISTS["named_phrases"]:
-        return None
-    return " ".join(_SPELLINGS.get(word, word) for word in words).replace("'", "’")
 
 
 def _is_dropped(word: str) -> bool:

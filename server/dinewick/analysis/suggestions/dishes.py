@@ -1,0 +1,72 @@
+"""The dishes and drinks that a text names in full."""
+
+import re
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from dinewick.analysis.mentions import Topic
+from dinewick.analysis.suggestions.cues import load_cue
+from dinewick.analysis.suggestions.subjects import MENU_TOPICS, name_menu_item
+from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
+
+_CONTEXT_RADIUS = 40
+_VERB_OR_ADVERB = re.compile(r"\w+(?:ed|ing|ly)")
+
+
+@dataclass(frozen=True, slots=True)
+class Dish:
+    name: str
+    """A noun phrase with its article: "the truffle risotto"."""
+    topic: Topic
+    start: int
+    end: int
+    is_accompaniment: bool
+    """True after another dish and "with" or "in": the sauce in "prawns in garlic sauce"."""
+
+
+def find_dishes(text: str) -> list[Dish]:
+    """Return the dishes and drinks of normalised English `text`, in reading order."""
+    terms = find_terms(f"{text}.")
+    dishes: list[Dish] = []
+    previous_term = None
+    for term, next_term in pairwise(terms):
+        if term.role is not Role.NOUN or term.topic not in MENU_TOPICS:
+            continue
+        name = name_menu_item(term.subject or "", _get_preceding_text(text, term))
+        if name and not _is_name_incomplete(text, term, next_term):
+            link = text[previous_term.end : term.start] if previous_term else ""
+            is_accompaniment = bool(load_cue("en", "accompaniment").pattern.fullmatch(link.strip()))
+            dish = Dish(f"the {name}", term.topic, term.start, term.end, is_accompaniment)
+            if previous_term and _is_one_name(text, dishes, previous_term, dish):
+                first = dishes.pop()
+                dish = replace(first, name=f"{first.name} and {name}", end=term.end)
+            dishes.append(dish)
+        previous_term = term
+    return dishes
+
+
+def _get_preceding_text(text: str, term: Term) -> str:
+    return text[max(0, term.start - _CONTEXT_RADIUS) : term.start]
+
+
+def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:
+    """Return whether `term` only modifies the next word: "herb garden", "grapefruit fizzer"."""
+    if text[term.end : next_term.start] not in (" ", "-"):
+        return False
+    if next_term.entry is UNKNOWN_ENTRY:
+        is_word = next_term.phrase.isalpha() and not _VERB_OR_ADVERB.fullmatch(next_term.phrase)
+        return is_word and term.entry.is_compounding
+    return next_term.role is Role.NOUN and term.entry.is_compounding
+
+
+def _is_one_name(text: str, dishes: list[Dish], previous_term: Term, dish: Dish) -> bool:
+    """Return whether "and" may join `dish` to the last of `dishes`: "steak and kidney pie"."""
+    return (
+        bool(dishes)
+        and dishes[-1].start == previous_term.start
+        and dishes[-1].topic is dish.topic
+        and previous_term.entry.is_compounding
+        and text[previous_term.end : dish.start] in (" and ", " & ")
+        and text[previous_term.start : previous_term.end].isalpha()
+    )

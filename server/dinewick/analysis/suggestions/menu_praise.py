@@ -1,0 +1,144 @@
+"""Selection of the dishes and drinks that a reply names as praised."""
+
+from collections.abc import Sequence
+from enum import IntEnum
+
+from dinewick.analysis.mentions import Mention, MentionKind, Topic
+from dinewick.analysis.suggestions.cues import (
+    get_sentence,
+    has_cue,
+    load_cue,
+    normalise_text,
+)
+from dinewick.analysis.suggestions.dishes import Dish, find_dishes
+from dinewick.analysis.suggestions.points import Point
+from dinewick.analysis.suggestions.subjects import (
+    GENERIC_SUBJECTS,
+    MENU_TOPICS,
+    describe_subject,
+    is_minor_subject,
+    is_same_subject,
+)
+
+_MAX_SUBJECT_COUNT = 3
+_NEXT_SENTENCE_RADIUS = 250
+
+
+class _Support(IntEnum):
+    """How surely the guest liked a dish, from most to least."""
+
+    PRAISED = 0
+    IN_PRAISED_SENTENCE = 1
+    ORDERED = 2
+
+
+def select_menu_praise(
+    text: str, praise: Sequence[Mention], mentions: Sequence[Mention], stars: int
+) -> Point | None:
+    """Return one point for food and drinks. `praise` holds the safe ones of `mentions`."""
+    praise = [mention for mention in praise if mention.topic in MENU_TOPICS]
+    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
+    if stars < 4 and not praise:
+        return None
+    supports = {
+        dish: support
+        for dish in find_dishes(text)
+        if (support := _assess_dish(text, dish, praise, criticisms, stars)) is not None
+    }
+    items = [(dish.topic, dish.name) for dish in _choose_dishes(supports)]
+    if not items and stars >= 4 and (name := _find_unlisted_dish(text, mentions)):
+        items = [(Topic.FOOD, name)]
+    items = _add_generic_subjects(items, praise)
+    if not items:
+        return None
+    topics = {topic for topic, _ in items}
+    # The phrases for drinks suit any list, because none of them credits the kitchen.
+    key = Topic.DRINKS if Topic.DRINKS in topics else Topic.FOOD
+    topic = Topic.FOOD if Topic.FOOD in topics else Topic.DRINKS
+    return Point(key.value, topic, tuple(name for _, name in items))
+
+
+def _assess_dish(
+    text: str, dish: Dish, praise: Sequence[Mention], criticisms: Sequence[Mention], stars: int
+) -> _Support | None:
+    if any(is_same_subject(dish.name, other.subject or "") for other in criticisms):
+        return None
+    sentence = get_sentence(text, dish.start)
+    if has_cue("not_eaten", sentence):
+        return None
+    subjects = [describe_subject(mention) or "" for mention in praise if mention.is_certain]
+    if not dish.is_accompaniment and any(_is_named_by(dish, subject) for subject in subjects):
+        return _Support.PRAISED
+    if stars < 4 or dish.is_accompaniment or is_minor_subject(dish.name):
+        return None
+    if has_cue("caveat", sentence) or _quotes_any(sentence, criticisms):
+        return None
+    next_sentence = _get_next_sentence(text, dish.end)
+    if has_cue("dish_approval", sentence) or has_cue("approval_of_previous", next_sentence):
+        return _Support.IN_PRAISED_SENTENCE
+    has_doubt = has_cue("caveat", next_sentence) or any(
+        other.topic in MENU_TOPICS for other in criticisms
+    )
+    is_ordered = has_cue("dish_order", sentence) and (bool(praise) or stars == 5)
+    return _Support.ORDERED if is_ordered and not has_doubt else None
+
+
+def _is_named_by(dish: Dish, subject: str) -> bool:
+    return subject in (dish.name, *(f"the {part}" for part in dish.name.split(" and ")[1:]))
+
+
+def _quotes_any(sentence: str, mentions: Sequence[Mention]) -> bool:
+    return any(normalise_text(mention.quotation) in sentence for mention in mentions)
+
+
+def _get_next_sentence(text: str, index: int) -> str:
+    following_text = text[index : index + _NEXT_SENTENCE_RADIUS]
+    remainder = following_text.removeprefix(get_sentence(following_text, 0))
+    return get_sentence(remainder.lstrip(".!?\n "), 0)
+
+
+def _choose_dishes(supports: dict[Dish, _Support]) -> list[Dish]:
+    """Return the best-supported dishes in reading order. A side or sauce is a last resort."""
+    main_dishes = {dish: supports[dish] for dish in supports if not is_minor_subject(dish.name)}
+    candidates = main_dishes or supports
+    if any(support is not _Support.ORDERED for support in candidates.values()):
+        candidates = {
+            dish: support for dish, support in candidates.items() if support is not _Support.ORDERED
+        }
+    chosen: list[Dish] = []
+    for dish in sorted(candidates, key=candidates.__getitem__):
+        if not any(_is_repetition(dish, other) for other in chosen):
+            chosen.append(dish)
+    return sorted(chosen[:_MAX_SUBJECT_COUNT], key=lambda dish: dish.start)
+
+
+def _is_repetition(first: Dish, second: Dish) -> bool:
+    """Return whether one name is part of the other: "the duck" and "the roast duck"."""
+    first_words, second_words = (
+        {word.removesuffix("s") for word in dish.name.split()} for dish in (first, second)
+    )
+    return first_words <= second_words or second_words <= first_words
+
+
+def _find_unlisted_dish(text: str, mentions: Sequence[Mention]) -> str | None:
+    """Return a praised dish that no mention names: "the zarzamel was perfectly crisp"."""
+    match = load_cue("en", "unlisted_dish").search(text)
+    if not match or any(is_same_subject(match["dish"], other.subject or "") for other in mentions):
+        return None
+    mention = Mention(Topic.FOOD, MentionKind.PRAISE, match["dish"], match[0], is_certain=True)
+    name = describe_subject(mention)
+    return None if name == GENERIC_SUBJECTS[Topic.FOOD] else name
+
+
+def _add_generic_subjects(
+    items: list[tuple[Topic, str]], praise: Sequence[Mention]
+) -> list[tuple[Topic, str]]:
+    """Add "the food" or "the drinks" for a praised topic of which `items` names nothing."""
+    unnamed_topics = {mention.topic for mention in praise} - {topic for topic, _ in items}
+    if len(items) == _MAX_SUBJECT_COUNT and Topic.FOOD not in unnamed_topics:
+        return items
+    food, drinks = (
+        [(topic, GENERIC_SUBJECTS[topic])] if topic in unnamed_topics else []
+        for topic in MENU_TOPICS
+    )
+    return [*food, *items, *drinks][:_MAX_SUBJECT_COUNT]
