@@ -79,8 +79,11 @@ def _assess_dish(
     has_doubt = has_cue("caveat", next_sentence) or any(
         other.topic in MENU_TOPICS for other in criticisms
     )
-    is_ordered = has_cue("dish_order", sentence) and (bool(praise) or stars == 5)
-    return _Support.ORDERED if is_ordered and not has_doubt else None
+    is_liked = any(mention.topic is dish.topic for mention in praise) or (
+        stars == 5 and dish.topic is Topic.FOOD
+    )
+    is_ordered = has_cue("dish_order", sentence)
+    return _Support.ORDERED if is_ordered and is_liked and not has_doubt else None
 
 
 def _is_named_by(dish: Dish, subject: str) -> bool:
