@@ -11,6 +11,7 @@ from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
 
 _CONTEXT_RADIUS = 40
+_SERVING_WORDS = ("meal", "dish", "dishes", "dinner", "lunch")
 _VERB_OR_ADVERB = re.compile(r"\w+(?:ed|ing|ly)")
 
 
@@ -33,7 +34,7 @@ def find_dishes(text: str) -> list[Dish]:
     for term, next_term in pairwise(terms):
         if term.role is not Role.NOUN or term.topic not in MENU_TOPICS:
             continue
-        name = name_menu_item(term.subject or "", _get_preceding_text(text, term))
+        name = _get_name(text, term)
         if name and not _is_name_incomplete(text, term, next_term):
             link = text[previous_term.end : term.start] if previous_term else ""
             is_accompaniment = bool(load_cue("en", "accompaniment").pattern.fullmatch(link.strip()))
@@ -46,8 +47,16 @@ def find_dishes(text: str) -> list[Dish]:
     return dishes
 
 
-def _get_preceding_text(text: str, term: Term) -> str:
-    return text[max(0, term.start - _CONTEXT_RADIUS) : term.start]
+def _get_name(text: str, term: Term) -> str | None:
+    preceding_text = text[max(0, term.start - _CONTEXT_RADIUS) : term.start]
+    subject = term.subject or ""
+    if name := name_menu_item(subject, preceding_text):
+        return None if name in ("menu", "menus") else name
+    # "The steak dinner" names the steak, whereas "the Thai dinner" names no dish.
+    dish, _, last_word = subject.rpartition(" ")
+    if dish and last_word in _SERVING_WORDS and find_terms(dish)[-1].role is Role.NOUN:
+        return name_menu_item(dish, preceding_text)
+    return None
 
 
 def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:

@@ -27,7 +27,7 @@ _MAX_PRAISE_COUNT = 4
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
 # These points are answered only where the review has at most one other.
 _FILLER_KEYS = ("discovery", "fresh")
-_COMMON_KEYS = (*Topic, "friendly_service")
+_COMMON_KEYS = (*Topic, "friendly_service", "happy_hour")
 
 
 def select_praise(
@@ -74,15 +74,26 @@ def _select_safe_mentions(
 ) -> list[Mention]:
     """Return the praise mentions that the rest of the review does not put in doubt."""
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
+    candidates = [*mentions, *_find_plain_praise(text)] if stars >= 4 else mentions
     return [
         mention
-        for mention in mentions
+        for mention in candidates
         if mention.kind is MentionKind.PRAISE
         and (mention.is_certain or _is_inference_confirmed(text, mention, stars))
         and (stars >= 4 or mention.topic not in _LOGISTICS_TOPICS)
         and _names_topic(mention)
         and not _is_doubtful(text, mention, stars)
-        and not _is_contradicted(text, mention, criticisms, complaints)
+        and not _is_contradicted(mention, complaints)
+        and not _is_criticised(text, mention, criticisms, stars)
+    ]
+
+
+def _find_plain_praise(text: str) -> list[Mention]:
+    """Return the praise that names its topic outright: "great food", "service was superb"."""
+    return [
+        Mention(Topic(topic), MentionKind.PRAISE, None, match[0], is_certain=True)
+        for topic, cue in load_cue_group("en", "plain_praise").items()
+        if (match := cue.search(text))
     ]
 
 
@@ -110,16 +121,24 @@ def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     return stars < 5 and has_cue("doubtful_praise", sentence)
 
 
-def _is_contradicted(
-    text: str, mention: Mention, criticisms: Sequence[Mention], complaints: Sequence[Point]
-) -> bool:
-    """Return whether the review also criticises the subject of the praise `mention`."""
+def _is_contradicted(mention: Mention, complaints: Sequence[Point]) -> bool:
+    """Return whether the reply also answers a complaint about the subject of `mention`."""
+    rivals = [point for point in complaints if point.topic is mention.topic]
+    if mention.topic not in MENU_TOPICS:
+        return any(point.key == point.topic or not point.is_preference for point in rivals)
+    subject = describe_subject(mention) or ""
+    return any(is_same_subject(subject, other) for point in rivals for other in point.subjects)
+
+
+def _is_criticised(text: str, mention: Mention, criticisms: Sequence[Mention], stars: int) -> bool:
+    """Return whether topic analysis also found criticism of the subject of `mention`."""
+    subject = describe_subject(mention) or ""
+    if stars >= 4 and (mention.topic not in MENU_TOPICS or is_generic_subject(subject)):
+        # A high rating supports praise of a whole topic against criticism that the reply omits.
+        return False
     rivals = [other for other in criticisms if other.topic is mention.topic]
     if mention.topic not in MENU_TOPICS:
-        return any(other.is_certain for other in rivals) or any(
-            point.topic is mention.topic and not point.is_preference for point in complaints
-        )
-    subject = describe_subject(mention) or ""
+        return any(other.is_certain for other in rivals)
     sentence = get_sentence(text, locate_mention(text, mention))
     for other in rivals:
         other_subject = describe_subject(other) or ""
@@ -170,4 +189,4 @@ def _get_rank(point: Point) -> int:
         return 2 if all(map(is_generic_subject, point.subjects)) else 0
     if point.key in ("service", "friendly_service", "extra_care"):
         return 3
-    return 4 if point.key in (point.topic, *_FILLER_KEYS) else 1
+    return 4 if point.key in (point.topic, "happy_hour", *_FILLER_KEYS) else 1

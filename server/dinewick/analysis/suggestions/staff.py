@@ -10,7 +10,7 @@ from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, find_terms
 _MAX_NAME_COUNT = 3
 _CONTEXT_RADIUS = 60
 _TITLE = r"(?:Chef|Khun|Miss|Mrs?|Ms)\b\.? ?"
-_NAME = r"[A-ZÀ-Ý][a-zà-ÿ]+(?:-?[A-Z][a-zà-ÿ]+)?\b"
+_NAME = r"(?:[A-ZÀ-Ý][a-zà-ÿ]+(?:-?[A-Z][a-zà-ÿ]+)?|[A-Z]{3,})\b"
 _PERSON = re.compile(rf"(?P<title>{_TITLE})?(?P<name>{_NAME})(?: {_NAME}| [A-Z]\b(?<!I)\.?)?")
 _SEPARATOR = re.compile(r"(?:,? (?:and|&) |, ?)")
 
@@ -31,15 +31,15 @@ _FOLLOWING = _compile_contexts("after", r"[ ,()-]*(?:{})\b")
 def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
     """Return the given names of staff members in English `text`, which keeps its original case."""
     labels: dict[str, str] = {}
-    excluded_names = set(guest_names)
+    excluded_names = {name.lower() for name in guest_names}
     for people in _find_name_lists(text):
         kinds = _classify_context(text, people[0].start(), people[-1].end())
         if "companion" in kinds:
-            excluded_names.update(person["name"] for person in people)
+            excluded_names.update(person["name"].lower() for person in people)
         elif "other" not in kinds:
             for person in people:
                 if _is_staff_member(person, kinds):
-                    labels.setdefault(person["name"], _get_label(person))
+                    labels.setdefault(person["name"].lower(), _get_label(person))
     return [label for name, label in labels.items() if name not in excluded_names][:_MAX_NAME_COUNT]
 
 
@@ -62,8 +62,9 @@ def _find_name_lists(text: str) -> list[list[re.Match[str]]]:
 def _can_be_name(word: str) -> bool:
     if is_given_name(word):
         return True
-    is_unknown = all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
-    return is_unknown and len(word) > 2 and word.lower() not in NON_STAFF_WORDS
+    if word.isupper() or len(word) < 3 or word.lower() in NON_STAFF_WORDS:
+        return False
+    return all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
 
 
 def _classify_context(text: str, start: int, end: int) -> set[str]:
@@ -84,4 +85,5 @@ def _is_staff_member(person: re.Match[str], kinds: set[str]) -> bool:
 def _get_label(person: re.Match[str]) -> str:
     """Return the name with its title, since a word after "Mr" can be a family name."""
     title = (person["title"] or "").rstrip(". ")
-    return f"{title} {person['name']}".lstrip()
+    name = person["name"]
+    return f"{title} {name.title() if name.isupper() else name}".lstrip()

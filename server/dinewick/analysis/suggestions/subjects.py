@@ -25,7 +25,7 @@ _POSSESSIVE = re.compile(r"(?!shepherd|chef|goat|fisherman|ploughman)\w+'s")
 # "The fries" and "the eggs Benedict", but not "the sea bass" or "the steak with chips".
 _PLURAL = re.compile(r"^(?:(?! with | on | in ).)*[^siu’]s(?: [A-Z]\w+| with .*| on .*| in .*)?$")
 _NAME_START = re.compile(r"\b(?:\w+ (?:al|alla|au|aux|con)|blood) $")
-_MAX_WORD_COUNT = 4
+_MAX_WORD_COUNT = 5
 
 
 def describe_subject(mention: Mention) -> str | None:
