@@ -1,21 +1,13 @@
 """Selection of the complaints that a reply acknowledges."""
 
-import re
+from collections import Counter
 from collections.abc import Sequence
-from dataclasses import replace
 
-from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import (
-    get_sentence,
-    has_cue,
-    load_cue,
-    locate_mention,
-    normalise_text,
-)
-from dinewick.analysis.suggestions.menu_complaints import (
-    find_unrated_dishes,
-    select_menu_complaints,
-)
+from dinewick.analysis.mentions import Mention, Topic
+from dinewick.analysis.suggestions.criticisms import select_criticisms
+from dinewick.analysis.suggestions.cues import get_sentence, has_cue, load_cue, locate_mention
+from dinewick.analysis.suggestions.high_ratings import confirm_complaints
+from dinewick.analysis.suggestions.menu_complaints import select_menu_complaints
 from dinewick.analysis.suggestions.points import (
     LocatedPoint,
     Point,
@@ -23,57 +15,62 @@ from dinewick.analysis.suggestions.points import (
     create_topic_point,
     find_cue_points,
 )
-from dinewick.analysis.suggestions.stated_complaints import TIMING_TOPICS, find_stated_complaints
+from dinewick.analysis.suggestions.stated_complaints import (
+    TIMING_TOPICS,
+    create_refined_point,
+    find_stated_complaints,
+)
 from dinewick.analysis.suggestions.subjects import (
-    GENERIC_SUBJECTS,
     MENU_TOPICS,
     describe_subject,
     is_generic_subject,
 )
 
 _MAX_COMPLAINT_COUNT = 6
-_PRONOUN = re.compile(r"\b(?:it|they)\b")
-_DESCRIPTION = re.compile(r" (?:was|were|tasted|smelled|smelt|looked) (?!ok|fine|good|nice)")
-# Against five stars, a complaint of these kinds that names nothing is usually a misreading.
-_VAGUE_KEYS = ("food", "drinks", "service", "booking")
+_MAX_COUNTS_BY_TOPIC: dict[Topic | None, int] = {Topic.SERVICE: 3}
+_DEFAULT_MAX_COUNT_BY_TOPIC = 2
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
 _BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING, Topic.PORTIONS, Topic.NOISE)
-_COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
-# Topic analysis can file one problem, such as slow service, under any of these.
-_OPERATIONAL_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
+# These belong to a topic, but do not answer a criticism of that topic as a whole.
+_PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply")
+_MENU_RANGE_KEYS = ("decline", "limited_choice", "dietary_choice", "removed_dish", "sold_out")
+# A complaint is dropped beside one of the others, which says the same or more.
+_SUPERSEDING_KEYS = {
+    "ordinary_food": ("food", "food_quality", "cold_food", "ordinary_dish", "not_fresh"),
+    "food": ("not_fresh", "doneness", "food_smell", "not_as_described"),
+    "not_hot": ("cold_food",),
+    "small_portions": ("skimpy_filling",),
+    "wrong_order": ("ignored_request", "doneness", "dietary_request"),
+    "missing_item": ("order_not_received",),
+    "unreachable": ("no_reply",),
+    "disorganised": ("understaffed",),
+    "cleanliness": ("unclean_item",),
+    "inflexible": ("repayment", "offer_refused", "unresolved"),
+}
 
 
 def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[Point]:
     """Return the main complaints of normalised English `text`, in reading order."""
     if stars == 5 and not has_cue("contrast", text):
         return []
-    criticisms = [
-        replace(mention, is_certain=True) if _is_confirmed(mention, stars) else mention
-        for mention in (*mentions, *find_unrated_dishes(text, mentions, stars))
-        if mention.kind is MentionKind.IMPROVE and not _is_too_vague(mention, stars)
-    ]
-    certain = [mention for mention in criticisms if mention.is_certain]
+    criticisms = select_criticisms(text, mentions, stars)
     stated = find_stated_complaints(text, mentions, stars)
     located = stated + select_menu_complaints(text, criticisms, stated, stars)
-    for mention in certain:
-        if mention.topic not in MENU_TOPICS and not _is_covered(text, mention, located):
-            located.append((locate_mention(text, mention), create_topic_point(mention)))
-    if not located and stars <= 2 and not is_glowing(text):
-        return _infer_complaints(text, criticisms)[:1]
-    if not located and stars == 3:
+    for mention in criticisms:
+        if mention.is_certain and mention.topic not in MENU_TOPICS:
+            point = create_refined_point(mention)
+            if not _is_covered(text, mention, point, located):
+                located.append((locate_mention(text, mention), point))
+    located.sort(key=lambda item: item[0])
+    if stars >= 4:
+        return _limit_complaints(confirm_complaints(text, located, stars))
+    if located:
+        return _limit_complaints([point for _, point in located])
+    if stars == 3:
         # In "cute place but our waiter was new", the reservation follows the conjunction.
         reservation = get_sentence(text.partition(" but ")[2], 0)
         return [] if has_cue("concession", reservation) else _infer_complaints(reservation, [])[:1]
-
-    points = [
-        point
-        for index, point in sorted(located, key=lambda item: item[0])
-        if stars <= 3 or _holds_despite_rating(point, get_sentence(text, index), certain, stars)
-    ]
-    if len(points) > 1 or stars >= 4:
-        points = [point for point in points if point.key != "ordinary"]
-    # Matters of taste are the first to go when there are too many.
-    return sorted(points, key=lambda point: point.is_preference)[:_MAX_COMPLAINT_COUNT]
+    return [] if is_glowing(text) else _infer_complaints(text, criticisms)[:1]
 
 
 def is_glowing(text: str) -> bool:
@@ -81,6 +78,24 @@ def is_glowing(text: str) -> bool:
     return has_cue("delight", text) and not any(
         has_cue(name, text) for name in ("sarcasm", "contrast", "criticism", "hostility")
     )
+
+
+def _limit_complaints(points: Sequence[Point]) -> list[Point]:
+    """Drop the complaints that others make redundant, and put matters of taste last."""
+    keys = {point.key for point in points}
+    counts: Counter[Topic | None] = Counter()
+    kept = []
+    for point in sorted(points, key=lambda point: point.is_preference):
+        is_named = not all(map(is_generic_subject, point.subjects))
+        is_superseded = not is_named and not keys.isdisjoint(_SUPERSEDING_KEYS.get(point.key, ()))
+        if is_superseded or (point.key == "ordinary" and len(points) > 1):
+            continue
+        counts[point.topic] += point.key not in _MENU_RANGE_KEYS
+        if counts[point.topic] <= _MAX_COUNTS_BY_TOPIC.get(
+            point.topic, _DEFAULT_MAX_COUNT_BY_TOPIC
+        ):
+            kept.append(point)
+    return kept[:_MAX_COMPLAINT_COUNT]
 
 
 def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
@@ -103,68 +118,16 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
     ]
 
 
-def _is_too_vague(mention: Mention, stars: int) -> bool:
-    subject = describe_subject(mention)
-    quotation = normalise_text(mention.quotation)
-    if subject == GENERIC_SUBJECTS[Topic.ATMOSPHERE]:
-        return not has_cue("atmosphere_word", quotation)
-    if stars >= 4 and mention.topic is Topic.PORTIONS:
-        return not has_cue("criticism", quotation)
-    # In "big calzone, cold Peroni", the subject was carried over from another clause.
-    if stars >= 4 and normalise_text(mention.subject or "") not in quotation:
-        return not has_cue("contrast", quotation) and not _PRONOUN.search(quotation)
-    # In "excellent starter, dull main", the word before the subject shows that it was praised.
-    preceding_words = quotation.partition(normalise_text(mention.subject or quotation))[0].split()
-    if stars >= 3 and preceding_words and has_cue("delight", preceding_words[-1]):
-        return not has_cue("contrast", quotation)
-    # A remark about the menu itself says nothing against the cooking.
-    return subject == "the menu"
-
-
-def _is_confirmed(mention: Mention, stars: int) -> bool:
-    """Return whether the wording of an inferred criticism confirms it."""
-    if mention.is_certain or not mention.subject or stars == 5:
-        return False
-    quotation = normalise_text(mention.quotation)
-    following_text = quotation.rpartition(normalise_text(mention.subject))[2]
-    is_described = mention.topic in MENU_TOPICS and _DESCRIPTION.match(following_text) is not None
-    is_faulted = mention.topic is Topic.SERVICE and has_cue("criticism", quotation)
-    # The reply only takes note of these, which does no harm if the inference is wrong.
-    if stars == 4 and mention.topic is Topic.ATMOSPHERE:
+def _is_covered(text: str, mention: Mention, point: Point, located: Sequence[LocatedPoint]) -> bool:
+    """Return whether a complaint in `located` already answers `point`, made from `mention`."""
+    others = [other for _, other in located]
+    if contains_cue(text, mention, located):
         return True
-    return has_cue("softener", quotation) or (stars <= 2 and (is_described or is_faulted))
-
-
-def _holds_despite_rating(
-    point: Point, sentence: str, criticisms: Sequence[Mention], stars: int
-) -> bool:
-    """Return whether the sentence of `point` confirms it against four or five stars."""
-    if has_cue("hearsay", sentence):
-        return False
-    if point.topic in _COST_TOPICS and has_cue("accepted_cost", sentence):
-        return False
-    # "The tasting menu took three hours" states a duration, but no complaint.
-    if point.key == "stated_wait" and "wait" not in sentence:
-        return stars == 4 and (
-            has_cue("contrast", sentence)
-            or any(mention.topic in _OPERATIONAL_TOPICS for mention in criticisms)
-        )
-    if stars == 4:
-        return True
-    if point.is_preference:
-        return has_cue("explicit_reservation", sentence)
-    is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
-    return not is_vague and has_cue("contrast", sentence)
-
-
-def _is_covered(text: str, mention: Mention, located: Sequence[LocatedPoint]) -> bool:
-    """Return whether a complaint in `located` already answers `mention`."""
-    topics = {point.topic for _, point in located}
-    if mention.topic in topics or contains_cue(text, mention, located):
+    if any(other.topic is point.topic and other.key not in _PERIPHERAL_KEYS for other in others):
         return True
     # An implicit mention of a broad topic adds nothing to a complaint whose nature is stated.
-    if mention.topic in _BROAD_TOPICS and not mention.subject and located:
+    if point.key in _BROAD_TOPICS and not mention.subject and located:
         return True
-    if mention.topic is Topic.VALUE_FOR_MONEY and any(point.key == "bill" for _, point in located):
+    if point.topic is Topic.VALUE_FOR_MONEY and any(other.key == "bill" for other in others):
         return True
-    return mention.topic in TIMING_TOPICS and any(point.key in _DELAY_KEYS for _, point in located)
+    return point.topic in TIMING_TOPICS and any(other.key in _DELAY_KEYS for other in others)

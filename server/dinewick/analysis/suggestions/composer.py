@@ -42,7 +42,8 @@ def suggest_reply(
     `recent_fingerprints`, unless every wording that was tried is among them.
     """
     language = analysis.language if analysis.language in SUPPORTED_LANGUAGES else style.language
-    outline = build_outline(review, analysis, language)
+    business_words = re.findall(r"\w+", f"{style.business_name} {style.sign_off}")
+    outline = build_outline(review, analysis, language, business_words)
     tone = _select_tone(style.tone, outline, review.stars)
     phrasebook = load_phrasebook(language, tone)
     slots = {"business": style.business_name, "stars": phrasebook.star_names[review.stars - 1]}

@@ -15,12 +15,14 @@ _SENTENCE_END = re.compile(r"[!?\n]|\.(?!\d)")
 # These bounds keep the cost of one match independent of the text's length.
 _SENTENCE_RADIUS = 160
 _NEGATION_RADIUS = 40
+_REQUIREMENT_RADIUS = 160
 
 
 @dataclass(frozen=True, slots=True)
 class Cue:
     pattern: re.Pattern[str]
     exception: re.Pattern[str] | None
+    requirement: re.Pattern[str] | None
     negation: re.Pattern[str] | None
 
     def find_matches(self, text: str) -> Iterator[re.Match[str]]:
@@ -31,7 +33,11 @@ class Cue:
                 text, max(0, start - _NEGATION_RADIUS), start
             ):
                 continue
-            if not (self.exception and self.exception.search(get_sentence(text, start))):
+            if self.exception and self.exception.search(get_sentence(text, start)):
+                continue
+            if not self.requirement or self.requirement.search(
+                text, max(0, start - _REQUIREMENT_RADIUS), match.end() + _REQUIREMENT_RADIUS
+            ):
                 yield match
 
     def search(self, text: str) -> re.Match[str] | None:
@@ -51,14 +57,34 @@ def locate_mention(text: str, mention: Mention) -> int:
 
 def get_sentence(text: str, index: int) -> str:
     """Return the sentence of `text` that contains `index`."""
-    before = _SENTENCE_END.split(text[max(0, index - _SENTENCE_RADIUS) : index])[-1]
     after = _SENTENCE_END.split(text[index : index + _SENTENCE_RADIUS], maxsplit=1)[0]
-    return before + after
+    return _get_text_before(text, index) + after
+
+
+def get_sentence_start(text: str, index: int) -> str:
+    """Return the sentence that contains `index`, up to the end of the word at `index`."""
+    return _get_text_before(text, index) + text[index : index + _NEGATION_RADIUS].split(" ")[0]
+
+
+def get_following_text(text: str, index: int) -> str:
+    """Return the start of the sentence after the one that contains `index`, with a space first."""
+    sentences = _SENTENCE_END.split(text[index : index + _SENTENCE_RADIUS])[1:]
+    return " " + next(filter(str.strip, sentences), "")[:_NEGATION_RADIUS]
+
+
+def _get_text_before(text: str, index: int) -> str:
+    return _SENTENCE_END.split(text[max(0, index - _SENTENCE_RADIUS) : index])[-1]
 
 
 def has_cue(name: str, text: str) -> bool:
     """Return whether the English cue `name` holds in normalised `text`."""
     return load_cue("en", name).search(text) is not None
+
+
+def follows_cue(name: str, text: str, index: int) -> bool:
+    """Return whether the English cue `name` ends at the last word before `index` in `text`."""
+    preceding_text = text[max(0, index - _NEGATION_RADIUS) : index].rstrip(" ")
+    return load_cue("en", name).pattern.search(preceding_text) is not None
 
 
 @cache
@@ -92,5 +118,6 @@ def _compile_cue(language: str, table: Mapping[str, Any], field: str = "match") 
     return Cue(
         pattern=compile_alternatives(table[field]),
         exception=compile_alternatives(table["unless"]) if "unless" in table else None,
+        requirement=compile_alternatives(table["requires"]) if "requires" in table else None,
         negation=re.compile(tables["negation"]) if field == "match" else None,
     )

@@ -1,9 +1,11 @@
 """Detection of reports that need a serious reply: illness, allergy, injury and their like."""
 
-from collections.abc import Mapping
+import re
+from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 
 from dinewick.analysis.suggestions.cues import (
+    follows_cue,
     get_sentence,
     load_cue,
     load_cue_group,
@@ -11,6 +13,9 @@ from dinewick.analysis.suggestions.cues import (
 )
 
 _REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"}
+_DEFAULT_CONCERN = "what you describe"
+_CONCERN_RADIUS = 20
+_AMBIGUOUS_GROUPS = ("possible_incident", "implied_incident")
 
 
 @dataclass(frozen=True, slots=True)
@@ -18,21 +23,26 @@ class Incident:
     kind: str
     """A key of the `[incident.*]` cues."""
     slots: Mapping[str, str]
-    """The English words for the person affected."""
+    """The English words for the person affected and for the subject of the report."""
 
 
 def find_incident(language: str, text: str, stars: int) -> Incident | None:
     """Return the incident with the highest precedence in normalised `text`."""
-    ambiguous_cues = load_cue_group(language, "possible_incident") if stars <= 3 else {}
-    for kind, cue in load_cue_group(language, "incident").items():
-        matches = list(cue.find_matches(text))
-        if kind in ambiguous_cues:
-            matches += ambiguous_cues[kind].find_matches(text)
-        for match in matches:
+    for kind in load_cue_group(language, "incident"):
+        for match in _find_matches(language, kind, text, stars):
             sentence = get_sentence(text, match.start())
+            if language == "en" and follows_cue("figurative", text, match.start()):
+                continue
             if stars <= 3 or not _is_false_alarm(language, sentence, match[0]):
-                return Incident(kind, _describe_affected_guest(sentence))
+                concern = _describe_concern(text[match.start() : match.end() + _CONCERN_RADIUS])
+                return Incident(kind, {**_describe_affected_guest(sentence), "concern": concern})
     return None
+
+
+def _find_matches(language: str, kind: str, text: str, stars: int) -> Iterator[re.Match[str]]:
+    for group in ("incident", *(_AMBIGUOUS_GROUPS if stars <= 3 else ())):
+        if cue := load_cue_group(language, group).get(kind):
+            yield from cue.find_matches(text)
 
 
 def _is_false_alarm(language: str, sentence: str, matched_text: str) -> bool:
@@ -41,6 +51,13 @@ def _is_false_alarm(language: str, sentence: str, matched_text: str) -> bool:
         load_cue(language, "hypothetical").pattern.search(preceding_text)
         or load_cue(language, "reassurance").search(sentence)
     )
+
+
+def _describe_concern(report: str) -> str:
+    for key, cue in load_cue_group("en", "concern").items():
+        if cue.pattern.search(report):
+            return str(load_cue_tables("en")["concern"][key]["concern"])
+    return _DEFAULT_CONCERN
 
 
 def _describe_affected_guest(sentence: str) -> Mapping[str, str]:

@@ -1,10 +1,13 @@
 """The complaints about dishes and drinks."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, Topic
+from dinewick.analysis.suggestions.criticisms import has_topic_evidence
 from dinewick.analysis.suggestions.cues import (
+    follows_cue,
     has_cue,
     load_cue,
     load_cue_group,
@@ -19,19 +22,21 @@ from dinewick.analysis.suggestions.points import (
 )
 from dinewick.analysis.suggestions.qualities import find_quality
 from dinewick.analysis.suggestions.subjects import (
+    GENERIC_SUBJECTS,
     MENU_TOPICS,
     describe_subject,
     is_generic_subject,
     is_same_subject,
     merge_subjects,
 )
-from dinewick.analysis.topics.extraction import extract_topics
 
-_MAX_SUBJECT_COUNT = 3
+_MAX_SUBJECT_COUNT = 2
 _MAX_QUALITY_COUNT = 2
+_MAX_TERSE_WORD_COUNT = 5
 _FOOD_ONLY_QUALITIES = ("too salty", "overcooked", "undercooked", "soggy", "short on seasoning")
 _MEAL_WORDS = ("meal", "dinner", "lunch")
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
+_BACK_REFERENCE = re.compile(r"(?:\w+ )?(?:it|they|which|that|both|was|were)\b")
 
 
 def select_menu_complaints(
@@ -64,22 +69,50 @@ def select_menu_complaints(
             for mention in undescribed
             if mention.topic is topic and not _is_dish_covered(mention, described)
         ]
-        if of_topic:
-            point = Point(topic.value, topic, merge_subjects(of_topic, _MAX_SUBJECT_COUNT))
-            described.append((locate_mention(text, of_topic[0]), point))
+        if located := _create_undescribed_complaint(text, of_topic, stars):
+            described.append(located)
     return described
 
 
-def find_unrated_dishes(text: str, mentions: Sequence[Mention], stars: int) -> list[Mention]:
-    """Return the dishes that three stars leave without a mention, as inferred criticisms."""
-    if stars != 3:
-        return []
-    rated_subjects = {normalise_text(mention.subject or "") for mention in mentions}
-    return [
-        replace(mention, is_certain=False)
-        for mention in extract_topics(text, 1)
-        if mention.topic in MENU_TOPICS and mention.subject not in rated_subjects
-    ]
+def _create_undescribed_complaint(
+    text: str, mentions: Sequence[Mention], stars: int
+) -> LocatedPoint | None:
+    """Return one complaint for `mentions` of one topic, which names up to two dishes."""
+    supported = [mention for mention in mentions if _is_supported(mention)]
+    strong = [mention for mention in supported if not _has_cue("faint_criticism", mention)]
+    faint = [mention for mention in supported if _has_cue("faint_complaint", mention)]
+    # A low rating confirms a criticism of the food, though not which dish it is about.
+    unsupported = [mention for mention in mentions if stars <= 2 and mention not in supported]
+    chosen = strong or faint or unsupported
+    if not chosen:
+        return None
+    topic = chosen[0].topic
+    subjects = merge_subjects(chosen, _MAX_SUBJECT_COUNT + 1)
+    is_sweeping = stars <= 2 and any(mention.subject == "food" for mention in chosen)
+    if chosen is unsupported or is_sweeping or len(subjects) > _MAX_SUBJECT_COUNT:
+        is_partial = stars >= 3 and topic is Topic.FOOD
+        subjects = ("some of the dishes" if is_partial else GENERIC_SUBJECTS[topic],)
+    key = "ordinary_dish" if chosen is faint else topic.value
+    return locate_mention(text, chosen[0]), Point(key, topic, subjects)
+
+
+def _is_supported(mention: Mention) -> bool:
+    """Return whether the wording of `mention` ties its criticism to its subject."""
+    if is_generic_subject(describe_subject(mention) or ""):
+        return has_topic_evidence(mention)
+    quotation = normalise_text(mention.quotation)
+    before, subject, after = quotation.partition(normalise_text(mention.subject or ""))
+    if not subject:
+        return _BACK_REFERENCE.match(quotation) is not None
+    return (
+        len(f"{before} {after}".split()) < _MAX_TERSE_WORD_COUNT
+        or load_cue("en", "predicate").pattern.match(after.lstrip(" :-")) is not None
+        or follows_cue("attribute", quotation, len(before))
+    )
+
+
+def _has_cue(name: str, mention: Mention) -> bool:
+    return has_cue(name, normalise_text(mention.quotation))
 
 
 def _is_about_something_else(text: str, mention: Mention, stated: Sequence[LocatedPoint]) -> bool:
@@ -87,8 +120,8 @@ def _is_about_something_else(text: str, mention: Mention, stated: Sequence[Locat
     is_whole_meal = (mention.subject or "").lower() in _MEAL_WORDS
     return (
         (is_whole_meal and bool(stated))
-        or has_cue("price_of_item", normalise_text(mention.quotation))
-        or contains_cue(text, mention, stated)
+        or _has_cue("price_or_size", mention)
+        or (contains_cue(text, mention, stated) and not _has_cue("food_verdict", mention))
     )
 
 

@@ -10,6 +10,7 @@ from dinewick.analysis.names import get_greeting_names
 from dinewick.analysis.suggestions.complaints import is_glowing, select_complaints
 from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
 from dinewick.analysis.suggestions.incidents import find_incident
+from dinewick.analysis.suggestions.phrasebook import join_items
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise import get_praise_tags, select_praise
 from dinewick.analysis.suggestions.qualities import apply_retractions
@@ -19,6 +20,8 @@ from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 _MAX_BRIEF_WORD_COUNT = 12
 _MIN_EXPLAINED_WORD_COUNT = 7
 _WAIT_KEYS = ("stated_wait", "slow_service", "wait_time")
+_UNRELATED_TOPICS = (Topic.WAIT_TIME, Topic.SERVICE, Topic.VALUE_FOR_MONEY, Topic.DELIVERY)
+_MAX_UNRELATED_COUNT = 2
 _STAFF_PRAISE_KEYS = ("service", "friendly_service", "extra_care")
 
 
@@ -58,19 +61,27 @@ class Outline:
     slots: Mapping[str, str] = field(default_factory=dict)
 
 
-def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str) -> Outline:
-    """Return the outline of a reply in `language`."""
+def build_outline(
+    review: ReviewContent,
+    analysis: ReviewAnalysis,
+    language: str,
+    business_words: Sequence[str] = (),
+) -> Outline:
+    """Return the outline of a reply in `language`. No staff name is one of `business_words`."""
     english_text = normalise_text(analysis.english_text)
     texts = {"en": english_text} | _get_untranslated_texts(review, analysis, language)
     tags = _find_tags(review, texts)
     for code, text in texts.items():
         if incident := find_incident(code, text, review.stars):
-            return Outline(Situation.INCIDENT, [incident.kind, *tags], slots=incident.slots)
+            others = _select_unrelated_complaints(english_text, analysis, review.stars)
+            return Outline(Situation.INCIDENT, [incident.kind, *tags], (), others, incident.slots)
 
     mentions = apply_retractions(english_text, analysis.mentions)
     complaints = select_complaints(english_text, mentions, review.stars)
-    if review.stars >= 4 and load_cue_group("en", "praise")["resolution"].search(english_text):
-        complaints = [point for point in complaints if point.is_preference]
+    if len(complaints) > 1 and any(point.key == "decline" for point in complaints):
+        # The step `history` answers a decline, after the complaints that make it up.
+        complaints = [point for point in complaints if point.key != "decline"]
+        tags.append("decline")
     praise = select_praise(english_text, mentions, complaints, review.stars)
     if language != "en":
         native_praise, native_complaints = _find_native_points(
@@ -81,7 +92,7 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
         return _outline_short_reply(review.stars, praise, complaints, tags)
 
     situation = _classify_situation(review.stars, analysis, english_text, praise, complaints, tags)
-    slots = _get_staff_slot(review, analysis, complaints)
+    slots = _get_staff_slot(review, analysis, complaints, business_words)
     if slots and len(praise) > 1:
         # The sentence that names the staff member answers the praise of the service.
         praise = [point for point in praise if point.key not in _STAFF_PRAISE_KEYS]
@@ -89,8 +100,18 @@ def build_outline(review: ReviewContent, analysis: ReviewAnalysis, language: str
         praise = [Point(Topic.SERVICE.value, Topic.SERVICE)]
     if not praise and situation in _DEFAULT_PRAISE:
         praise = [_DEFAULT_PRAISE[situation]]
+    if situation is Situation.NEUTRAL and _is_uncritical(analysis, english_text):
+        tags.insert(0, "uncritical")
     tags = _get_point_tags(review.stars, praise, complaints) + tags
     return Outline(situation, tags, praise, complaints, slots)
+
+
+def _select_unrelated_complaints(text: str, analysis: ReviewAnalysis, stars: int) -> list[Point]:
+    """Return the complaints that a serious reply can name without touching on its cause."""
+    complaints = select_complaints(text, analysis.mentions, stars)
+    return [point for point in complaints if point.topic in _UNRELATED_TOPICS][
+        :_MAX_UNRELATED_COUNT
+    ]
 
 
 def _get_untranslated_texts(
@@ -136,12 +157,12 @@ def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Po
         "without_praise": not praise and bool(complaints),
         "preference": stars >= 4 and has_only_preferences,
         "only_preferences": has_only_preferences,
-        "several_complaints": len(complaints) > 1,
         "only_wait": len(complaints) == 1 and complaints[0].key in _WAIT_KEYS,
         "ends_with_preference": len(complaints) > 2 and complaints[2].is_preference,
         "kitchen_complaint": {point.topic for point in complaints} == {Topic.FOOD},
+        "several_complaints": len(complaints) > 1,
     }
-    lead_tags = [f"about_{complaints[0].key}"] if 0 < len(complaints) <= 2 else []
+    lead_tags = [f"about_{complaints[0].key}"] if len(complaints) == 1 else []
     return lead_tags + [tag for tag, holds in conditions.items() if holds] + get_praise_tags(praise)
 
 
@@ -170,22 +191,29 @@ def _classify_situation(
         return Situation.BEREAVEMENT
     if "rating_only" in tags:
         return Situation.POSITIVE_RATING
-    has_reservation = stars == 4 and (
-        has_cue("reservation", text)
-        or (MentionKind.IMPROVE in kinds and has_cue("criticism", text))
-    )
+    has_reservation = stars == 4 and has_cue("reservation", text)
     is_resolved = any(point.key == "resolution" for point in praise)
     return Situation.RESERVED if has_reservation and not is_resolved else Situation.POSITIVE
 
 
+def _is_uncritical(analysis: ReviewAnalysis, text: str) -> bool:
+    return not has_cue("reservation", text) and not any(
+        mention.kind is MentionKind.IMPROVE and mention.is_certain for mention in analysis.mentions
+    )
+
+
 def _get_staff_slot(
-    review: ReviewContent, analysis: ReviewAnalysis, complaints: Sequence[Point]
+    review: ReviewContent,
+    analysis: ReviewAnalysis,
+    complaints: Sequence[Point],
+    business_words: Sequence[str],
 ) -> dict[str, str]:
     """Return the slot {staff}, unless the named person could be the target of a complaint."""
     if review.stars < 4 or any(point.topic is Topic.SERVICE for point in complaints):
         return {}
-    names = find_staff_names(analysis.english_text, get_greeting_names(review.reviewer_name))
-    return {"staff": " and ".join(names)} if names else {}
+    excluded_names = (*get_greeting_names(review.reviewer_name), *business_words)
+    names = find_staff_names(analysis.english_text, excluded_names)
+    return {"staff": join_items(names, "and")} if names else {}
 
 
 def _find_native_points(language: str, text: str, stars: int) -> tuple[list[Point], list[Point]]:

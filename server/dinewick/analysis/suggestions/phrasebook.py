@@ -49,9 +49,7 @@ class Phrasebook:
         return self.pools.get(key, ())
 
     def join_items(self, items: Sequence[str]) -> str:
-        """Return "a", "a and b" or "a, b and c"."""
-        *leading, last = items
-        return f"{', '.join(leading)} {self._conjunction} {last}" if leading else last
+        return join_items(items, self._conjunction)
 
     def _create_phrase(self, template: str) -> Phrase:
         for old, new in self._replacements.items():
@@ -67,6 +65,12 @@ class Phrasebook:
             tag for tag, pattern in self._avoided.items() if pattern.search(template.lower())
         )
         return Phrase(template, slots, stems | (slots & {"business", "stars"}), avoided_tags)
+
+
+def join_items(items: Sequence[str], conjunction: str) -> str:
+    """Return "a", "a and b" or "a, b and c"."""
+    *leading, last = items
+    return f"{', '.join(leading)} {conjunction} {last}" if leading else last
 
 
 @cache

@@ -14,6 +14,7 @@ from dinewick.analysis.suggestions.cues import (
 from dinewick.analysis.suggestions.points import (
     LocatedPoint,
     Point,
+    create_topic_point,
     find_cue_points,
     get_captured_text,
     get_diet_slot,
@@ -22,6 +23,8 @@ from dinewick.analysis.suggestions.points import (
 TIMING_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
 
 _MAX_SUBJECT_COUNT = 2
+# The number of words on each side of a `possible` subject in which a criticism confirms it.
+_CRITICISM_RADIUS = 6
 
 
 def find_stated_complaints(
@@ -53,12 +56,25 @@ def find_stated_complaints(
             for index, other in stated
         )
         if (
-            (explains_rating or has_cue("criticism", sentence))
+            (explains_rating or has_cue("criticism", _get_surroundings(sentence, match[0])))
             and not is_praised
             and not is_repeated
         ):
             stated.append((match.start(), point))
     return stated
+
+
+def create_refined_point(mention: Mention) -> Point:
+    """Return the complaint for a criticism, with the nature that its quotation gives it."""
+    quotation = normalise_text(mention.quotation)
+    refined = find_cue_points("en", "complaint", quotation, f"refines_{mention.topic}")
+    return next((point for point, _ in refined), create_topic_point(mention))
+
+
+def _get_surroundings(sentence: str, subject: str) -> str:
+    before, _, after = sentence.partition(subject)
+    words = (*before.split()[-_CRITICISM_RADIUS:], subject, *after.split()[:_CRITICISM_RADIUS])
+    return " ".join(words)
 
 
 def _is_same_complaint(possible: Point, stated: Point) -> bool:
@@ -72,6 +88,8 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
         return replace(point, slots={"duration": _format_duration(get_captured_text(match))})
     if point.key == "dietary_choice":
         return replace(point, slots=get_diet_slot(match))
+    if point.key == "skimpy_filling":
+        return replace(point, slots={"ingredient": get_captured_text(match)})
     if point.key == "feature":
         return replace(point, subjects=(f"the {get_captured_text(match)}",))
     if point.key == "unclean_item":

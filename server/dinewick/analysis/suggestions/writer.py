@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from dinewick.analysis.suggestions.outline import Outline
 from dinewick.analysis.suggestions.phrasebook import Phrase, Phrasebook
 from dinewick.analysis.suggestions.points import Point
-from dinewick.analysis.suggestions.subjects import is_plural
+from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_plural
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,8 +27,8 @@ _POINT_SLOTS = {
     "praise_nouns": _PointSlot("praise_point", "noun", 4),
     "complaints": _PointSlot("complaint_point", "clause", 2),
     "other_complaints": _PointSlot("complaint_point", "clause", 2),
-    "complaint_nouns": _PointSlot("complaint_point", "noun", 6),
-    "complaint_topics": _PointSlot("complaint_point", "noun", 6, tags=("neutral",)),
+    "complaint_nouns": _PointSlot("complaint_point", "noun", 3),
+    "complaint_topics": _PointSlot("complaint_point", "noun", 3, tags=("neutral",)),
     "standard": _PointSlot("complaint_point", "standard", 1),
     "concession": _PointSlot("complaint_point", "concession", 1),
 }
@@ -90,7 +90,9 @@ class Writer:
         if slot.form == "noun":
             return self._phrasebook.join_items(self._write_nouns(slot, points))
         first, *others = (self._write_point(slot, point) for point in points)
-        prefix = self._phrasebook.clause_prefix
+        # "That" is repeated between two clauses unless both are about dishes.
+        is_parallel = all(point.topic in MENU_TOPICS for point in points)
+        prefix = "" if is_parallel else self._phrasebook.clause_prefix
         return self._phrasebook.join_items([first, *(prefix + clause for clause in others)])
 
     def _write_nouns(self, slot: _PointSlot, points: Sequence[Point]) -> list[str]:

@@ -1,0 +1,55 @@
+"""The complaints that hold against four or five stars."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from dinewick.analysis.mentions import Topic
+from dinewick.analysis.suggestions.cues import (
+    get_following_text,
+    get_sentence,
+    get_sentence_start,
+    has_cue,
+    load_cue_group,
+    load_cue_tables,
+)
+from dinewick.analysis.suggestions.points import LocatedPoint, Point
+from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_generic_subject
+
+_COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
+_FAINT_KEYS = ("ordinary", "ordinary_dish", "decline")
+# Against five stars, a complaint of these kinds that names nothing is usually a misreading.
+_VAGUE_KEYS = ("food", "drinks", "service", "booking", "delivery", "ordinary_food")
+# These state no fault, so there is nothing definite to apologise for.
+_NOTED_KEYS = (*MENU_TOPICS, "ordinary_food")
+
+
+def confirm_complaints(text: str, located: Sequence[LocatedPoint], stars: int) -> list[Point]:
+    """Return the complaints that their context confirms, marking those that need no apology."""
+    points = [point for index, point in located if _is_confirmed(text, index, point, stars)]
+    if load_cue_group("en", "praise")["resolution"].search(text):
+        points = [point for point in points if point.is_preference]
+    return [
+        replace(point, is_preference=True) if stars == 5 or point.key in _NOTED_KEYS else point
+        for point in points
+    ]
+
+
+def _is_confirmed(text: str, index: int, point: Point, stars: int) -> bool:
+    sentence = get_sentence(text, index)
+    if point.key in _FAINT_KEYS or has_cue("hearsay", sentence):
+        return False
+    if point.topic in _COST_TOPICS and has_cue(
+        "accepted_cost", sentence + get_following_text(text, index)
+    ):
+        return False
+    if has_cue("explicit_reservation", sentence):
+        return True
+    has_lead_in = has_cue("lead_in", get_sentence_start(text, index))
+    if stars == 5:
+        is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
+        return not point.is_preference and not is_vague and has_lead_in
+    # "The tasting menu took three hours" states a duration, but no complaint.
+    if point.key == "stated_wait" and "wait" not in sentence:
+        return has_cue("contrast", sentence) or has_cue("criticism", sentence)
+    is_ambiguous = load_cue_tables("en")["complaint"].get(point.key, {}).get("is_ambiguous")
+    return has_lead_in or not is_ambiguous
