@@ -47,6 +47,15 @@ def find_dishes(text: str) -> list[Dish]:
     return dishes
 
 
+def find_unlisted_dish(text: str) -> str | None:
+    """Return a praised dish that the lexicon lacks: "the zarzamel was perfectly crisp"."""
+    match = load_cue("en", "unlisted_dish").search(text)
+    if not match or any(term.entry is not UNKNOWN_ENTRY for term in find_terms(match["dish"])):
+        return None
+    name = name_menu_item(match["dish"], "")
+    return f"the {name}" if name else None
+
+
 def _get_name(text: str, term: Term) -> str | None:
     preceding_text = text[max(0, term.start - _CONTEXT_RADIUS) : term.start]
     subject = term.subject or ""

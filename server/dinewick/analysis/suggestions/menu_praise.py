@@ -7,10 +7,9 @@ from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
     has_cue,
-    load_cue,
     normalise_text,
 )
-from dinewick.analysis.suggestions.dishes import Dish, find_dishes
+from dinewick.analysis.suggestions.dishes import Dish, find_dishes, find_unlisted_dish
 from dinewick.analysis.suggestions.points import Point
 from dinewick.analysis.suggestions.subjects import (
     GENERIC_SUBJECTS,
@@ -46,7 +45,7 @@ def select_menu_praise(
         if (support := _assess_dish(text, dish, praise, criticisms, stars)) is not None
     }
     items = [(dish.topic, dish.name) for dish in _choose_dishes(supports)]
-    if not items and stars >= 4 and (name := _find_unlisted_dish(text, mentions)):
+    if not items and stars >= 4 and (name := find_unlisted_dish(text)):
         items = [(Topic.FOOD, name)]
     items = _add_generic_subjects(items, praise)
     if not items:
@@ -82,7 +81,7 @@ def _assess_dish(
     is_liked = any(mention.topic is dish.topic for mention in praise) or (
         stars == 5 and dish.topic is Topic.FOOD
     )
-    is_ordered = has_cue("dish_order", sentence)
+    is_ordered = has_cue("dish_order", sentence) or has_cue("approval", sentence)
     return _Support.ORDERED if is_ordered and is_liked and not has_doubt else None
 
 
@@ -110,27 +109,19 @@ def _choose_dishes(supports: dict[Dish, _Support]) -> list[Dish]:
         }
     chosen: list[Dish] = []
     for dish in sorted(candidates, key=candidates.__getitem__):
-        if not any(_is_repetition(dish, other) for other in chosen):
-            chosen.append(dish)
+        # "We had the Mongolian beef. The beef was tasty" praises the Mongolian beef.
+        full_dish = next((other for other in supports if _is_short_for(dish, other)), dish)
+        if not any(_get_words(full_dish) <= _get_words(other) for other in chosen):
+            chosen.append(full_dish)
     return sorted(chosen[:_MAX_SUBJECT_COUNT], key=lambda dish: dish.start)
 
 
-def _is_repetition(first: Dish, second: Dish) -> bool:
-    """Return whether one name is part of the other: "the duck" and "the roast duck"."""
-    first_words, second_words = (
-        {word.removesuffix("s") for word in dish.name.split()} for dish in (first, second)
-    )
-    return first_words <= second_words or second_words <= first_words
+def _is_short_for(dish: Dish, other: Dish) -> bool:
+    return _get_words(dish) < _get_words(other)
 
 
-def _find_unlisted_dish(text: str, mentions: Sequence[Mention]) -> str | None:
-    """Return a praised dish that no mention names: "the zarzamel was perfectly crisp"."""
-    match = load_cue("en", "unlisted_dish").search(text)
-    if not match or any(is_same_subject(match["dish"], other.subject or "") for other in mentions):
-        return None
-    mention = Mention(Topic.FOOD, MentionKind.PRAISE, match["dish"], match[0], is_certain=True)
-    name = describe_subject(mention)
-    return None if name == GENERIC_SUBJECTS[Topic.FOOD] else name
+def _get_words(dish: Dish) -> set[str]:
+    return {word.removesuffix("s") for word in dish.name.split()}
 
 
 def _add_generic_subjects(

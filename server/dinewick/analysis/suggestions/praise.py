@@ -25,9 +25,12 @@ from dinewick.analysis.suggestions.subjects import (
 _MAX_PRAISE_COUNT = 4
 # Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
-# These points are answered only where the review has at most one other.
-_FILLER_KEYS = ("discovery", "fresh")
-_COMMON_KEYS = (*Topic, "friendly_service", "happy_hour")
+# These points are answered only where the review praises little else.
+_FILLER_KEYS = ("discovery", "fresh", "authentic_cooking", "variety", "venue")
+# A service point, and the point that combines it with praise of the speed.
+_QUICK_SERVICE_KEYS = {"service": "quick_service", "friendly_service": "quick_friendly_service"}
+_SERVICE_KEYS = (*_QUICK_SERVICE_KEYS, *_QUICK_SERVICE_KEYS.values(), "extra_care")
+_COMMON_KEYS = (*Topic, *_SERVICE_KEYS, "happy_hour")
 
 
 def select_praise(
@@ -41,11 +44,11 @@ def select_praise(
     menu_point = select_menu_praise(text, praise, mentions, stars)
     points = [menu_point] if menu_point else []
     points += _create_topic_points(praise, stated)
-    named = {subject for point in points for subject in point.subjects}
-    points += [point for point in stated if f"the {point.slots.get('event')}" not in named]
-    if len(points) > 2:
-        points = [point for point in points if point.key not in _FILLER_KEYS]
-    return sorted(points, key=_get_rank)[:_MAX_PRAISE_COUNT]
+    points += [point for point in stated if not _is_redundant(point, points)]
+    ranked = sorted(_merge_service_points(points), key=_get_rank)[:_MAX_PRAISE_COUNT]
+    main_points = [point for point in ranked if point.key not in _FILLER_KEYS]
+    # A reply to a complaint lists its praise as nouns, which reads badly with these points.
+    return main_points if len(main_points) > 1 or (main_points and complaints) else ranked[:2]
 
 
 def get_praise_tags(praise: Sequence[Point]) -> list[str]:
@@ -110,8 +113,8 @@ def _is_inference_confirmed(text: str, mention: Mention, stars: int) -> bool:
 
 def _names_topic(mention: Mention) -> bool:
     """Return False if the topic has a `[topic_word.*]` cue that the quotation lacks."""
-    cue = load_cue_group("en", "topic_word").get(mention.topic)
-    return cue is None or bool(cue.pattern.search(normalise_text(mention.quotation)))
+    cue = load_cue_group("en", "topic_word", "possible").get(mention.topic)
+    return cue is None or bool(cue.search(normalise_text(mention.quotation)))
 
 
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
@@ -183,10 +186,28 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     return point
 
 
+def _is_redundant(stated: Point, points: Sequence[Point]) -> bool:
+    """Return whether `points` already name the event, diet or place that `stated` is about."""
+    if stated.key == "venue":
+        return any(point.topic is Topic.ATMOSPHERE for point in points)
+    subjects = [subject for point in points for subject in point.subjects]
+    return any(value in subject for value in stated.slots.values() for subject in subjects)
+
+
+def _merge_service_points(points: Sequence[Point]) -> list[Point]:
+    """Join the praise of the service and of its speed: "the quick, friendly service"."""
+    others = [point for point in points if point.key != Topic.WAIT_TIME]
+    if len(others) == len(points) or not any(point.key in _SERVICE_KEYS for point in others):
+        return list(points)
+    return [replace(point, key=_QUICK_SERVICE_KEYS.get(point.key, point.key)) for point in others]
+
+
 def _get_rank(point: Point) -> int:
     """Order named dishes first, then what is particular to this review, then common topics."""
     if point.key in MENU_TOPICS:
         return 2 if all(map(is_generic_subject, point.subjects)) else 0
-    if point.key in ("service", "friendly_service", "extra_care"):
+    if point.key in _SERVICE_KEYS:
         return 3
-    return 4 if point.key in (point.topic, "happy_hour", *_FILLER_KEYS) else 1
+    if point.key in _FILLER_KEYS:
+        return 5
+    return 4 if point.key in _COMMON_KEYS else 1

@@ -9,9 +9,10 @@ from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, find_terms
 
 _MAX_NAME_COUNT = 3
 _CONTEXT_RADIUS = 60
-_TITLE = r"(?:Chef|Khun|Miss|Mrs?|Ms)\b\.? ?"
-_NAME = r"(?:[A-ZÀ-Ý][a-zà-ÿ]+(?:-?[A-Z][a-zà-ÿ]+)?|[A-Z]{3,})\b"
+_TITLE = r"(?:Chef|Khun|Miss|Mrs?|Ms)\.? ?"
+_NAME = r"(?:[A-Z][a-z]{1,2}[A-Z][a-z]+|[A-ZÀ-Ý][a-zà-ÿ]+(?:-[A-Z][a-zà-ÿ]+)?|[A-Z]{3,})\b"
 _PERSON = re.compile(rf"(?P<title>{_TITLE})?(?P<name>{_NAME})(?: {_NAME}| [A-Z]\b(?<!I)\.?)?")
+_INFLECTED_WORD = re.compile(r"\w{4,}(?:[^em]ed|ing)")
 _SEPARATOR = re.compile(r"(?:,? (?:and|&) |, ?)")
 
 
@@ -24,8 +25,8 @@ def _compile_contexts(side: str, template: str) -> dict[str, re.Pattern[str]]:
     }
 
 
-_PRECEDING = _compile_contexts("before", r"\b(?:{})[ ,:(-]*$")
-_FOLLOWING = _compile_contexts("after", r"[ ,()-]*(?:{})\b")
+_PRECEDING = _compile_contexts("before", r"\b(?:{})[ ,:(\"“-]*$")
+_FOLLOWING = _compile_contexts("after", r"[ ,()\"”-]*(?:{})\b")
 
 
 def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
@@ -36,10 +37,9 @@ def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
         kinds = _classify_context(text, people[0].start(), people[-1].end())
         if "companion" in kinds:
             excluded_names.update(person["name"].lower() for person in people)
-        elif "other" not in kinds:
+        elif "other" not in kinds and any(_is_staff_member(person, kinds) for person in people):
             for person in people:
-                if _is_staff_member(person, kinds):
-                    labels.setdefault(person["name"].lower(), _get_label(person))
+                labels.setdefault(person["name"].lower(), _get_label(person))
     return [label for name, label in labels.items() if name not in excluded_names][:_MAX_NAME_COUNT]
 
 
@@ -63,6 +63,8 @@ def _can_be_name(word: str) -> bool:
     if is_given_name(word):
         return True
     if word.isupper() or len(word) < 3 or word.lower() in NON_STAFF_WORDS:
+        return False
+    if _INFLECTED_WORD.fullmatch(word):
         return False
     return all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
 

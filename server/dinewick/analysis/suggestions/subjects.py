@@ -51,7 +51,8 @@ def name_menu_item(subject: str, preceding_text: str) -> str | None:
     name_start = _NAME_START.search(preceding_text)
     words = f"{name_start[0] if name_start else ''}{subject}".replace("’", "'").split()
     start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)
-    words = [_LISTS["measures"].get(word, word) for word in words[start:]]
+    words = words[start:]
+    words[-1:] = [_LISTS["replacements"].get(word, word) for word in words[-1:]]
     name = " ".join(words).lower()
     if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
         return None
