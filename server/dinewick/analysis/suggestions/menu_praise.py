@@ -20,6 +20,7 @@ from dinewick.analysis.suggestions.subjects import (
 )
 
 _MAX_SUBJECT_COUNT = 3
+_VERDICT_RADIUS = 40
 _NEXT_SENTENCE_RADIUS = 250
 
 
@@ -63,7 +64,8 @@ def _assess_dish(
     if any(is_same_subject(dish.name, other.subject or "") for other in criticisms):
         return None
     sentence = get_sentence(text, dish.start)
-    if has_cue("not_eaten", sentence):
+    verdict = text[dish.end : dish.end + _VERDICT_RADIUS].lstrip(" =:-")
+    if has_cue("not_eaten", sentence) or has_cue("lukewarm_verdict", verdict):
         return None
     subjects = [describe_subject(mention) or "" for mention in praise if mention.is_certain]
     if not dish.is_accompaniment and any(_is_named_by(dish, subject) for subject in subjects):
