@@ -1,5 +1,6 @@
 """Selection of the dishes and drinks that a reply names as praised."""
 
+import re
 from collections.abc import Sequence
 from enum import IntEnum
 
@@ -20,8 +21,9 @@ from dinewick.analysis.suggestions.subjects import (
 )
 
 _MAX_SUBJECT_COUNT = 3
+_CONTRAST = re.compile(r"\bbut\b")
 _VERDICT_RADIUS = 40
-_NEXT_SENTENCE_RADIUS = 250
+_SENTENCE_RADIUS = 250
 
 
 class _Support(IntEnum):
@@ -29,7 +31,7 @@ class _Support(IntEnum):
 
     PRAISED = 0
     IN_PRAISED_SENTENCE = 1
-    ORDERED = 2
+    NAMED = 2
 
 
 def select_menu_praise(
@@ -72,19 +74,30 @@ def _assess_dish(
         return _Support.PRAISED
     if stars < 4 or dish.is_accompaniment or is_minor_subject(dish.name):
         return None
-    if has_cue("caveat", sentence) or _quotes_any(sentence, criticisms):
+    # In "I was sceptical, but the curry is king", only the text after "but" is about the curry.
+    clause_start = dish.start - len(_CONTRAST.split(_get_leading_text(text, dish.start))[-1])
+    clause = get_sentence(
+        text[clause_start : dish.end + _SENTENCE_RADIUS], dish.start - clause_start
+    )
+    scope = clause if stars == 5 else sentence
+    if has_cue("caveat", scope) or _quotes_any(scope, criticisms):
         return None
     next_sentence = _get_next_sentence(text, dish.end)
-    if has_cue("dish_approval", sentence) or has_cue("approval_of_previous", next_sentence):
+    if has_cue("dish_approval", scope) or has_cue("approval_of_previous", next_sentence):
         return _Support.IN_PRAISED_SENTENCE
-    has_doubt = has_cue("caveat", next_sentence) or any(
-        other.topic in MENU_TOPICS for other in criticisms
-    )
-    is_liked = any(mention.topic is dish.topic for mention in praise) or (
-        stars == 5 and dish.topic is Topic.FOOD
-    )
-    is_ordered = has_cue("dish_order", sentence) or has_cue("approval", sentence)
-    return _Support.ORDERED if is_ordered and is_liked and not has_doubt else None
+    if has_cue("caveat", next_sentence) or any(other.topic in MENU_TOPICS for other in criticisms):
+        return None
+    is_topic_praised = any(mention.topic is dish.topic for mention in praise)
+    if stars == 5 and (is_topic_praised or dish.topic is Topic.FOOD):
+        return _Support.NAMED
+    is_ordered = has_cue("dish_order", scope) or has_cue("approval", scope)
+    return _Support.NAMED if is_topic_praised and is_ordered else None
+
+
+def _get_leading_text(text: str, index: int) -> str:
+    """Return the part of the sentence at `index` that precedes `index`."""
+    preceding_text = text[max(0, index - _SENTENCE_RADIUS) : index]
+    return get_sentence(preceding_text, len(preceding_text))
 
 
 def _is_named_by(dish: Dish, subject: str) -> bool:
@@ -96,7 +109,7 @@ def _quotes_any(sentence: str, mentions: Sequence[Mention]) -> bool:
 
 
 def _get_next_sentence(text: str, index: int) -> str:
-    following_text = text[index : index + _NEXT_SENTENCE_RADIUS]
+    following_text = text[index : index + _SENTENCE_RADIUS]
     remainder = following_text.removeprefix(get_sentence(following_text, 0))
     return get_sentence(remainder.lstrip(".!?\n "), 0)
 
@@ -105,9 +118,9 @@ def _choose_dishes(supports: dict[Dish, _Support]) -> list[Dish]:
     """Return the best-supported dishes in reading order. A side or sauce is a last resort."""
     main_dishes = {dish: supports[dish] for dish in supports if not is_minor_subject(dish.name)}
     candidates = main_dishes or supports
-    if any(support is not _Support.ORDERED for support in candidates.values()):
+    if any(support is not _Support.NAMED for support in candidates.values()):
         candidates = {
-            dish: support for dish, support in candidates.items() if support is not _Support.ORDERED
+            dish: support for dish, support in candidates.items() if support is not _Support.NAMED
         }
     chosen: list[Dish] = []
     for dish in sorted(candidates, key=candidates.__getitem__):
