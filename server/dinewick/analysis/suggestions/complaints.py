@@ -4,8 +4,8 @@ from collections import Counter
 from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.criticisms import select_criticisms
-from dinewick.analysis.suggestions.cues import get_sentence, has_cue, load_cue, locate_mention
+from dinewick.analysis.suggestions.criticisms import has_verdict, select_criticisms
+from dinewick.analysis.suggestions.cues import has_cue, load_cue, locate_mention
 from dinewick.analysis.suggestions.high_ratings import confirm_complaints
 from dinewick.analysis.suggestions.menu_complaints import select_menu_complaints
 from dinewick.analysis.suggestions.points import (
@@ -26,11 +26,14 @@ from dinewick.analysis.suggestions.subjects import (
     is_generic_subject,
 )
 
+_SERVICE_POINT = Point(Topic.SERVICE.value, Topic.SERVICE)
 _MAX_COMPLAINT_COUNT = 6
+# In a longer text, the first dish or feature that is named is rarely the subject.
+_MAX_TERSE_WORD_COUNT = 25
 _MAX_COUNTS_BY_TOPIC: dict[Topic | None, int] = {Topic.SERVICE: 3}
 _DEFAULT_MAX_COUNT_BY_TOPIC = 2
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
-_BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING, Topic.PORTIONS, Topic.NOISE)
+_BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING)
 # These belong to a topic, but do not answer a criticism of that topic as a whole.
 _PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply")
 _MENU_RANGE_KEYS = ("decline", "limited_choice", "dietary_choice", "removed_dish", "sold_out")
@@ -59,7 +62,8 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     for mention in criticisms:
         if mention.is_certain and mention.topic not in MENU_TOPICS:
             point = create_refined_point(mention)
-            if not _is_covered(text, mention, point, located):
+            is_credible = point.key != Topic.SERVICE or stars <= 2 or has_verdict(mention)
+            if is_credible and not _is_covered(text, mention, point, located):
                 located.append((locate_mention(text, mention), point))
     located.sort(key=lambda item: item[0])
     if stars >= 4:
@@ -67,9 +71,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     if located:
         return _limit_complaints([point for _, point in located])
     if stars == 3:
-        # In "cute place but our waiter was new", the reservation follows the conjunction.
-        reservation = get_sentence(text.partition(" but ")[2], 0)
-        return [] if has_cue("concession", reservation) else _infer_complaints(reservation, [])[:1]
+        return [_SERVICE_POINT] if has_cue("staff_reservation", text) else []
     return [] if is_glowing(text) else _infer_complaints(text, criticisms)[:1]
 
 
@@ -103,16 +105,17 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
     subjects = [describe_subject(mention) for mention in criticisms[:1]]
     if match := load_cue("en", "troubled_feature").search(text):
         subjects.insert(0, f"the {match['feature']}")
+    is_terse = len(text.split()) <= _MAX_TERSE_WORD_COUNT
     return [
         *(
             Point("trouble", subjects=(subject,))
             for subject in subjects
-            if subject and not is_generic_subject(subject)
+            if is_terse and subject and not is_generic_subject(subject)
         ),
         *(
             create_topic_point(mention)
             for mention in criticisms
-            if mention.topic not in MENU_TOPICS
+            if is_terse and mention.topic not in MENU_TOPICS
         ),
         *(point for point, _ in find_cue_points("en", "fallback", text)),
     ]

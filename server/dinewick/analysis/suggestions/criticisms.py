@@ -13,15 +13,21 @@ from dinewick.analysis.suggestions.subjects import (
 )
 from dinewick.analysis.topics.extraction import extract_topics
 
+_FAULTED_TOPICS = (Topic.SERVICE, Topic.VALUE_FOR_MONEY, Topic.PORTIONS)
 _PRONOUN = re.compile(r"\b(?:it|they)\b")
 _DESCRIPTION = re.compile(r" (?:was|were|tasted|smelled|smelt|looked) (?!ok|fine|good|nice)")
 
 
 def select_criticisms(text: str, mentions: Sequence[Mention], stars: int) -> list[Mention]:
     """Return the criticisms among `mentions`; those that their wording confirms are certain."""
+    verdicts = [
+        Mention(Topic(topic), MentionKind.IMPROVE, topic, match[0], is_certain=True)
+        for topic, cue in load_cue_group("en", "verdict").items()
+        if (match := cue.search(text))
+    ]
     return [
         replace(mention, is_certain=True) if _is_confirmed(mention, stars) else mention
-        for mention in (*mentions, *_find_unrated_dishes(text, mentions, stars))
+        for mention in (*mentions, *_find_unrated_dishes(text, mentions, stars), *verdicts)
         if mention.kind is MentionKind.IMPROVE
         and not _is_too_vague(mention, stars)
         and (mention.topic in MENU_TOPICS or has_topic_evidence(mention))
@@ -31,6 +37,12 @@ def select_criticisms(text: str, mentions: Sequence[Mention], stars: int) -> lis
 def has_topic_evidence(mention: Mention) -> bool:
     """Return whether the quotation of `mention` holds a word that belongs to its topic."""
     cue = load_cue_group("en", "evidence", "words").get(mention.topic)
+    return cue is None or cue.search(normalise_text(mention.quotation)) is not None
+
+
+def has_verdict(mention: Mention) -> bool:
+    """Return whether the quotation of `mention` plainly judges its topic as a whole."""
+    cue = load_cue_group("en", "verdict").get(mention.topic)
     return cue is None or cue.search(normalise_text(mention.quotation)) is not None
 
 
@@ -74,5 +86,6 @@ def _is_confirmed(mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
     following_text = quotation.rpartition(normalise_text(mention.subject))[2]
     is_described = mention.topic in MENU_TOPICS and _DESCRIPTION.match(following_text) is not None
-    is_faulted = mention.topic is Topic.SERVICE and has_cue("criticism", quotation)
-    return has_cue("softener", quotation) or (stars <= 2 and (is_described or is_faulted))
+    is_faulted = mention.topic in _FAULTED_TOPICS and has_cue("criticism", quotation)
+    is_softened = mention.topic is not Topic.ATMOSPHERE and has_cue("softener", quotation)
+    return is_softened or (stars <= 2 and (is_described or is_faulted))

@@ -1,9 +1,10 @@
 """Detection of reports that need a serious reply: illness, allergy, injury and their like."""
 
 import re
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 
+from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.cues import (
     follows_cue,
     get_sentence,
@@ -11,10 +12,14 @@ from dinewick.analysis.suggestions.cues import (
     load_cue_group,
     load_cue_tables,
 )
+from dinewick.analysis.suggestions.points import Point
 
 _REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"}
 _DEFAULT_CONCERN = "what you describe"
 _CONCERN_RADIUS = 20
+_FOOD_KINDS = ("illness", "hygiene")
+_UNRELATED_TOPICS = (Topic.WAIT_TIME, Topic.SERVICE, Topic.VALUE_FOR_MONEY, Topic.DELIVERY)
+_MAX_UNRELATED_COUNT = 2
 _AMBIGUOUS_GROUPS = ("possible_incident", "implied_incident")
 
 
@@ -37,6 +42,12 @@ def find_incident(language: str, text: str, stars: int) -> Incident | None:
                 concern = _describe_concern(text[match.start() : match.end() + _CONCERN_RADIUS])
                 return Incident(kind, {**_describe_affected_guest(sentence), "concern": concern})
     return None
+
+
+def select_unrelated_complaints(incident: Incident, complaints: Sequence[Point]) -> list[Point]:
+    """Return the complaints that a serious reply can name without touching on its subject."""
+    topics = _UNRELATED_TOPICS if incident.kind in _FOOD_KINDS else (Topic.WAIT_TIME,)
+    return [point for point in complaints if point.topic in topics][:_MAX_UNRELATED_COUNT]
 
 
 def _find_matches(language: str, kind: str, text: str, stars: int) -> Iterator[re.Match[str]]:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.criticisms import has_topic_evidence
+from dinewick.analysis.suggestions.criticisms import has_topic_evidence, has_verdict
 from dinewick.analysis.suggestions.cues import (
     follows_cue,
     has_cue,
@@ -34,6 +34,7 @@ _MAX_SUBJECT_COUNT = 2
 _MAX_QUALITY_COUNT = 2
 _MAX_TERSE_WORD_COUNT = 5
 _FOOD_ONLY_QUALITIES = ("too salty", "overcooked", "undercooked", "soggy", "short on seasoning")
+_COLD_QUALITIES = ("cold", "lukewarm")
 _MEAL_WORDS = ("meal", "dinner", "lunch")
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
 _BACK_REFERENCE = re.compile(r"(?:\w+ )?(?:it|they|which|that|both|was|were)\b")
@@ -50,13 +51,15 @@ def select_menu_complaints(
             continue
         quality = find_quality(mention)
         if quality and not _is_dish_covered(mention, described):
-            key = "cold_food" if quality in ("cold", "lukewarm") else "food_quality"
+            key = "cold_food" if quality in _COLD_QUALITIES else "food_quality"
             point = replace(create_topic_point(mention), key=key, slots={"quality": quality})
             _add_described_complaint(described, locate_mention(text, mention), point)
         elif mention.is_certain and not _is_about_something_else(text, mention, stated):
             undescribed.append(mention)
 
-    is_cold_described = any(point.key == "cold_food" for _, point in described)
+    is_cold_described = any(
+        cold in point.slots["quality"] for _, point in described for cold in _COLD_QUALITIES
+    )
     if not is_cold_described and (match := load_cue("en", "cold_arrival").search(text)):
         described.append((match.start(), _COLD_FOOD))
 
@@ -78,7 +81,7 @@ def _create_undescribed_complaint(
     text: str, mentions: Sequence[Mention], stars: int
 ) -> LocatedPoint | None:
     """Return one complaint for `mentions` of one topic, which names up to two dishes."""
-    supported = [mention for mention in mentions if _is_supported(mention)]
+    supported = [mention for mention in mentions if _is_supported(mention, stars)]
     strong = [mention for mention in supported if not _has_cue("faint_criticism", mention)]
     faint = [mention for mention in supported if _has_cue("faint_complaint", mention)]
     # A low rating confirms a criticism of the food, though not which dish it is about.
@@ -96,10 +99,12 @@ def _create_undescribed_complaint(
     return locate_mention(text, chosen[0]), Point(key, topic, subjects)
 
 
-def _is_supported(mention: Mention) -> bool:
+def _is_supported(mention: Mention, stars: int) -> bool:
     """Return whether the wording of `mention` ties its criticism to its subject."""
     if is_generic_subject(describe_subject(mention) or ""):
-        return has_topic_evidence(mention)
+        return has_topic_evidence(mention) and (stars <= 2 or has_verdict(mention))
+    if stars >= 3 and not _has_cue("disapproval", mention):
+        return False
     quotation = normalise_text(mention.quotation)
     before, subject, after = quotation.partition(normalise_text(mention.subject or ""))
     if not subject:
@@ -109,6 +114,10 @@ def _is_supported(mention: Mention) -> bool:
         or load_cue("en", "predicate").pattern.match(after.lstrip(" :-")) is not None
         or follows_cue("attribute", quotation, len(before))
     )
+
+
+def _is_food_verdict(mention: Mention) -> bool:
+    return mention.topic is Topic.FOOD and has_verdict(mention)
 
 
 def _has_cue(name: str, mention: Mention) -> bool:
@@ -121,7 +130,7 @@ def _is_about_something_else(text: str, mention: Mention, stated: Sequence[Locat
     return (
         (is_whole_meal and bool(stated))
         or _has_cue("price_or_size", mention)
-        or (contains_cue(text, mention, stated) and not _has_cue("food_verdict", mention))
+        or (contains_cue(text, mention, stated) and not _is_food_verdict(mention))
     )
 
 

@@ -9,7 +9,7 @@ from dinewick.analysis.mentions import MentionKind, Topic
 from dinewick.analysis.names import get_greeting_names
 from dinewick.analysis.suggestions.complaints import is_glowing, select_complaints
 from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
-from dinewick.analysis.suggestions.incidents import find_incident
+from dinewick.analysis.suggestions.incidents import find_incident, select_unrelated_complaints
 from dinewick.analysis.suggestions.phrasebook import join_items
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise import get_praise_tags, select_praise
@@ -19,9 +19,8 @@ from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
 _MAX_BRIEF_WORD_COUNT = 12
 _MIN_EXPLAINED_WORD_COUNT = 7
+_MIN_DETAILED_WORD_COUNT = 50
 _WAIT_KEYS = ("stated_wait", "slow_service", "wait_time")
-_UNRELATED_TOPICS = (Topic.WAIT_TIME, Topic.SERVICE, Topic.VALUE_FOR_MONEY, Topic.DELIVERY)
-_MAX_UNRELATED_COUNT = 2
 _STAFF_PRAISE_KEYS = ("service", "friendly_service", "extra_care")
 
 
@@ -73,7 +72,8 @@ def build_outline(
     tags = _find_tags(review, texts)
     for code, text in texts.items():
         if incident := find_incident(code, text, review.stars):
-            others = _select_unrelated_complaints(english_text, analysis, review.stars)
+            complaints = select_complaints(english_text, analysis.mentions, review.stars)
+            others = select_unrelated_complaints(incident, complaints)
             return Outline(Situation.INCIDENT, [incident.kind, *tags], (), others, incident.slots)
 
     mentions = apply_retractions(english_text, analysis.mentions)
@@ -102,16 +102,10 @@ def build_outline(
         praise = [_DEFAULT_PRAISE[situation]]
     if situation is Situation.NEUTRAL and _is_uncritical(analysis, english_text):
         tags.insert(0, "uncritical")
-    tags = _get_point_tags(review.stars, praise, complaints) + tags
+    # A detailed account holds more than its identified complaints, so its pools come first.
+    leading_tags = ["detailed_complaint"] if "detailed" in tags and review.stars <= 2 else []
+    tags = leading_tags + _get_point_tags(review.stars, praise, complaints) + tags
     return Outline(situation, tags, praise, complaints, slots)
-
-
-def _select_unrelated_complaints(text: str, analysis: ReviewAnalysis, stars: int) -> list[Point]:
-    """Return the complaints that a serious reply can name without touching on its cause."""
-    complaints = select_complaints(text, analysis.mentions, stars)
-    return [point for point in complaints if point.topic in _UNRELATED_TOPICS][
-        :_MAX_UNRELATED_COUNT
-    ]
 
 
 def _get_untranslated_texts(
@@ -143,6 +137,7 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
     conditions = {
         "rating_only": not review.has_words,
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
+        "detailed": word_count >= _MIN_DETAILED_WORD_COUNT,
         "explained": word_count >= _MIN_EXPLAINED_WORD_COUNT,
         "measured": not is_delighted,
         "high_rating": review.stars >= 4,

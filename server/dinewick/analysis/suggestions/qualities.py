@@ -1,5 +1,6 @@
 """The stated faults of a dish or drink: cold, dry, too salty."""
 
+import itertools
 import re
 from collections.abc import Sequence
 from dataclasses import replace
@@ -14,11 +15,15 @@ from dinewick.analysis.suggestions.cues import (
 from dinewick.analysis.suggestions.subjects import MENU_TOPICS
 
 _RETRACTION_RADIUS = 60
-_SUBJECT_BOUNDARY = re.compile(r"[,;] (?!it |they |which )| (?:and|n|but) the ")
+_FAULT_LINK = re.compile(r"(?:,| and| &|, and)(?: very| so| really| completely)? |/")
+_FAULT_END = re.compile(r"\W*$|,| and ")
+_SUBJECT_BOUNDARY = re.compile(
+    r"[,;] (?!it |they |which |so |very |too |\w+(?:$|,| and ))| (?:and|n|but) the "
+)
 
 
 def find_quality(mention: Mention) -> str | None:
-    """Return the fault that the quotation states closest to the mention's subject."""
+    """Return the fault stated closest to the mention's subject, or a pair: "cold and bland"."""
     subject = normalise_text(mention.subject or "")
     quotation = normalise_text(mention.quotation)
     if subject:
@@ -26,12 +31,25 @@ def find_quality(mention: Mention) -> str | None:
         parts = _SUBJECT_BOUNDARY.split(quotation)
         quotation = next((part for part in parts if subject in part), quotation)
     start = max(0, quotation.find(subject))
-    distances = {
-        quality: max(start - match.end(), match.start() - start - len(subject))
+    matches = {
+        quality: match
         for quality, cue in load_cue_group("en", "quality").items()
         if (match := cue.search(quotation))
     }
-    return min(distances, key=distances.__getitem__, default=None)
+    distances = {
+        quality: max(start - match.end(), match.start() - start - len(subject))
+        for quality, match in matches.items()
+    }
+    closest = min(distances, key=distances.__getitem__, default=None)
+    for first, second in itertools.permutations(matches, 2):
+        link = quotation[matches[first].end() : matches[second].start()]
+        # In "dry burger and soggy fries", the second fault has a subject of its own.
+        is_pair = _FAULT_LINK.fullmatch(link) and (
+            matches[second].end() <= start or _FAULT_END.match(quotation, matches[second].end())
+        )
+        if is_pair and closest in (first, second):
+            return f"{first} and {second}"
+    return closest
 
 
 def apply_retractions(text: str, mentions: Sequence[Mention]) -> list[Mention]:
