@@ -5,7 +5,13 @@ from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, Topic
 from dinewick.analysis.suggestions.criticisms import has_verdict, select_criticisms
-from dinewick.analysis.suggestions.cues import has_cue, load_cue, locate_mention
+from dinewick.analysis.suggestions.cues import (
+    get_sentence,
+    has_cue,
+    load_cue,
+    locate_mention,
+    normalise_text,
+)
 from dinewick.analysis.suggestions.high_ratings import confirm_complaints
 from dinewick.analysis.suggestions.menu_complaints import select_menu_complaints
 from dinewick.analysis.suggestions.points import (
@@ -15,6 +21,7 @@ from dinewick.analysis.suggestions.points import (
     create_topic_point,
     find_cue_points,
 )
+from dinewick.analysis.suggestions.remarks import find_remarks
 from dinewick.analysis.suggestions.stated_complaints import (
     TIMING_TOPICS,
     create_refined_point,
@@ -29,10 +36,11 @@ from dinewick.analysis.suggestions.subjects import (
 _SERVICE_POINT = Point(Topic.SERVICE.value, Topic.SERVICE)
 _MAX_COMPLAINT_COUNT = 6
 # In a longer text, the first dish or feature that is named is rarely the subject.
-_MAX_TERSE_WORD_COUNT = 25
+_MAX_TERSE_WORD_COUNT = 15
 _MAX_COUNTS_BY_TOPIC: dict[Topic | None, int] = {Topic.SERVICE: 3}
 _DEFAULT_MAX_COUNT_BY_TOPIC = 2
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
+_DISTINCT_TOPICS = (Topic.CLEANLINESS, Topic.NOISE, Topic.PORTIONS)
 _BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING)
 # These belong to a topic, but do not answer a criticism of that topic as a whole.
 _PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply")
@@ -41,6 +49,7 @@ _MENU_RANGE_KEYS = ("decline", "limited_choice", "dietary_choice", "removed_dish
 _SUPERSEDING_KEYS = {
     "ordinary_food": ("food", "food_quality", "cold_food", "ordinary_dish", "not_fresh"),
     "food": ("not_fresh", "doneness", "food_smell", "not_as_described"),
+    "delivery": ("driver",),
     "not_hot": ("cold_food",),
     "small_portions": ("skimpy_filling",),
     "wrong_order": ("ignored_request", "doneness", "dietary_request"),
@@ -65,6 +74,10 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
             is_credible = point.key != Topic.SERVICE or stars <= 2 or has_verdict(mention)
             if is_credible and not _is_covered(text, mention, point, located):
                 located.append((locate_mention(text, mention), point))
+    if stars in (3, 4):
+        located += [
+            item for item in find_remarks(text, stars) if _is_new_remark(text, item, located)
+        ]
     located.sort(key=lambda item: item[0])
     if stars >= 4:
         return _limit_complaints(confirm_complaints(text, located, stars))
@@ -121,10 +134,20 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
     ]
 
 
+def _is_new_remark(text: str, remark: LocatedPoint, located: Sequence[LocatedPoint]) -> bool:
+    index, point = remark
+    return not any(
+        other.topic is point.topic or get_sentence(text, other_index) == get_sentence(text, index)
+        for other_index, other in located
+    )
+
+
 def _is_covered(text: str, mention: Mention, point: Point, located: Sequence[LocatedPoint]) -> bool:
     """Return whether a complaint in `located` already answers `point`, made from `mention`."""
     others = [other for _, other in located]
-    if contains_cue(text, mention, located):
+    # A quotation that lists several faults ("slow, rude and dirty") needs a complaint for each.
+    is_distinct = point.topic in _DISTINCT_TOPICS or "slow" in normalise_text(mention.quotation)
+    if not is_distinct and contains_cue(text, mention, located):
         return True
     if any(other.topic is point.topic and other.key not in _PERIPHERAL_KEYS for other in others):
         return True

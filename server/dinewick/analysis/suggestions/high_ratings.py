@@ -1,5 +1,6 @@
 """The complaints that hold against four or five stars."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -15,6 +16,7 @@ from dinewick.analysis.suggestions.cues import (
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
 from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_generic_subject
 
+_DELAY_WORDS = re.compile(r"wait|before|late|to (?:arrive|come|get|be)")
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
 _FAINT_KEYS = ("ordinary", "ordinary_dish", "decline")
 # Against five stars, a complaint of these kinds that names nothing is usually a misreading.
@@ -49,7 +51,7 @@ def _is_confirmed(text: str, index: int, point: Point, stars: int) -> bool:
         is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
         return not point.is_preference and not is_vague and has_lead_in
     # "The tasting menu took three hours" states a duration, but no complaint.
-    if point.key == "stated_wait" and "wait" not in sentence:
+    if point.key == "stated_wait" and not _DELAY_WORDS.search(sentence):
         return has_cue("contrast", sentence) or has_cue("criticism", sentence)
     is_ambiguous = load_cue_tables("en")["complaint"].get(point.key, {}).get("is_ambiguous")
-    return has_lead_in or not is_ambiguous
+    return not is_ambiguous or has_lead_in or has_cue("softener", sentence)

@@ -18,7 +18,6 @@ from dinewick.analysis.suggestions.points import (
     LocatedPoint,
     Point,
     contains_cue,
-    create_topic_point,
 )
 from dinewick.analysis.suggestions.qualities import find_quality
 from dinewick.analysis.suggestions.subjects import (
@@ -50,9 +49,10 @@ def select_menu_complaints(
         if mention.topic not in MENU_TOPICS:
             continue
         quality = find_quality(mention)
-        if quality and not _is_dish_covered(mention, described):
+        subject = _describe_faulty_subject(mention)
+        if quality and not _is_dish_covered(subject, mention.topic, described):
             key = "cold_food" if quality in _COLD_QUALITIES else "food_quality"
-            point = replace(create_topic_point(mention), key=key, slots={"quality": quality})
+            point = Point(key, mention.topic, (subject,), {"quality": quality})
             _add_described_complaint(described, locate_mention(text, mention), point)
         elif mention.is_certain and not _is_about_something_else(text, mention, stated):
             undescribed.append(mention)
@@ -70,11 +70,22 @@ def select_menu_complaints(
         of_topic = [
             mention
             for mention in undescribed
-            if mention.topic is topic and not _is_dish_covered(mention, described)
+            if mention.topic is topic
+            and not _is_dish_covered(describe_subject(mention) or "", topic, described)
         ]
         if located := _create_undescribed_complaint(text, of_topic, stars):
             described.append(located)
+    is_food_named = any(mention.subject == "food" for mention in criticisms)
+    if stars >= 3 and not is_food_named:
+        return [(index, _limit_generic_subject(point)) for index, point in described]
     return described
+
+
+def _limit_generic_subject(point: Point) -> Point:
+    """Keep the fault of an unnamed dish from being stated as the fault of all the food."""
+    if point.key == "food_quality" and point.subjects == (GENERIC_SUBJECTS[Topic.FOOD],):
+        return replace(point, subjects=("some of the food",))
+    return point
 
 
 def _create_undescribed_complaint(
@@ -143,13 +154,22 @@ def _find_unattached_quality(text: str) -> list[LocatedPoint]:
     ][:1]
 
 
-def _is_dish_covered(mention: Mention, described: Sequence[LocatedPoint]) -> bool:
-    """Return whether a complaint in `described` can be about the subject of `mention`."""
+def _describe_faulty_subject(mention: Mention) -> str:
+    """Return the subject, which can be part of a dish if the text says "the buns were stale"."""
     subject = describe_subject(mention) or ""
+    if is_generic_subject(subject):
+        match = load_cue("en", "faulty_part").search(normalise_text(mention.quotation))
+        if match and match["part"] == mention.subject:
+            return f"the {match['part']}"
+    return subject
+
+
+def _is_dish_covered(subject: str, topic: Topic, described: Sequence[LocatedPoint]) -> bool:
+    """Return whether a complaint about `topic` in `described` can be about `subject`."""
     return any(
         is_generic_subject(subject) or is_generic_subject(other) or is_same_subject(subject, other)
         for _, point in described
-        if point.topic is mention.topic
+        if point.topic is topic
         for other in point.subjects
     )
 

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import filterfalse
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import (
@@ -25,6 +26,7 @@ TIMING_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
 _MAX_SUBJECT_COUNT = 2
 # The number of words on each side of a `possible` subject in which a criticism confirms it.
 _CRITICISM_RADIUS = 6
+_WEAK_CRITICISM = re.compile(r"(?:no|not|only|needs?|\w+n't)\W*")
 
 
 def find_stated_complaints(
@@ -56,7 +58,7 @@ def find_stated_complaints(
             for index, other in stated
         )
         if (
-            (explains_rating or has_cue("criticism", _get_surroundings(sentence, match[0])))
+            (explains_rating or _is_criticised(sentence, match[0], stars))
             and not is_praised
             and not is_repeated
         ):
@@ -71,10 +73,13 @@ def create_refined_point(mention: Mention) -> Point:
     return next((point for point, _ in refined), create_topic_point(mention))
 
 
-def _get_surroundings(sentence: str, subject: str) -> str:
+def _is_criticised(sentence: str, subject: str, stars: int) -> bool:
     before, _, after = sentence.partition(subject)
     words = (*before.split()[-_CRITICISM_RADIUS:], subject, *after.split()[:_CRITICISM_RADIUS])
-    return " ".join(words)
+    if stars >= 4:
+        # In a good review, "no wait" and "only by QR code" are more often praise or information.
+        return has_cue("criticism", " ".join(filterfalse(_WEAK_CRITICISM.fullmatch, words)))
+    return has_cue("criticism", " ".join(words))
 
 
 def _is_same_complaint(possible: Point, stated: Point) -> bool:
