@@ -12,7 +12,7 @@ from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
 
 _CONTEXT_RADIUS = 40
 _SERVING_WORDS = ("meal", "dish", "dishes", "dinner", "lunch")
-_VERB_OR_ADVERB = re.compile(r"\w+(?:ed|ing|ly)")
+_PARTICIPLE_OR_ADVERB = re.compile(r"\w+(?:ed|ly)")
 
 
 @dataclass(frozen=True, slots=True)
@@ -73,9 +73,12 @@ def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:
     if text[term.end : next_term.start] not in (" ", "-"):
         return False
     if next_term.entry is UNKNOWN_ENTRY:
-        is_word = next_term.phrase.isalpha() and not _VERB_OR_ADVERB.fullmatch(next_term.phrase)
+        is_word = next_term.phrase.isalpha() and not _PARTICIPLE_OR_ADVERB.fullmatch(
+            next_term.phrase
+        )
         return is_word and term.entry.is_compounding
-    return next_term.role is Role.NOUN and term.entry.is_compounding
+    is_before_dish = next_term.topic is term.topic and " " not in (term.subject or "")
+    return next_term.role is Role.NOUN and (term.entry.is_compounding or is_before_dish)
 
 
 def _is_one_name(text: str, dishes: list[Dish], previous_term: Term, dish: Dish) -> bool:

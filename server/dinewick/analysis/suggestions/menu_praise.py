@@ -143,7 +143,10 @@ def _add_generic_subjects(
     items: list[tuple[Topic, str]], praise: Sequence[Mention]
 ) -> list[tuple[Topic, str]]:
     """Add "the food" or "the drinks" for a praised topic of which `items` names nothing."""
-    unnamed_topics = {mention.topic for mention in praise} - {topic for topic, _ in items}
+    praised_topics = {
+        mention.topic for mention in praise if mention.is_certain or mention.topic is Topic.FOOD
+    }
+    unnamed_topics = praised_topics - {topic for topic, _ in items}
     if len(items) == _MAX_SUBJECT_COUNT and Topic.FOOD not in unnamed_topics:
         return items
     food, drinks = (

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 
 from dinewick.analysis.names import NON_STAFF_WORDS, is_given_name
 from dinewick.analysis.suggestions.cues import load_cue_tables
+from dinewick.analysis.suggestions.subjects import MENU_TOPICS
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, find_terms
 
 _MAX_NAME_COUNT = 3
@@ -52,6 +53,8 @@ def _find_name_lists(text: str) -> list[list[re.Match[str]]]:
         if not _can_be_name(person["name"]):
             continue
         index = person.end()
+        if _is_menu_item(person[0]):
+            continue
         if lists and _SEPARATOR.fullmatch(text, lists[-1][-1].end(), person.start()):
             lists[-1].append(person)
         else:
@@ -67,6 +70,11 @@ def _can_be_name(word: str) -> bool:
     if _INFLECTED_WORD.fullmatch(word):
         return False
     return all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
+
+
+def _is_menu_item(words: str) -> bool:
+    """Return whether a name and its apparent surname end in a dish or drink: "Tom Yum"."""
+    return " " in words and find_terms(words)[-1].topic in MENU_TOPICS
 
 
 def _classify_context(text: str, start: int, end: int) -> set[str]:

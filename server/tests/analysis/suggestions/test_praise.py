@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from dinewick.analysis import Tone
@@ -112,3 +114,95 @@ def test_kitchen_is_not_credited_with_a_drink():
     replies = create_replies(5, "The sole was superb and the wine list is a joy.")
 
     assert not any("kitchen" in reply for reply in replies)
+
+
+def get_praise_keys(stars, text):
+    return [point.key for point in create_outline(stars, text).praise]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Love the new look.", "new_look"),
+        ("So glad this has opened in the village.", "new_opening"),
+        ("Healthy choices.", "healthy"),
+        ("She talked us through the menu.", "explanation"),
+        ("Something for everyone.", "variety"),
+        ("Really authentic.", "authentic_cooking"),
+        ("They have a great happy hour.", "happy_hour"),
+    ],
+)
+def test_stated_praise_is_answered(text, expected):
+    assert expected in get_praise_keys(5, text)
+
+
+@pytest.mark.parametrize(
+    ("text", "unexpected"),
+    [
+        ("We came during happy hour.", "happy_hour"),
+        ("Order anything off the menu.", "extra_care"),
+        ("We came on my husband's recommendation.", "recommendation"),
+        ("A last minute decision.", "short_notice"),
+        ("I left my wallet at home.", "lost_property"),
+        ("The chef was great to work with.", "workspace"),
+        ("I recommend making a reservation.", "booking"),
+        ("He solved the issue quickly.", "wait_time"),
+        ("It comes with two large sides.", "portions"),
+        ("The menu is well designed.", "atmosphere"),
+    ],
+)
+def test_neutral_remark_is_not_read_as_praise(text, unexpected):
+    assert unexpected not in get_praise_keys(5, text)
+
+
+def test_every_variant_answers_four_praised_topics():
+    replies = create_replies(5, "Great pizza, good service, lovely terrace and generous portions.")
+    expected = "pizza", "service|team|looked after", "terrace", "portions"
+
+    assert all(re.search(pattern, reply) for reply in replies for pattern in expected)
+
+
+def test_topics_that_share_a_verdict_are_all_praised():
+    text = "The service, the location and the food were superb."
+
+    assert {"food", "service"} <= set(get_praise_keys(5, text))
+
+
+def test_speed_and_friendliness_are_one_point():
+    assert get_praise_keys(5, "Friendly staff. We were served quickly.") == [
+        "quick_friendly_service"
+    ]
+
+
+def test_all_praised_topics_are_named_beside_a_complaint():
+    reply = create_suggestion(4, "Great pizza and a lovely terrace, but a bit pricey.").text
+
+    assert "the pizza and the terrace" in reply
+
+
+def test_no_reply_has_both_lovely_and_loved():
+    replies = [create_suggestion(5, "Best pizza ever!", seed=str(seed)).text for seed in range(60)]
+
+    assert [reply for reply in replies if "lovely" in reply and "loved" in reply] == []
+
+
+def test_mild_review_is_not_called_kind():
+    replies = [create_suggestion(4, "Not too bad", seed=str(seed)).text for seed in range(20)]
+
+    assert [reply for reply in replies if re.search("kind|lovely", reply)] == []
+
+
+@pytest.mark.parametrize(
+    ("text", "unexpected"),
+    [
+        ("Their wine collection is great.", "order"),
+        ("My wife was the designated driver.", "order"),
+        ("I come whenever I'm in the mood for noodles.", "visitor"),
+        ("I had a hard time finding it.", "hardship"),
+        ("Where else can you get a steak like this?", "question"),
+        ("If you haven't been, go.", "not_visited"),
+        ("It's not my first time here.", "first_visit"),
+    ],
+)
+def test_figure_of_speech_gives_no_tag(text, unexpected):
+    assert unexpected not in create_outline(5, text).tags

@@ -1,0 +1,55 @@
+import pytest
+
+from dinewick.analysis.suggestions.dishes import find_dishes, find_unlisted_dish
+
+
+def get_names(text):
+    return [dish.name for dish in find_dishes(text)]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("we had egg drop soup", "the egg drop soup"),
+        ("we had tom yum noodles", "the tom yum noodles"),
+        ("we had mongolian beef", "the Mongolian beef"),
+        ("we had chilean sea bass", "the Chilean sea bass"),
+        ("we had salt and pepper chicken wings", "the salt and pepper chicken wings"),
+        ("we had shrimp and grits", "the shrimp and grits"),
+        ("we had the tapas menu", "the tapas menu"),
+    ],
+)
+def test_dish_has_its_whole_name(text, expected):
+    assert get_names(text) == [expected]
+
+
+@pytest.mark.parametrize("text", ["the duck pond", "the chicken farming", "the mango fizzler"])
+def test_ingredient_that_modifies_another_word_is_no_dish(text):
+    assert get_names(text) == []
+
+
+@pytest.mark.parametrize("text", ["the oregano", "the herbs", "the menu", "the thai dinner"])
+def test_seasoning_or_generic_noun_is_no_dish(text):
+    assert get_names(text) == []
+
+
+def test_word_for_a_serving_is_removed_from_the_name():
+    assert get_names("the fillet steak meal") == ["the fillet steak"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("fried shrimps", "the fried shrimp"), ("beef noodle", "the beef noodles")],
+)
+def test_name_takes_its_usual_number(text, expected):
+    assert get_names(text) == [expected]
+
+
+def test_item_after_with_is_an_accompaniment():
+    dishes = find_dishes("lamb served with some couscous")
+
+    assert [dish.is_accompaniment for dish in dishes] == [False, True]
+
+
+def test_known_word_is_no_unlisted_dish():
+    assert find_unlisted_dish("this place is delicious") is None

@@ -1,0 +1,74 @@
+import pytest
+
+from dinewick.analysis.suggestions.staff import find_staff_names
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Our server was Jess and she was great.", ["Jess"]),
+        ("Marco, our waiter, was great.", ["Marco"]),
+        ("Shout out to Priya!", ["Priya"]),
+        ('Our server "Jake" knows the menu.', ["Jake"]),
+        ("Owen is the greatest waiter.", ["Owen"]),
+        ("ADAM was AMAZING!", ["Adam"]),
+        ("Tom Baker looked after us.", ["Tom"]),
+    ],
+)
+def test_listed_given_name_is_found_beside_praise(text, expected):
+    assert find_staff_names(text, guest_names=()) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Our waitress Thandi knew the menu.",
+        "Thandi was our server.",
+        "Thandi was so attentive.",
+        "Excellent service from Thandi.",
+        "A friendly staff named Thandi helped.",
+        "Thanks Thandi for taking care of us.",
+    ],
+)
+def test_unlisted_name_is_found_where_the_context_implies_a_person(text):
+    assert find_staff_names(text, guest_names=()) == ["Thandi"]
+
+
+def test_enumeration_gives_every_name():
+    text = "Tom, Thandi and Lisa looked after us."
+
+    assert find_staff_names(text, guest_names=()) == ["Tom", "Thandi", "Lisa"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("Chef Anne-Laure cooked for us.", "Chef Anne-Laure"), ("Thanks to Mr. Okoro.", "Mr Okoro")],
+)
+def test_name_keeps_its_title(text, expected):
+    assert find_staff_names(text, guest_names=()) == [expected]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Our waitress, Friday night, was great.",
+        "My friend Tom was helpful with the menu.",
+        "Thanks Olivo for a great night.",
+        "Thanks, will be back.",
+        "Everyone was so attentive.",
+        "Christmas Eve was wonderful.",
+        "The Bloody Mary was excellent.",
+        "Great Tom Yum.",
+        "Great server. Don't miss it.",
+    ],
+)
+def test_other_capitalised_word_is_no_staff_name(text):
+    assert find_staff_names(text, guest_names=()) == []
+
+
+def test_criticised_staff_member_is_not_named():
+    assert find_staff_names("Our waiter Tom was a bit slow.", guest_names=()) == []
+
+
+def test_guest_signature_is_not_a_staff_member():
+    assert find_staff_names("Lovely meal. Thanks, Maya", guest_names=("Maya",)) == []
