@@ -22,7 +22,7 @@ from dinewick.analysis.suggestions.subjects import (
 
 _MAX_SUBJECT_COUNT = 3
 _CONTRAST = re.compile(r"\bbut\b")
-_VERDICT_RADIUS = 40
+_NEIGHBOUR_RADIUS = 40
 _SENTENCE_RADIUS = 250
 
 
@@ -66,8 +66,7 @@ def _assess_dish(
     if any(is_same_subject(dish.name, other.subject or "") for other in criticisms):
         return None
     sentence = get_sentence(text, dish.start)
-    verdict = text[dish.end : dish.end + _VERDICT_RADIUS].lstrip(" =:-")
-    if has_cue("not_eaten", sentence) or has_cue("lukewarm_verdict", verdict):
+    if has_cue("not_eaten", sentence) or _is_dismissed(text, dish):
         return None
     subjects = [describe_subject(mention) or "" for mention in praise if mention.is_certain]
     if not dish.is_accompaniment and any(_is_named_by(dish, subject) for subject in subjects):
@@ -92,6 +91,13 @@ def _assess_dish(
         return _Support.NAMED
     is_ordered = has_cue("dish_order", scope) or has_cue("approval", scope)
     return _Support.NAMED if is_topic_praised and is_ordered else None
+
+
+def _is_dismissed(text: str, dish: Dish) -> bool:
+    """Return whether the words next to `dish` rule it out: "without rice", "rice was just ok"."""
+    preceding_text = text[max(0, dish.start - _NEIGHBOUR_RADIUS) : dish.start].rstrip()
+    following_text = text[dish.end : dish.end + _NEIGHBOUR_RADIUS].lstrip(" =:-")
+    return has_cue("excluded_dish", preceding_text) or has_cue("lukewarm_verdict", following_text)
 
 
 def _get_leading_text(text: str, index: int) -> str:

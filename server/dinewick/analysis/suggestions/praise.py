@@ -22,7 +22,8 @@ from dinewick.analysis.suggestions.subjects import (
     merge_subjects,
 )
 
-_MAX_PRAISE_COUNT = 4
+_MAX_PRAISE_COUNTS = {2: 1, 3: 3, 4: 4, 5: 4}
+_MAX_STRAY_CRITICISM_COUNT = 2
 # Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
 # These points are answered only where the review praises little else.
@@ -45,7 +46,7 @@ def select_praise(
     points = [menu_point] if menu_point else []
     points += _create_topic_points(praise, stated)
     points += [point for point in stated if not _is_redundant(point, points)]
-    ranked = sorted(_merge_service_points(points), key=_get_rank)[:_MAX_PRAISE_COUNT]
+    ranked = sorted(_merge_service_points(points), key=_get_rank)[: _MAX_PRAISE_COUNTS[stars]]
     main_points = [point for point in ranked if point.key not in _FILLER_KEYS]
     # A reply to a complaint lists its praise as nouns, which reads badly with these points.
     return main_points if len(main_points) > 1 or (main_points and complaints) else ranked[:2]
@@ -84,6 +85,7 @@ def _select_safe_mentions(
         if mention.kind is MentionKind.PRAISE
         and (mention.is_certain or _is_inference_confirmed(text, mention, stars))
         and (stars >= 4 or mention.topic not in _LOGISTICS_TOPICS)
+        and (stars >= 4 or _has_approval(mention))
         and _names_topic(mention)
         and not _is_doubtful(text, mention, stars)
         and not _is_contradicted(mention, complaints)
@@ -106,9 +108,13 @@ def _is_inference_confirmed(text: str, mention: Mention, stars: int) -> bool:
     return (
         stars >= 4
         and mention.subject is not None
-        and has_cue("approval", normalise_text(mention.quotation))
+        and _has_approval(mention)
         and not has_cue("caveat", sentence)
     )
+
+
+def _has_approval(mention: Mention) -> bool:
+    return has_cue("approval", normalise_text(mention.quotation))
 
 
 def _names_topic(mention: Mention) -> bool:
@@ -136,10 +142,10 @@ def _is_contradicted(mention: Mention, complaints: Sequence[Point]) -> bool:
 def _is_criticised(text: str, mention: Mention, criticisms: Sequence[Mention], stars: int) -> bool:
     """Return whether topic analysis also found criticism of the subject of `mention`."""
     subject = describe_subject(mention) or ""
-    if stars >= 4 and (mention.topic not in MENU_TOPICS or is_generic_subject(subject)):
-        # A high rating supports praise of a whole topic against criticism that the reply omits.
-        return False
     rivals = [other for other in criticisms if other.topic is mention.topic]
+    if stars >= 4 and (mention.topic not in MENU_TOPICS or is_generic_subject(subject)):
+        # A high rating supports praise of a whole topic against a stray criticism.
+        return sum(other.is_certain for other in rivals) > _MAX_STRAY_CRITICISM_COUNT
     if mention.topic not in MENU_TOPICS:
         return any(other.is_certain for other in rivals)
     sentence = get_sentence(text, locate_mention(text, mention))
@@ -165,6 +171,8 @@ def _create_topic_points(praise: Sequence[Mention], stated: Sequence[Point]) -> 
         mention.quotation in speed_quotations for mention in groups.get(Topic.SERVICE, ())
     ):
         groups.pop(Topic.SERVICE, None)
+    if Topic.ATMOSPHERE in groups:
+        groups.pop(Topic.NOISE, None)
     return [Point(topic.value, topic, merge_subjects(group, 1)) for topic, group in groups.items()]
 
 

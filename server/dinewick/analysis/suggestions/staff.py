@@ -27,11 +27,13 @@ def _compile_contexts(side: str, template: str) -> dict[str, re.Pattern[str]]:
 
 
 _PRECEDING = _compile_contexts("before", r"\b(?:{})[ ,:(\"“-]*$")
+_LOWER_CASE_NAMES = _compile_contexts("before_lower_case", r"\b(?:{})[ ,]+(?P<name>\w+)\b(?!['’])")
 _FOLLOWING = _compile_contexts("after", r"[ ,()\"”-]*(?:{})\b")
 
 
 def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
     """Return the given names of staff members in English `text`, which keeps its original case."""
+    text = _capitalise_names(text)
     labels: dict[str, str] = {}
     excluded_names = {name.lower() for name in guest_names}
     for people in _find_name_lists(text):
@@ -42,6 +44,17 @@ def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
             for person in people:
                 labels.setdefault(person["name"].lower(), _get_label(person))
     return [label for name, label in labels.items() if name not in excluded_names][:_MAX_NAME_COUNT]
+
+
+def _capitalise_names(text: str) -> str:
+    """Capitalise the names that the guest typed in lower case: "our waiter sergio"."""
+    for kind, pattern in _LOWER_CASE_NAMES.items():
+        for match in pattern.finditer(text):
+            word = match["name"]
+            if word.islower() and (kind == "certain" or is_given_name(word)) and _is_unknown(word):
+                # This also capitalises a title ("mr"). The patterns for context ignore case.
+                text = text[: match.start()] + match[0].title() + text[match.end() :]
+    return text
 
 
 def _find_name_lists(text: str) -> list[list[re.Match[str]]]:
@@ -67,8 +80,10 @@ def _can_be_name(word: str) -> bool:
         return True
     if word.isupper() or len(word) < 3 or word.lower() in NON_STAFF_WORDS:
         return False
-    if _INFLECTED_WORD.fullmatch(word):
-        return False
+    return not _INFLECTED_WORD.fullmatch(word) and _is_unknown(word)
+
+
+def _is_unknown(word: str) -> bool:
     return all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
 
 

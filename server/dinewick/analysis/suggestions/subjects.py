@@ -24,6 +24,7 @@ _WORD = re.compile(r"[^\W\d_]+(?:[-'][^\W\d_]+)*|&")
 _POSSESSIVE = re.compile(r"(?!shepherd|chef|goat|fisherman|ploughman)\w+'s")
 # "The fries" and "the eggs Benedict", but not "the sea bass" or "the steak with chips".
 _PLURAL = re.compile(r"^(?:(?! with | on | in ).)*[^siu’]s(?: [A-Z]\w+| with .*| on .*| in .*)?$")
+_PARTICIPLE = re.compile(r"[\w-]+[^e]ed")
 _NAME_START = re.compile(r"\b(?:\w+ (?:al|alla|au|aux|con)|blood) $")
 _MAX_WORD_COUNT = 5
 
@@ -56,7 +57,7 @@ def name_menu_item(subject: str, preceding_text: str) -> str | None:
     name = " ".join(words).lower()
     if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
         return None
-    if name in _FRAGMENTS or name.removesuffix("s") in _FRAGMENTS:
+    if name in _FRAGMENTS or name.removesuffix("s") in _FRAGMENTS or _PARTICIPLE.fullmatch(name):
         return None
     if words[-1] in _GENERIC_WORDS and name not in _LISTS["named_phrases"]:
         return None

@@ -45,6 +45,7 @@ def test_sauce_is_not_named_beside_a_main_dish():
     "text",
     [
         "The duck was a highlight; the risotto less so.",
+        "I loved the duck without the noodles.",
         "The duck was superb. Next time I want to try the risotto.",
         "The duck was superb. The service was the icing on the cake.",
     ],

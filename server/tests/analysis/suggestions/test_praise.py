@@ -206,3 +206,9 @@ def test_mild_review_is_not_called_kind():
 )
 def test_figure_of_speech_gives_no_tag(text, unexpected):
     assert unexpected not in create_outline(5, text).tags
+
+
+def test_reply_to_two_stars_repeats_one_point_at_most():
+    text = "The pizza was good and the terrace was lovely, but the waiter was rude."
+
+    assert len(get_praise_keys(2, text)) == 1

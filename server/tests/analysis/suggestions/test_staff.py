@@ -34,6 +34,19 @@ def test_unlisted_name_is_found_where_the_context_implies_a_person(text):
     assert find_staff_names(text, guest_names=()) == ["Thandi"]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("our waiter sergio was great", ["Sergio"]),
+        ("shout out to thandi", ["Thandi"]),
+        ("our waiter realy knew the menu", []),
+        ("the waiter will help you", []),
+    ],
+)
+def test_lower_case_word_needs_more_evidence_to_be_a_name(text, expected):
+    assert find_staff_names(text, guest_names=()) == expected
+
+
 def test_enumeration_gives_every_name():
     text = "Tom, Thandi and Lisa looked after us."
 
