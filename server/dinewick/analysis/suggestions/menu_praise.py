@@ -87,10 +87,11 @@ def _assess_dish(
     if has_cue("caveat", next_sentence) or any(other.topic in MENU_TOPICS for other in criticisms):
         return None
     is_topic_praised = any(mention.topic is dish.topic for mention in praise)
-    if stars == 5 and (is_topic_praised or dish.topic is Topic.FOOD):
-        return _Support.NAMED
-    is_ordered = has_cue("dish_order", scope) or has_cue("approval", scope)
-    return _Support.NAMED if is_topic_praised and is_ordered else None
+    if is_topic_praised:
+        is_ordered = has_cue("dish_order", scope) or has_cue("approval", scope)
+        return _Support.NAMED if is_ordered else None
+    # Without other praise of the food, a dish in a five-star review is what earned the stars.
+    return _Support.NAMED if stars == 5 and dish.topic is Topic.FOOD else None
 
 
 def _is_dismissed(text: str, dish: Dish) -> bool:

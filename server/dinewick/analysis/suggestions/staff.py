@@ -52,8 +52,9 @@ def _capitalise_names(text: str) -> str:
         for match in pattern.finditer(text):
             word = match["name"]
             if word.islower() and (kind == "certain" or is_given_name(word)) and _is_unknown(word):
-                # This also capitalises a title ("mr"). The patterns for context ignore case.
-                text = text[: match.start()] + match[0].title() + text[match.end() :]
+                # This also capitalises the title "mr". The patterns for context ignore case.
+                lead = text[match.start() : match.start("name")].capitalize()
+                text = text[: match.start()] + lead + word.title() + text[match.end() :]
     return text
 
 
