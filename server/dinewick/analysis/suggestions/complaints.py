@@ -6,7 +6,6 @@ from collections.abc import Sequence
 from dinewick.analysis.mentions import Mention, Topic
 from dinewick.analysis.suggestions.criticisms import has_verdict, select_criticisms
 from dinewick.analysis.suggestions.cues import (
-    get_sentence,
     has_cue,
     load_cue,
     locate_mention,
@@ -36,7 +35,7 @@ from dinewick.analysis.suggestions.subjects import (
 _SERVICE_POINT = Point(Topic.SERVICE.value, Topic.SERVICE)
 _MAX_COMPLAINT_COUNT = 6
 # In a longer text, the first dish or feature that is named is rarely the subject.
-_MAX_TERSE_WORD_COUNT = 15
+_MAX_INFERENCE_WORD_COUNT = 15
 _MAX_COUNTS_BY_TOPIC: dict[Topic | None, int] = {Topic.SERVICE: 3}
 _DEFAULT_MAX_COUNT_BY_TOPIC = 2
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
@@ -50,6 +49,8 @@ _SUPERSEDING_KEYS = {
     "ordinary_food": ("food", "food_quality", "cold_food", "ordinary_dish", "not_fresh"),
     "food": ("not_fresh", "doneness", "food_smell", "not_as_described"),
     "delivery": ("driver",),
+    "service": ("slow_service",),
+    "wait_time": ("late_delivery",),
     "not_hot": ("cold_food",),
     "small_portions": ("skimpy_filling",),
     "wrong_order": ("ignored_request", "doneness", "dietary_request"),
@@ -57,7 +58,7 @@ _SUPERSEDING_KEYS = {
     "unreachable": ("no_reply",),
     "disorganised": ("understaffed",),
     "cleanliness": ("unclean_item",),
-    "inflexible": ("repayment", "offer_refused", "unresolved"),
+    "inflexible": ("tap_water", "repayment", "offer_refused", "unresolved"),
 }
 
 
@@ -74,10 +75,8 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
             is_credible = point.key != Topic.SERVICE or stars <= 2 or has_verdict(mention)
             if is_credible and not _is_covered(text, mention, point, located):
                 located.append((locate_mention(text, mention), point))
-    if stars in (3, 4):
-        located += [
-            item for item in find_remarks(text, stars) if _is_new_remark(text, item, located)
-        ]
+    if stars <= 4 and not (stars <= 2 and is_glowing(text)):
+        located += find_remarks(text, mentions, located, stars)
     located.sort(key=lambda item: item[0])
     if stars >= 4:
         return _limit_complaints(confirm_complaints(text, located, stars))
@@ -98,6 +97,9 @@ def is_glowing(text: str) -> bool:
 def _limit_complaints(points: Sequence[Point]) -> list[Point]:
     """Drop the complaints that others make redundant, and put matters of taste last."""
     keys = {point.key for point in points}
+    if any("quality" in point.slots and point.subjects == ("the food",) for point in points):
+        # "The food was cold and the food didn't taste fresh" would repeat its subject.
+        points = [point for point in points if point.key != "not_fresh"]
     counts: Counter[Topic | None] = Counter()
     kept = []
     for point in sorted(points, key=lambda point: point.is_preference):
@@ -118,28 +120,20 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
     subjects = [describe_subject(mention) for mention in criticisms[:1]]
     if match := load_cue("en", "troubled_feature").search(text):
         subjects.insert(0, f"the {match['feature']}")
-    is_terse = len(text.split()) <= _MAX_TERSE_WORD_COUNT
+    is_short = len(text.split()) <= _MAX_INFERENCE_WORD_COUNT
     return [
         *(
             Point("trouble", subjects=(subject,))
             for subject in subjects
-            if is_terse and subject and not is_generic_subject(subject)
+            if is_short and subject and not is_generic_subject(subject)
         ),
         *(
             create_topic_point(mention)
             for mention in criticisms
-            if is_terse and mention.topic not in MENU_TOPICS
+            if is_short and mention.topic not in MENU_TOPICS
         ),
         *(point for point, _ in find_cue_points("en", "fallback", text)),
     ]
-
-
-def _is_new_remark(text: str, remark: LocatedPoint, located: Sequence[LocatedPoint]) -> bool:
-    index, point = remark
-    return not any(
-        other.topic is point.topic or get_sentence(text, other_index) == get_sentence(text, index)
-        for other_index, other in located
-    )
 
 
 def _is_covered(text: str, mention: Mention, point: Point, located: Sequence[LocatedPoint]) -> bool:

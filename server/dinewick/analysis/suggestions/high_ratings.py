@@ -14,15 +14,16 @@ from dinewick.analysis.suggestions.cues import (
     load_cue_tables,
 )
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
+from dinewick.analysis.suggestions.remarks import is_terse
 from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_generic_subject
 
 _DELAY_WORDS = re.compile(r"wait|before|late|to (?:arrive|come|get|be)")
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
-_FAINT_KEYS = ("ordinary", "ordinary_dish", "decline")
+_FAINT_KEYS = ("ordinary", "decline")
 # Against five stars, a complaint of these kinds that names nothing is usually a misreading.
 _VAGUE_KEYS = ("food", "drinks", "service", "booking", "delivery", "ordinary_food")
 # These state no fault, so there is nothing definite to apologise for.
-_NOTED_KEYS = (*MENU_TOPICS, "ordinary_food")
+_NOTED_KEYS = (*MENU_TOPICS, "ordinary_food", "ordinary_dish")
 
 
 def confirm_complaints(text: str, located: Sequence[LocatedPoint], stars: int) -> list[Point]:
@@ -49,7 +50,7 @@ def _is_confirmed(text: str, index: int, point: Point, stars: int) -> bool:
     has_lead_in = has_cue("lead_in", get_sentence_start(text, index))
     if stars == 5:
         is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
-        return not point.is_preference and not is_vague and has_lead_in
+        return has_lead_in and not is_vague and (is_terse(text) or not point.is_preference)
     # "The tasting menu took three hours" states a duration, but no complaint.
     if point.key == "stated_wait" and not _DELAY_WORDS.search(sentence):
         return has_cue("contrast", sentence) or has_cue("criticism", sentence)

@@ -32,10 +32,12 @@ from dinewick.analysis.suggestions.subjects import (
 _MAX_SUBJECT_COUNT = 2
 _MAX_QUALITY_COUNT = 2
 _MAX_TERSE_WORD_COUNT = 5
+_MIN_SWEEPING_DISH_COUNT = 4
 _FOOD_ONLY_QUALITIES = ("too salty", "overcooked", "undercooked", "soggy", "short on seasoning")
 _COLD_QUALITIES = ("cold", "lukewarm")
 _MEAL_WORDS = ("meal", "dinner", "lunch")
 _COLD_FOOD = Point("cold_food", Topic.FOOD, ("the food",), {"quality": "cold"})
+_COPULA = re.compile(r" (?:was|were|tasted)\b")
 _BACK_REFERENCE = re.compile(r"(?:\w+ )?(?:it|they|which|that|both|was|were)\b")
 
 
@@ -43,6 +45,24 @@ def select_menu_complaints(
     text: str, criticisms: Sequence[Mention], stated: Sequence[LocatedPoint], stars: int
 ) -> list[LocatedPoint]:
     """Return one complaint per dish with a stated quality, and one for all the others."""
+    if stars <= 2 and (sweeping := _find_sweeping_complaint(text, criticisms)):
+        drinks = [mention for mention in criticisms if mention.topic is Topic.DRINKS]
+        others = _select_dish_complaints(text, drinks, stated, stars) if drinks else []
+        return [sweeping, *others]
+    return _select_dish_complaints(text, criticisms, stated, stars)
+
+
+def _find_sweeping_complaint(text: str, criticisms: Sequence[Mention]) -> LocatedPoint | None:
+    """Return one complaint for the food if `criticisms` fault more dishes than a reply can name."""
+    food = [mention for mention in criticisms if mention.topic is Topic.FOOD and mention.is_certain]
+    if len(merge_subjects(food, _MIN_SWEEPING_DISH_COUNT)) < _MIN_SWEEPING_DISH_COUNT:
+        return None
+    return locate_mention(text, food[0]), Point("food", Topic.FOOD, ("so much of the food",))
+
+
+def _select_dish_complaints(
+    text: str, criticisms: Sequence[Mention], stated: Sequence[LocatedPoint], stars: int
+) -> list[LocatedPoint]:
     described: list[LocatedPoint] = []
     undescribed: list[Mention] = []
     for mention in criticisms:
@@ -114,10 +134,12 @@ def _is_supported(mention: Mention, stars: int) -> bool:
     """Return whether the wording of `mention` ties its criticism to its subject."""
     if is_generic_subject(describe_subject(mention) or ""):
         return has_topic_evidence(mention) and (stars <= 2 or has_verdict(mention))
-    if stars >= 3 and not _has_cue("disapproval", mention):
-        return False
     quotation = normalise_text(mention.quotation)
     before, subject, after = quotation.partition(normalise_text(mention.subject or ""))
+    if _COPULA.match(after):
+        return True
+    if stars >= 3 and not _has_cue("disapproval", mention):
+        return False
     if not subject:
         return _BACK_REFERENCE.match(quotation) is not None
     return (
