@@ -124,7 +124,10 @@ def _names_topic(mention: Mention) -> bool:
 
 
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
-    if has_cue("faint_praise", normalise_text(mention.quotation)):
+    quotation = normalise_text(mention.quotation)
+    if has_cue("faint_praise", quotation):
+        return True
+    if mention.topic is Topic.FOOD and has_cue("incidental_food", quotation):
         return True
     sentence = get_sentence(text, locate_mention(text, mention))
     return stars < 5 and has_cue("doubtful_praise", sentence)

@@ -149,6 +149,10 @@ def test_stated_praise_is_answered(text, expected):
         ("He solved the issue quickly.", "wait_time"),
         ("It comes with two large sides.", "portions"),
         ("The menu is well designed.", "atmosphere"),
+        ("Our server made our dinner so memorable.", "food"),
+        ("He had a huge bowl of soup.", "portions"),
+        ("They were quick to clean the table.", "cleanliness"),
+        ("Not ideal for date night.", "date"),
     ],
 )
 def test_neutral_remark_is_not_read_as_praise(text, unexpected):
@@ -202,6 +206,8 @@ def test_mild_review_is_not_called_kind():
         ("Where else can you get a steak like this?", "question"),
         ("If you haven't been, go.", "not_visited"),
         ("It's not my first time here.", "first_visit"),
+        ("Not sure I'll come back again.", "returning"),
+        ("A good place to have a birthday lunch.", "birthday"),
     ],
 )
 def test_figure_of_speech_gives_no_tag(text, unexpected):
