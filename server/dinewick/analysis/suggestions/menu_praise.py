@@ -23,6 +23,7 @@ from dinewick.analysis.suggestions.subjects import (
 _MAX_SUBJECT_COUNT = 3
 _CONTRAST = re.compile(r"\bbut\b")
 _NEIGHBOUR_RADIUS = 40
+_MAX_SHORT_TEXT_LENGTH = 200
 _SENTENCE_RADIUS = 250
 
 
@@ -90,8 +91,9 @@ def _assess_dish(
     if is_topic_praised:
         is_ordered = has_cue("dish_order", scope) or has_cue("approval", scope)
         return _Support.NAMED if is_ordered else None
-    # Without other praise of the food, a dish in a five-star review is what earned the stars.
-    return _Support.NAMED if stars == 5 and dish.topic is Topic.FOOD else None
+    # Without other praise of the food, a dish in a short five-star review earned the stars.
+    is_sole_reason = len(text) <= _MAX_SHORT_TEXT_LENGTH or has_cue("dish_order", scope)
+    return _Support.NAMED if stars == 5 and dish.topic is Topic.FOOD and is_sole_reason else None
 
 
 def _is_dismissed(text: str, dish: Dish) -> bool:

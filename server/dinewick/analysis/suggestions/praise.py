@@ -27,7 +27,15 @@ _MAX_STRAY_CRITICISM_COUNT = 2
 # Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
 # These points are answered only where the review praises little else.
-_FILLER_KEYS = ("discovery", "fresh", "authentic_cooking", "variety", "healthy", "venue")
+_FILLER_KEYS = (
+    "discovery",
+    "fresh",
+    "authentic_cooking",
+    "variety",
+    "new_opening",
+    "healthy",
+    "venue",
+)
 # A service point, and the point that combines it with praise of the speed.
 _QUICK_SERVICE_KEYS = {"service": "quick_service", "friendly_service": "quick_friendly_service"}
 _SERVICE_KEYS = (*_QUICK_SERVICE_KEYS, *_QUICK_SERVICE_KEYS.values(), "extra_care")

@@ -64,7 +64,7 @@ def _find_name_lists(text: str) -> list[list[re.Match[str]]]:
     index = 0
     while person := _PERSON.search(text, index):
         index = person.end("name")
-        if not _can_be_name(person["name"]):
+        if not _can_be_name(person["name"]) or _precedes_given_name(person):
             continue
         index = person.end()
         if _is_menu_item(person[0]):
@@ -86,6 +86,11 @@ def _can_be_name(word: str) -> bool:
 
 def _is_unknown(word: str) -> bool:
     return all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
+
+
+def _precedes_given_name(person: re.Match[str]) -> bool:
+    """Return whether the name is rather the second word of `person`: "Waitor Jason"."""
+    return not is_given_name(person["name"]) and is_given_name(person[0].split()[-1])
 
 
 def _is_menu_item(words: str) -> bool:

@@ -53,11 +53,11 @@ def name_menu_item(subject: str, preceding_text: str) -> str | None:
     words = f"{name_start[0] if name_start else ''}{subject}".replace("’", "'").split()
     start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)
     words = words[start:]
+    if _is_fragment(" ".join(words).lower()):
+        return None
     words[-1:] = [_LISTS["replacements"].get(word, word) for word in words[-1:]]
     name = " ".join(words).lower()
     if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
-        return None
-    if name in _FRAGMENTS or name.removesuffix("s") in _FRAGMENTS or _PARTICIPLE.fullmatch(name):
         return None
     if words[-1] in _GENERIC_WORDS and name not in _LISTS["named_phrases"]:
         return None
@@ -96,6 +96,12 @@ def is_same_subject(first: str, second: str) -> bool:
 
 def _get_stems(subject: str) -> set[str]:
     return {word.removesuffix("s") for word in subject.lower().split()} - {"the", "and", "with"}
+
+
+def _is_fragment(name: str) -> bool:
+    """Return whether `name` is only a part of a dish or of its name: "crust", "steamed"."""
+    is_listed = name in _FRAGMENTS or name.removesuffix("s") in _FRAGMENTS
+    return is_listed or bool(_PARTICIPLE.fullmatch(name))
 
 
 def _is_dropped(word: str) -> bool:

@@ -28,7 +28,9 @@ def test_ingredient_that_modifies_another_word_is_no_dish(text):
     assert get_names(text) == []
 
 
-@pytest.mark.parametrize("text", ["the oregano", "the herbs", "the menu", "the thai dinner"])
+@pytest.mark.parametrize(
+    "text", ["the oregano", "my nan", "the steamed", "the herbs", "the menu", "the thai dinner"]
+)
 def test_seasoning_or_generic_noun_is_no_dish(text):
     assert get_names(text) == []
 

@@ -153,6 +153,7 @@ def test_stated_praise_is_answered(text, expected):
         ("He had a huge bowl of soup.", "portions"),
         ("They were quick to clean the table.", "cleanliness"),
         ("Not ideal for date night.", "date"),
+        ("Great food, service was ok.", "service"),
     ],
 )
 def test_neutral_remark_is_not_read_as_praise(text, unexpected):
