@@ -1,15 +1,10 @@
 """Selection of the dishes and drinks that a reply names as praised."""
 
-import re
 from collections.abc import Sequence
 from enum import IntEnum
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import (
-    get_sentence,
-    has_cue,
-    normalise_text,
-)
+from dinewick.analysis.suggestions.cues import get_sentence, has_cue, normalise_text
 from dinewick.analysis.suggestions.dishes import Dish, find_dishes, find_unlisted_dish
 from dinewick.analysis.suggestions.points import Point
 from dinewick.analysis.suggestions.subjects import (
@@ -21,7 +16,8 @@ from dinewick.analysis.suggestions.subjects import (
 )
 
 _MAX_SUBJECT_COUNT = 3
-_CONTRAST = re.compile(r"\bbut\b")
+# Each dish is compared with every mention, so this bound keeps the time linear in the text.
+_MAX_ASSESSED_COUNT = 25
 _NEIGHBOUR_RADIUS = 40
 _MAX_SHORT_TEXT_LENGTH = 200
 _SENTENCE_RADIUS = 250
@@ -45,7 +41,7 @@ def select_menu_praise(
         return None
     supports = {
         dish: support
-        for dish in find_dishes(text)
+        for dish in find_dishes(text)[:_MAX_ASSESSED_COUNT]
         if (support := _assess_dish(text, dish, praise, criticisms, stars)) is not None
     }
     items = [(dish.topic, dish.name) for dish in _choose_dishes(supports)]
@@ -74,12 +70,14 @@ def _assess_dish(
         return _Support.PRAISED
     if stars < 4 or dish.is_accompaniment or is_minor_subject(dish.name):
         return None
-    # In "I was sceptical, but the curry is king", only the text after "but" is about the curry.
-    clause_start = dish.start - len(_CONTRAST.split(_get_leading_text(text, dish.start))[-1])
-    clause = get_sentence(
-        text[clause_start : dish.end + _SENTENCE_RADIUS], dish.start - clause_start
-    )
-    scope = clause if stars == 5 else sentence
+    return _infer_support(text, dish, praise, criticisms, stars)
+
+
+def _infer_support(
+    text: str, dish: Dish, praise: Sequence[Mention], criticisms: Sequence[Mention], stars: int
+) -> _Support | None:
+    """Judge a dish without a mention of its own by its sentence and the one that follows."""
+    scope = _get_clause(text, dish) if stars == 5 else get_sentence(text, dish.start)
     if has_cue("caveat", scope) or _quotes_any(scope, criticisms):
         return None
     next_sentence = _get_next_sentence(text, dish.end)
@@ -87,13 +85,12 @@ def _assess_dish(
         return _Support.IN_PRAISED_SENTENCE
     if has_cue("caveat", next_sentence) or any(other.topic in MENU_TOPICS for other in criticisms):
         return None
-    is_topic_praised = any(mention.topic is dish.topic for mention in praise)
-    if is_topic_praised:
-        is_ordered = has_cue("dish_order", scope) or has_cue("approval", scope)
-        return _Support.NAMED if is_ordered else None
+    is_ordered = has_cue("dish_order", scope)
+    if any(mention.topic is dish.topic for mention in praise):
+        return _Support.NAMED if is_ordered or has_cue("approval", scope) else None
     # Without other praise of the food, a dish in a short five-star review earned the stars.
-    is_sole_reason = len(text) <= _MAX_SHORT_TEXT_LENGTH or has_cue("dish_order", scope)
-    return _Support.NAMED if stars == 5 and dish.topic is Topic.FOOD and is_sole_reason else None
+    is_sole_reason = stars == 5 and (is_ordered or len(text) <= _MAX_SHORT_TEXT_LENGTH)
+    return _Support.NAMED if is_sole_reason and dish.topic is Topic.FOOD else None
 
 
 def _is_dismissed(text: str, dish: Dish) -> bool:
@@ -103,10 +100,11 @@ def _is_dismissed(text: str, dish: Dish) -> bool:
     return has_cue("excluded_dish", preceding_text) or has_cue("lukewarm_verdict", following_text)
 
 
-def _get_leading_text(text: str, index: int) -> str:
-    """Return the part of the sentence at `index` that precedes `index`."""
-    preceding_text = text[max(0, index - _SENTENCE_RADIUS) : index]
-    return get_sentence(preceding_text, len(preceding_text))
+def _get_clause(text: str, dish: Dish) -> str:
+    """Return the sentence of `dish`, without the part up to a "but" that precedes `dish`."""
+    preceding_text = text[max(0, dish.start - _SENTENCE_RADIUS) : dish.start].rpartition(" but ")[2]
+    following_text = text[dish.start : dish.start + _SENTENCE_RADIUS]
+    return get_sentence(preceding_text + following_text, len(preceding_text))
 
 
 def _is_named_by(dish: Dish, subject: str) -> bool:

@@ -133,7 +133,7 @@ def _names_topic(mention: Mention) -> bool:
 
 def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     quotation = normalise_text(mention.quotation)
-    if has_cue("faint_praise", quotation):
+    if has_cue("faint_praise", quotation) and not (stars == 5 and _has_approval(mention)):
         return True
     if mention.topic is Topic.FOOD and has_cue("incidental_food", quotation):
         return True
