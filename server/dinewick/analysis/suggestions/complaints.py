@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.criticisms import has_verdict, select_criticisms
+from dinewick.analysis.suggestions.criticisms import is_general_criticism, select_criticisms
 from dinewick.analysis.suggestions.cues import (
     has_cue,
     load_cue,
@@ -27,6 +27,7 @@ from dinewick.analysis.suggestions.stated_complaints import (
     find_stated_complaints,
 )
 from dinewick.analysis.suggestions.subjects import (
+    GENERIC_SUBJECTS,
     MENU_TOPICS,
     describe_subject,
     is_generic_subject,
@@ -72,7 +73,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     for mention in criticisms:
         if mention.is_certain and mention.topic not in MENU_TOPICS:
             point = create_refined_point(mention)
-            is_credible = point.key != Topic.SERVICE or stars <= 2 or has_verdict(mention)
+            is_credible = point.key != Topic.SERVICE or is_general_criticism(mention, stars)
             if is_credible and not _is_covered(text, mention, point, located):
                 located.append((locate_mention(text, mention), point))
     if stars <= 4 and not (stars <= 2 and is_glowing(text)):
@@ -126,6 +127,10 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
             Point("trouble", subjects=(subject,))
             for subject in subjects
             if is_short and subject and not is_generic_subject(subject)
+        ),
+        *(
+            Point(topic.value, topic, (GENERIC_SUBJECTS[topic],) if topic in MENU_TOPICS else ())
+            for topic in (mention.topic for mention in criticisms if mention.is_certain)
         ),
         *(
             create_topic_point(mention)

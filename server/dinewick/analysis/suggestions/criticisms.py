@@ -30,20 +30,31 @@ def select_criticisms(text: str, mentions: Sequence[Mention], stars: int) -> lis
         for mention in (*mentions, *_find_unrated_dishes(text, mentions, stars), *verdicts)
         if mention.kind is MentionKind.IMPROVE
         and not _is_too_vague(mention, stars)
-        and (mention.topic in MENU_TOPICS or has_topic_evidence(mention))
+        and (mention.topic in MENU_TOPICS or _has_topic_evidence(mention))
     ]
 
 
-def has_topic_evidence(mention: Mention) -> bool:
+def _has_topic_evidence(mention: Mention) -> bool:
     """Return whether the quotation of `mention` holds a word that belongs to its topic."""
     cue = load_cue_group("en", "evidence", "words").get(mention.topic)
     return cue is None or cue.search(normalise_text(mention.quotation)) is not None
 
 
+def is_general_criticism(mention: Mention, stars: int) -> bool:
+    """Return whether `mention`, which states no nature, holds against its topic as a whole."""
+    if has_verdict(mention):
+        return True
+    return (
+        stars <= 2
+        and _has_topic_evidence(mention)
+        and has_cue("disapproval", normalise_text(mention.quotation))
+    )
+
+
 def has_verdict(mention: Mention) -> bool:
     """Return whether the quotation of `mention` plainly judges its topic as a whole."""
     cue = load_cue_group("en", "verdict").get(mention.topic)
-    return cue is None or cue.search(normalise_text(mention.quotation)) is not None
+    return cue is not None and cue.search(normalise_text(mention.quotation)) is not None
 
 
 def _find_unrated_dishes(text: str, mentions: Sequence[Mention], stars: int) -> list[Mention]:
@@ -88,4 +99,6 @@ def _is_confirmed(mention: Mention, stars: int) -> bool:
     is_described = mention.topic in MENU_TOPICS and _DESCRIPTION.match(following_text) is not None
     is_faulted = mention.topic in _FAULTED_TOPICS and has_cue("criticism", quotation)
     is_softened = mention.topic is not Topic.ATMOSPHERE and has_cue("softener", quotation)
+    if has_cue("delight", following_text):
+        return False
     return is_softened or (stars <= 2 and (is_described or is_faulted))

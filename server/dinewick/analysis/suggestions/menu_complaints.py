@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.criticisms import has_topic_evidence, has_verdict
+from dinewick.analysis.suggestions.criticisms import has_verdict, is_general_criticism
 from dinewick.analysis.suggestions.cues import (
     follows_cue,
     has_cue,
@@ -115,15 +115,13 @@ def _create_undescribed_complaint(
     supported = [mention for mention in mentions if _is_supported(mention, stars)]
     strong = [mention for mention in supported if not _has_cue("faint_criticism", mention)]
     faint = [mention for mention in supported if _has_cue("faint_complaint", mention)]
-    # A low rating confirms a criticism of the food, though not which dish it is about.
-    unsupported = [mention for mention in mentions if stars <= 2 and mention not in supported]
-    chosen = strong or faint or unsupported
+    chosen = strong or faint
     if not chosen:
         return None
     topic = chosen[0].topic
     subjects = merge_subjects(chosen, _MAX_SUBJECT_COUNT + 1)
     is_sweeping = stars <= 2 and any(mention.subject == "food" for mention in chosen)
-    if chosen is unsupported or is_sweeping or len(subjects) > _MAX_SUBJECT_COUNT:
+    if is_sweeping or len(subjects) > _MAX_SUBJECT_COUNT:
         is_partial = stars >= 3 and topic is Topic.FOOD
         subjects = ("some of the dishes" if is_partial else GENERIC_SUBJECTS[topic],)
     key = "ordinary_dish" if chosen is faint else topic.value
@@ -133,12 +131,12 @@ def _create_undescribed_complaint(
 def _is_supported(mention: Mention, stars: int) -> bool:
     """Return whether the wording of `mention` ties its criticism to its subject."""
     if is_generic_subject(describe_subject(mention) or ""):
-        return has_topic_evidence(mention) and (stars <= 2 or has_verdict(mention))
+        return is_general_criticism(mention, stars)
     quotation = normalise_text(mention.quotation)
     before, subject, after = quotation.partition(normalise_text(mention.subject or ""))
     if _COPULA.match(after):
         return True
-    if stars >= 3 and not _has_cue("disapproval", mention):
+    if (stars >= 3 or not subject) and not _has_cue("disapproval", mention):
         return False
     if not subject:
         return _BACK_REFERENCE.match(quotation) is not None

@@ -8,6 +8,7 @@ from dinewick.analysis.suggestions.cues import has_cue, load_cue, load_cue_group
 from dinewick.analysis.suggestions.dishes import find_dishes
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
 from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_generic_subject, is_same_subject
+from dinewick.analysis.topics.extraction import extract_topics
 
 # Up to this length, whatever a review does not praise is likely to explain its rating.
 _MAX_TERSE_WORD_COUNT = 30
@@ -26,13 +27,14 @@ def find_remarks(
     ]
     remarks: list[LocatedPoint] = []
     for clause in _CLAUSE.finditer(text):
-        verb = load_cue("en", _select_verb_cue(text, clause, stars)).pattern.search(clause[0])
         is_answered = any(clause.start() <= index < clause.end() for index, _ in located)
-        if not verb or is_answered or has_cue("doubt_retraction", clause[0]):
-            continue
-        point = _create_remark(clause[0][: verb.start()].strip(), stars)
-        if point and not _is_repeated(point, [*located, *remarks], praise):
-            remarks.append((clause.start() + verb.start(), point))
+        point = None if is_answered else _find_remark(text, clause, stars)
+        if (
+            point
+            and not _is_repeated(point, [*located, *remarks], praise)
+            and not _has_praise(clause[0])
+        ):
+            remarks.append((clause.end() - 1, point))
     return remarks[:_MAX_REMARK_COUNT]
 
 
@@ -40,14 +42,18 @@ def is_terse(text: str) -> bool:
     return len(text.split()) <= _MAX_TERSE_WORD_COUNT
 
 
-def _select_verb_cue(text: str, clause: re.Match[str], stars: int) -> str:
-    """Return "statement" where anything said of a subject is critical, and otherwise "doubt"."""
+def _find_remark(text: str, clause: re.Match[str], stars: int) -> Point | None:
     is_contrasted = text.endswith(("but", "though"), 0, clause.start()) or text.startswith(
         "though", clause.end()
     )
-    if is_terse(text):
-        return "statement" if stars <= 3 or is_contrasted else "doubt"
-    return "statement" if stars <= 3 and is_contrasted else "doubt"
+    # Anything that a critical clause says of its subject is a complaint; others need a doubt.
+    is_critical = (stars <= 3 or is_contrasted) if is_terse(text) else stars <= 3 and is_contrasted
+    verb = load_cue("en", "statement" if is_critical else "doubt").pattern.search(clause[0])
+    if verb and not has_cue("doubt_retraction", clause[0]):
+        return _create_remark(clause[0][: verb.start()].strip(), stars)
+    if match := load_cue("en", "disparaged_dish").search(clause[0]):
+        return _create_remark(clause[0][match.end() :].strip(), stars)
+    return None
 
 
 def _create_remark(noun_phrase: str, stars: int) -> Point | None:
@@ -68,6 +74,11 @@ def _create_remark(noun_phrase: str, stars: int) -> Point | None:
         return None
     topic, subject = subjects[0]
     return Point("remark" if stars >= 3 else "feature", topic, (subject,), is_preference=stars >= 4)
+
+
+def _has_praise(clause: str) -> bool:
+    """Return whether `clause` reads as praise even with the prior of a low rating."""
+    return any(mention.kind is MentionKind.PRAISE for mention in extract_topics(clause, 2))
 
 
 def _is_repeated(point: Point, located: Sequence[LocatedPoint], praise: Sequence[str]) -> bool:
