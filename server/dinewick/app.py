@@ -6,6 +6,7 @@ from dinewick.accounts import cli as account_cli
 from dinewick.accounts import pages as account_pages
 from dinewick.accounts import routes as account_routes
 from dinewick.accounts.access import init_authentication
+from dinewick.accounts.rooms import list_location_rooms
 from dinewick.accounts.sockets import register_socket_handlers
 from dinewick.accounts.team import routes as team_routes
 from dinewick.core import pages as core_pages
@@ -81,7 +82,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     init_smtp(app)
     init_tasks(app, settings, SCHEDULE, BULK_TASKS)
     init_authentication(app)
-    init_live_updates(app, settings)
+    init_live_updates(app, settings, list_location_rooms)
     register_socket_handlers()
 
     api = create_api(app)

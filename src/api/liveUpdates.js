@@ -44,15 +44,11 @@ const STALE_KEYS_BY_RESOURCE = {
   ],
 };
 
-/**
- * Keeps the session's socket open in the foreground and refetches what its events make stale. A
- * change of `locationIds` reconnects, because the server assigns rooms on connection.
- */
-export function useLiveUpdates(token, locationIds) {
+/** Keeps the session's socket open in the foreground and refetches what its events make stale. */
+export function useLiveUpdates(token) {
   const { createSocket } = useServices();
   const queryClient = useQueryClient();
   const socket = useMemo(() => createSocket(token), [createSocket, token]);
-  const roomsKey = locationIds.join();
 
   useEffect(() => {
     function handleChange(event) {
@@ -93,7 +89,7 @@ export function useLiveUpdates(token, locationIds) {
         .off('disconnect', handleDisconnect);
       socket.disconnect();
     };
-  }, [socket, queryClient, roomsKey]);
+  }, [socket, queryClient]);
 
   return socket;
 }

@@ -45,7 +45,7 @@ function CurrentMember({ session, children }) {
   const { data: member } = useMemberQuery(session.member);
   const { id: memberId, locations, locationRoles } = member;
   const lastLocationId = useStore(sessionStore, (state) => state.locationIdByMember[memberId]);
-  const socket = useLiveUpdates(session.token, Object.keys(locationRoles));
+  const socket = useLiveUpdates(session.token);
 
   const selectLocation = useCallback(
     (locationId) =>

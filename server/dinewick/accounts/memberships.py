@@ -8,18 +8,11 @@ from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import contains_eager
 
-from dinewick.accounts.models import Member, MemberSession, Membership, Role
+from dinewick.accounts.models import Member, Membership, Role
 from dinewick.accounts.password_links import create_password_link
-from dinewick.accounts.rooms import find_socket_ids
 from dinewick.core.database import db
 from dinewick.core.errors import ConflictError, NotFoundError
-from dinewick.core.live_updates import (
-    Resource,
-    announce_change,
-    enter_room_after_commit,
-    get_location_room,
-    leave_room_after_commit,
-)
+from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.mail import queue_mail
 from dinewick.locations.models import Location
 from dinewick.locations.service import lock_location
@@ -83,19 +76,15 @@ def change_role(location: Location, member: Member, role: Role) -> Membership:
 def revoke_role(location: Location, member: Member) -> None:
     membership = _lock_existing_membership(location, member)
     _refuse_last_owner(membership)
-    member.memberships.remove(membership)
-    # Announced first, so that the member's own app receives it before leaving the room.
+    # Announced first, so that the member is still one of the event's recipients.
     announce_change(location.id, Resource.MEMBERSHIP, member.id)
-    for socket_id in find_socket_ids(MemberSession.member_id == member.id):
-        leave_room_after_commit(socket_id, get_location_room(location.id))
+    member.memberships.remove(membership)
 
 
 def _add_membership(location: Location, member: Member, role: Role) -> Membership:
     membership = Membership(location=location, role=role)
     member.memberships.append(membership)
     db.session.flush()
-    for socket_id in find_socket_ids(MemberSession.member_id == member.id):
-        enter_room_after_commit(socket_id, get_location_room(location.id))
     return membership
 
 

@@ -97,17 +97,6 @@ class MemberSession(Model):
     member: Mapped[Member] = relationship()
 
 
-class SocketConnection(Model):
-    """An open socket. Any process can move it between rooms when a role changes."""
-
-    __tablename__ = "socket_connections"
-
-    socket_id: Mapped[str] = mapped_column(primary_key=True)
-    session_id: Mapped[UUID] = mapped_column(
-        ForeignKey(MemberSession.id, ondelete="CASCADE"), index=True
-    )
-
-
 class PasswordLink(Model):
     """A mailed, single-use link to the set-password page."""
 

@@ -2,16 +2,14 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import joinedload
 
 from dinewick.accounts.models import Member, MemberSession, Membership
 from dinewick.accounts.passwords import verify_password
-from dinewick.accounts.rooms import find_socket_ids, get_rooms
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.errors import UnauthorizedError
-from dinewick.core.live_updates import leave_room_after_commit
 from dinewick.core.tokens import generate_token, hash_token
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
@@ -67,20 +65,13 @@ def resume_session(token: str) -> MemberSession | None:
 
 
 def end_session(session: MemberSession) -> None:
-    _end_sessions(session.member, MemberSession.id == session.id)
+    db.session.execute(delete(MemberSession).filter_by(id=session.id))
 
 
 def end_all_sessions(member: Member) -> None:
-    _end_sessions(member, MemberSession.member_id == member.id)
+    db.session.execute(delete(MemberSession).filter_by(member_id=member.id))
 
 
 def delete_idle_sessions() -> None:
     idle_cutoff = get_current_time() - SESSION_IDLE_TIMEOUT
     db.session.execute(delete(MemberSession).where(MemberSession.last_used_at <= idle_cutoff))
-
-
-def _end_sessions(member: Member, condition: ColumnElement[bool]) -> None:
-    for socket_id in find_socket_ids(condition):
-        for room in get_rooms(member):
-            leave_room_after_commit(socket_id, room)
-    db.session.execute(delete(MemberSession).where(condition))

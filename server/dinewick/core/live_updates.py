@@ -1,6 +1,6 @@
 """Socket.IO events. They name what changed and carry no content; the app refetches."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from enum import StrEnum
 from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
@@ -31,7 +31,10 @@ class Resource(StrEnum):
     FEEDBACK = "feedback"
 
 
-def init_live_updates(app: Flask, settings: Settings) -> None:
+def init_live_updates(
+    app: Flask, settings: Settings, list_location_rooms: Callable[[UUID], list[str]]
+) -> None:
+    """`list_location_rooms` returns the rooms that receive a location's `change` events."""
     channel = f"{settings.redis_key_prefix}:socket"
     socket_server.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
@@ -46,6 +49,7 @@ def init_live_updates(app: Flask, settings: Settings) -> None:
     app.extensions["socket_emitter"] = RedisManager(
         settings.redis_url, channel=channel, write_only=True, redis_options=REDIS_TIMEOUTS
     )
+    app.extensions["list_location_rooms"] = list_location_rooms
     app.wsgi_app = _disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
 
 
@@ -59,17 +63,10 @@ def _disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
     return call_app
 
 
-def get_location_room(location_id: UUID) -> str:
-    return f"location:{location_id}"
-
-
-def get_member_room(member_id: UUID) -> str:
-    return f"member:{member_id}"
-
-
-def emit_after_commit(event: str, payload: dict[str, str | None], room: str) -> None:
+def emit_after_commit(event: str, payload: dict[str, str | None], rooms: list[str]) -> None:
     emitter = current_app.extensions["socket_emitter"]
-    run_after_commit(lambda: emitter.emit(event, payload, namespace=NAMESPACE, room=room))
+    if rooms:
+        run_after_commit(lambda: emitter.emit(event, payload, namespace=NAMESPACE, room=rooms))
 
 
 def announce_change(location_id: UUID, resource: Resource, resource_id: UUID | None = None) -> None:
@@ -79,14 +76,5 @@ def announce_change(location_id: UUID, resource: Resource, resource_id: UUID | N
         "resource": resource.value,
         "id": str(resource_id) if resource_id else None,
     }
-    emit_after_commit("change", payload, get_location_room(location_id))
-
-
-def enter_room_after_commit(socket_id: str, room: str) -> None:
-    emitter = current_app.extensions["socket_emitter"]
-    run_after_commit(lambda: emitter.enter_room(socket_id, NAMESPACE, room))
-
-
-def leave_room_after_commit(socket_id: str, room: str) -> None:
-    emitter = current_app.extensions["socket_emitter"]
-    run_after_commit(lambda: emitter.leave_room(socket_id, NAMESPACE, room))
+    rooms = current_app.extensions["list_location_rooms"](location_id)
+    emit_after_commit("change", payload, rooms)

@@ -10,9 +10,10 @@ from sqlalchemy import Row, select
 from sqlalchemy.orm import joinedload
 
 from dinewick.accounts.models import Member, MemberSession, Membership
+from dinewick.accounts.rooms import list_member_rooms
 from dinewick.core.context import get_gateways
 from dinewick.core.database import KEY_SHARE_LOCK, db
-from dinewick.core.live_updates import emit_after_commit, get_member_room
+from dinewick.core.live_updates import emit_after_commit
 from dinewick.core.outbox import add_outbox_row
 from dinewick.notifications.alert_text import clean_alert_text
 from dinewick.notifications.models import OutgoingPush, PushToken
@@ -72,8 +73,7 @@ def queue_alert(location_id: UUID, alert: Alert) -> list[Member]:
             data=data,
         )
         add_outbox_row(push, send_push)
-    for member in recipients:
-        emit_after_commit("alert", data, get_member_room(member.id))
+    emit_after_commit("alert", data, list_member_rooms([member.id for member in recipients]))
     return recipients
 
 

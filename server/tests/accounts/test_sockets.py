@@ -1,5 +1,13 @@
+from unittest.mock import patch
+
 import pytest
+from redis import ConnectionError as RedisConnectionError
+from redis import Redis
 from socketio.exceptions import ConnectionError as SocketConnectionError
+
+
+def simulate_redis_outage():
+    return patch.object(Redis, "publish", side_effect=RedisConnectionError("Connection refused"))
 
 
 def read_resources(socket):
@@ -58,3 +66,34 @@ def test_signed_out_socket_receives_nothing(open_socket, owner, listing):
     listing.add_review()
 
     assert socket.read_events() == []
+
+
+def test_member_revoked_during_a_redis_outage_receives_nothing(
+    open_socket, staff, listing, location, run_command
+):
+    socket = open_socket(staff.token)
+
+    with simulate_redis_outage():
+        run_command("members", "revoke", location.id, staff.member.email)
+    listing.add_review()
+
+    assert socket.read_events() == []
+
+
+def test_socket_signed_out_during_a_redis_outage_receives_nothing(open_socket, owner, listing):
+    socket = open_socket(owner.token)
+
+    with simulate_redis_outage():
+        owner.post("/auth/logout")
+    listing.add_review()
+
+    assert socket.read_events() == []
+
+
+def test_sign_out_keeps_the_events_of_another_session(open_socket, owner, sign_in, listing):
+    socket = open_socket(sign_in(owner.member).token)
+
+    owner.post("/auth/logout")
+    listing.add_review()
+
+    assert "review" in read_resources(socket)

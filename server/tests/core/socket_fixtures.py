@@ -31,7 +31,7 @@ class SocketClient:
         # Events arrive in order, so a marker sent to this socket follows all earlier ones.
         marker = ("marker", {"id": str(uuid.uuid4())})
         with self._app.app_context():
-            emit_after_commit(*marker, room=self._client.get_sid())
+            emit_after_commit(*marker, rooms=[self._client.get_sid()])
             db.session.commit()
         return list(iter(lambda: self._events.get(timeout=EVENT_TIMEOUT_SECONDS), marker))
 

@@ -3,13 +3,16 @@
 import json
 from contextlib import closing
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 import websocket
 from limits.storage import RedisStorage
 from redis import ConnectionError as RedisConnectionError
 from sqlalchemy import delete, event, update
+from sqlalchemy.exc import OperationalError
 
+from dinewick.accounts import sockets
 from dinewick.accounts.models import MemberSession
 from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
@@ -91,8 +94,9 @@ def test_sign_out_while_a_push_token_is_registered_is_not_found(owner, delete_be
     assert (response.status_code, response.json["code"]) == (404, "not_found")
 
 
-def test_database_error_closes_a_connecting_socket(owner, app_url, delete_before):
-    delete_before("INSERT INTO socket_connections", MemberSession)
+def test_database_error_closes_a_connecting_socket(owner, app_url, monkeypatch):
+    outage = OperationalError(None, None, ConnectionRefusedError())
+    monkeypatch.setattr(sockets, "resume_session", Mock(side_effect=outage))
     url = f"{app_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
 
     with closing(websocket.create_connection(url, timeout=10)) as connection:
