@@ -9,7 +9,12 @@ from psycopg.errors import ForeignKeyViolation
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
-from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, UnprocessableEntity
+from werkzeug.exceptions import (
+    BadRequest,
+    HTTPException,
+    RequestEntityTooLarge,
+    UnprocessableEntity,
+)
 
 from dinewick.core.errors import InvalidFieldError, NotFoundError, RefusalError
 from dinewick.core.log_format import describe_error
@@ -82,6 +87,11 @@ def _handle_http_error(error: HTTPException) -> Response:
     response = _build_response(status, code, message)
     response.headers.extend(header for header in error.get_headers() if header[0] == "Allow")
     return response
+
+
+def handle_unreadable_body(_error: Exception) -> Response:
+    """Handle the WSGI server's own error for a body with broken chunk framing."""
+    return _handle_http_error(BadRequest())
 
 
 def _handle_database_outage(error: Exception) -> Response:

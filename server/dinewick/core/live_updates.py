@@ -8,6 +8,8 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 from flask import Flask, current_app
 from flask_socketio import SocketIO
 from socketio import RedisManager
+from werkzeug.exceptions import BadRequest
+from werkzeug.http import parse_set_header
 
 from dinewick.core.database import run_after_commit
 from dinewick.core.redis import REDIS_TIMEOUTS
@@ -50,17 +52,27 @@ def init_live_updates(
         settings.redis_url, channel=channel, write_only=True, redis_options=REDIS_TIMEOUTS
     )
     app.extensions["list_location_rooms"] = list_location_rooms
-    app.wsgi_app = _disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+    app.wsgi_app = _wrap_socket_handshake(app.wsgi_app)  # type: ignore[method-assign, assignment]
 
 
-def _disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
-    """WebSocket compression costs about 80 kB of memory per socket, for events of 150 bytes."""
-
+def _wrap_socket_handshake(wsgi_app: WSGIApplication) -> WSGIApplication:
     def call_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        if _is_incomplete_handshake(environ):
+            return BadRequest("The WebSocket handshake is incomplete")(environ, start_response)
+        # Compression costs about 80 kB of memory per socket, for events of 150 bytes.
         environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
         return wsgi_app(environ, start_response)
 
     return call_app
+
+
+def _is_incomplete_handshake(environ: WSGIEnvironment) -> bool:
+    """Engine.IO checks only `Upgrade`, and raises without RFC 6455's other required headers."""
+    return environ.get("HTTP_UPGRADE", "").lower() == "websocket" and not (
+        "upgrade" in parse_set_header(environ.get("HTTP_CONNECTION"))
+        and environ.get("HTTP_SEC_WEBSOCKET_KEY")
+        and environ.get("HTTP_SEC_WEBSOCKET_VERSION") == "13"
+    )
 
 
 def emit_after_commit(event: str, payload: dict[str, str | None], rooms: list[str]) -> None:
