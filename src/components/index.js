@@ -38,6 +38,7 @@ export { QueryContent } from './molecules/QueryContent/QueryContent';
 export { RadioList } from './molecules/RadioList/RadioList';
 export { Screen } from './molecules/Screen/Screen';
 export { Sheet } from './molecules/Sheet/Sheet';
+export { SheetProvider } from './molecules/Sheet/SheetProvider';
 export { StampDots } from './molecules/StampDots/StampDots';
 export { Stepper } from './molecules/Stepper/Stepper';
 export { TextField } from './molecules/TextField/TextField';

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
+import { SheetProvider } from '../components';
 import { CardEditorScreen } from '../screens/CardEditor';
 import { CardHolderScreen } from '../screens/CardHolder';
 import { FeedbackSync } from '../screens/Feedback/FeedbackSync';
@@ -53,7 +53,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} onReady={handleReady}>
       {member && <FeedbackSync />}
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {!member && (
             <Stack.Group>
@@ -101,7 +101,7 @@ export function RootNavigator() {
           )}
         </Stack.Navigator>
         {isReady && location && <LocationOverlays />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -36,6 +36,24 @@ async function keepLocations(app, locations) {
   await app.receiveEvent('change', { locationId: 'l1', resource: 'membership', id: null });
 }
 
+test('a screen reader cannot reach the screen behind the open switcher', async () => {
+  await renderTwoLocations();
+
+  await press(/^Switch location/);
+
+  expect(screen.getByRole('heading', { name: 'Your locations' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
+});
+
+test('a screen reader reaches the screen again after the switcher closes', async () => {
+  await renderTwoLocations();
+  await press(/^Switch location/);
+
+  await press('Close');
+
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
 test('a member of one location has no switcher', async () => {
   await renderApp();
 

@@ -1,5 +1,9 @@
 import PropTypes from 'prop-types';
 import { useImperativeHandle, useState } from 'react';
+import { Portal } from 'react-native-paper';
+
+/** Like the real provider, it renders the modals after its children. */
+export const FakeBottomSheetModalProvider = Portal.Host;
 
 /** Opens and closes at once. The real modal waits for a layout, which Jest never measures. */
 export function FakeBottomSheetModal({ ref, onDismiss, children }) {
@@ -13,7 +17,7 @@ export function FakeBottomSheetModal({ ref, onDismiss, children }) {
     },
   }));
 
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
 FakeBottomSheetModal.propTypes = {

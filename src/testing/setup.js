@@ -13,6 +13,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal: require('./FakeBottomSheetModal').FakeBottomSheetModal,
+  BottomSheetModalProvider: require('./FakeBottomSheetModal').FakeBottomSheetModalProvider,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));

@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { Button } from '../../atoms/Button/Button';
+import { ModalUnderlay } from '../../atoms/ModalUnderlay/ModalUnderlay';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
@@ -47,14 +48,7 @@ export function ConfirmProvider({ children }) {
 
   return (
     <ConfirmContext value={value}>
-      {/* TalkBack has no modal views. Collapsing would re-parent the native screens. */}
-      <View
-        collapsable={false}
-        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
-        style={styles.screens}
-      >
-        {children}
-      </View>
+      <ModalUnderlay isCovered={request !== null}>{children}</ModalUnderlay>
       {request && (
         <Portal>
           <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>

@@ -1,7 +1,6 @@
 import { createStyles, radii, spacing } from '../../../theme';
 
 export const useStyles = createStyles(() => ({
-  screens: { flex: 1 },
   dialog: {
     alignSelf: 'center',
     width: '88%',

@@ -8,6 +8,7 @@ import { spacing } from '../../../theme';
 import { useBackHandler } from '../../../utils/useBackHandler';
 import { IconButton } from '../../atoms/IconButton/IconButton';
 import { Text } from '../../atoms/Text/Text';
+import { useRegisterOpenSheet } from './SheetProvider';
 import { useStyles } from './styles';
 
 /** Keeps VoiceOver within the sheet: it hides its siblings, which are the app's screens. */
@@ -53,6 +54,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
   const isPresentedRef = useRef(false);
 
   useBackHandler(isOpen, onClose);
+  useRegisterOpenSheet(isOpen);
 
   useEffect(() => {
     if (isOpen) {

@@ -1,18 +1,18 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { ThemeProvider } from '../../../theme';
 import { Sheet } from './Sheet';
+import { SheetProvider } from './SheetProvider';
 
 test('Android’s back button closes the sheet instead of the screen', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
   render(
     <ThemeProvider>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Sheet title="Options" isOpen onClose={onClose} />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </ThemeProvider>,
   );
   await screen.findByText('Options');
