@@ -5,6 +5,9 @@ import { useApi } from './ApiProvider';
 /** @typedef {import('./schema').components['schemas']['Member']} Member */
 /** @typedef {import('./schema').components['schemas']['LocationCountsList']} LocationCountsList */
 
+/** Older than any persisted copy, which therefore replaces the initial member. */
+const INITIAL_MEMBER_UPDATED_AT = 1;
+
 export const memberKeys = {
   all: ['member'],
   profile: ['member', 'profile'],
@@ -18,9 +21,14 @@ export function useMemberQuery(initialMember) {
     queryKey: memberKeys.profile,
     queryFn: ({ signal }) => api.get('/me', { signal }),
     initialData: initialMember,
-    // Older than any persisted copy, which therefore replaces it.
-    initialDataUpdatedAt: 1,
+    initialDataUpdatedAt: INITIAL_MEMBER_UPDATED_AT,
   });
+}
+
+/** Returns when the member was last fetched, or undefined for the copy stored at sign-in. */
+export function useMemberUpdatedAt(initialMember) {
+  const { dataUpdatedAt } = useMemberQuery(initialMember);
+  return dataUpdatedAt === INITIAL_MEMBER_UPDATED_AT ? undefined : dataUpdatedAt;
 }
 
 /** @returns {LocationCountsList['items'][number] | undefined} */

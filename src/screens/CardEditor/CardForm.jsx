@@ -24,8 +24,8 @@ const LIMITS = inputRules.CardInput;
 const REWARD_RULES = buildTextRules(LIMITS.rewardName, { requiredMessage: 'Enter a reward' });
 const NEW_CARD = { rewardName: '', stampsRequired: 10 };
 
-/** @param {{card: import('../../api/loyaltyCard').Card | null}} props */
-export function CardForm({ card }) {
+/** @param {{card: import('../../api/loyaltyCard').Card | null, updatedAt: number}} props */
+export function CardForm({ card, updatedAt }) {
   const styles = useStyles();
   const saveCard = useSaveCard(useCurrentLocation().id);
   const { rewardName, stampsRequired } = card ?? NEW_CARD;
@@ -51,6 +51,7 @@ export function CardForm({ card }) {
   return (
     <Screen
       title={card ? 'Edit card' : 'New stamp card'}
+      updatedAt={updatedAt}
       footer={
         <>
           <FormError control={control} />
@@ -94,4 +95,4 @@ export function CardForm({ card }) {
   );
 }
 
-CardForm.propTypes = { card: PropTypes.object };
+CardForm.propTypes = { card: PropTypes.object, updatedAt: PropTypes.number.isRequired };

@@ -6,7 +6,7 @@ import { CardForm } from './CardForm';
 export function CardEditorScreen() {
   const cardQuery = useCard(useCurrentLocation().id);
   if (cardQuery.data !== undefined) {
-    return <CardForm card={cardQuery.data} />;
+    return <CardForm card={cardQuery.data} updatedAt={cardQuery.dataUpdatedAt} />;
   }
   return (
     <Screen title="Stamp card">

@@ -60,6 +60,15 @@ test('an edited card is saved and shown on the tab', async () => {
   ]);
 });
 
+test('offline, the editor says when the card was loaded', async () => {
+  const app = await openLoyalty();
+  await press('Edit card');
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole('status')).toHaveTextContent(/Offline.*Last updated \d\d:\d\d/);
+});
+
 test('a card without a reward is refused', async () => {
   await openLoyalty({ server: createLoyaltyServer({ card: null }) });
   await press('Create stamp card');

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
-import { useRemovePeer, useSavePeer } from '../../api/reputation';
+import { usePeers, useRemovePeer, useSavePeer } from '../../api/reputation';
 import {
   Button,
   FormError,
@@ -24,6 +24,7 @@ export function PeerEditorScreen() {
   const location = useCurrentLocation();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
+  const { dataUpdatedAt } = usePeers(location.id);
   const savePeer = useSavePeer(location.id, peer?.id);
   const removePeer = useRemovePeer(location.id);
   const form = useForm({
@@ -64,6 +65,7 @@ export function PeerEditorScreen() {
   return (
     <Screen
       title={peer ? 'Edit business' : 'Add a business'}
+      updatedAt={peer && dataUpdatedAt}
       footer={
         <OnlineButton
           label="Save"

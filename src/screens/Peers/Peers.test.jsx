@@ -41,6 +41,15 @@ test('a rating with a decimal comma is sent as a number', async () => {
   ]);
 });
 
+test('offline, the editor says when the business was loaded', async () => {
+  const app = await openPeers();
+  await press(new RegExp(buildPeer().name));
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole('status')).toHaveTextContent(/Offline.*Last updated \d\d:\d\d/);
+});
+
 test('the list shows a changed rating after the save', async () => {
   const { server } = await openPeers();
   server.api.onPut('/peers/p1').reply(({ data }) => {

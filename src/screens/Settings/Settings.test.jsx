@@ -28,6 +28,24 @@ test('Settings shows the app’s version', async () => {
   expect(screen.getByText(/^Version \d+\.\d+\.\d+$/)).toBeOnTheScreen();
 });
 
+test('offline, Settings says when its data was loaded', async () => {
+  const app = await renderWithReview();
+  await screen.findByText('Maya Keller');
+  await app.restart({ isOnline: false });
+
+  await press('Settings');
+
+  expect(screen.getByRole('status')).toHaveTextContent(/Offline.*Last updated \d\d:\d\d/);
+});
+
+test('offline, Settings gives no time for a member that was never fetched', async () => {
+  await renderApp({ isOnline: false });
+
+  await press('Settings');
+
+  expect(screen.getByRole('status')).not.toHaveTextContent(/Last updated/);
+});
+
 test('signing out revokes the token', async () => {
   const { server } = await renderApp();
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 
+import { useMemberUpdatedAt } from '../../api/member';
 import { Avatar, ListCard, ListRow, Screen, Text } from '../../components';
 import { useCurrentLocation, useMember } from '../../session';
 import { ROLE_LABELS } from '../../utils/roles';
@@ -11,8 +12,9 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const member = useMember();
   const location = useCurrentLocation();
+  const updatedAt = useMemberUpdatedAt(member);
   return (
-    <Screen title="Settings">
+    <Screen title="Settings" updatedAt={updatedAt}>
       <ListCard>
         <ListRow
           leading={<Avatar name={member.displayName} />}
