@@ -12,7 +12,7 @@ from dinewick.core.database import db
 from dinewick.core.live_updates import Resource, announce_change
 from dinewick.core.text import clean_name
 from dinewick.locations.models import Location
-from dinewick.locations.service import get_location, name_or_language_changed
+from dinewick.locations.service import get_location, name_or_language_changed, timezone_changed
 
 commands = CommandGroup("locations", help="Create, change and list locations.")
 
@@ -58,6 +58,8 @@ def update_location(location_id: UUID, **attributes: Any) -> None:
     for name, value in attributes.items():
         if value is not None:
             setattr(location, name, value)
+    if attributes["timezone"]:
+        timezone_changed.send(location.id)
     announce_change(location.id, Resource.MEMBERSHIP)
     db.session.commit()
     if attributes["name"] or attributes["language"]:

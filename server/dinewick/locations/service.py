@@ -8,6 +8,8 @@ from dinewick.locations.models import Location
 
 name_or_language_changed = Signal()
 """Sent with the location after the commit, for the higher packages whose text depends on them."""
+timezone_changed = Signal()
+"""Sent with the location's id before the commit, for the higher packages that count by date."""
 
 
 def get_location(location_id: UUID) -> Location:

@@ -12,12 +12,6 @@ from dinewick.locations.models import Location
 from dinewick.reviews.google.models import GoogleConnection
 
 
-class MonthTotals(TypedDict):
-    month: str
-    avg_rating: float
-    review_count: int
-
-
 class TopicTotals(TypedDict):
     topic: str
     kind: str
@@ -28,7 +22,7 @@ class TopicTotals(TypedDict):
 
 
 class ReputationSnapshot(Model):
-    """Cached aggregates of a location's reviews. Deleting a row loses nothing."""
+    """Cached topic counts of a location's reviews. Deleting a row loses nothing."""
 
     __tablename__ = "reputation_snapshots"
 
@@ -36,11 +30,9 @@ class ReputationSnapshot(Model):
         ForeignKey(GoogleConnection.id, ondelete="CASCADE"), primary_key=True
     )
     analysis_version: Mapped[int]
-    timezone: Mapped[str]
     period_start: Mapped[datetime]
     oldest_mention_at: Mapped[datetime | None]
     """The topic counts change when the period's start passes this time."""
-    months: Mapped[list[MonthTotals]] = mapped_column(JSONB)
     topics: Mapped[list[TopicTotals]] = mapped_column(JSONB)
 
 

@@ -13,10 +13,10 @@ from dinewick.core.clock import get_current_time
 from dinewick.core.database import db
 from dinewick.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from dinewick.core.live_updates import Resource, announce_change
+from dinewick.core.months import Month
 from dinewick.locations.models import Location
 from dinewick.locations.service import lock_location
 from dinewick.reputation.models import Peer, PeerRating
-from dinewick.reputation.months import Month
 
 MAX_PEER_COUNT = 20
 MIN_PERCENTILE_PEER_COUNT = 3

@@ -26,10 +26,7 @@ def get_stats(location_id: UUID) -> service.Stats:
 
     Errors: 404 `not_found`.
     """
-    location = require_membership(location_id).location
-    stats = service.get_stats(location)
-    db.session.commit()  # Stores a recomputed snapshot.
-    return stats
+    return service.get_stats(require_membership(location_id).location)
 
 
 @blueprint.get("/locations/<uuid:location_id>/topics")

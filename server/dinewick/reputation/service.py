@@ -1,17 +1,19 @@
 """The figures of the Reputation tab."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import ROUND_HALF_UP, Decimal
 
 from dinewick.analysis import MentionKind, Topic
 from dinewick.core.clock import get_current_time, get_local_date
+from dinewick.core.months import Month, list_months
 from dinewick.locations.models import Location
-from dinewick.reputation.models import MonthTotals
-from dinewick.reputation.months import Month, list_months
 from dinewick.reputation.peers import compare_with_peers, list_peers
 from dinewick.reputation.snapshots import load_snapshot
 from dinewick.reviews.google.connections import find_connection
+from dinewick.reviews.models import MonthlyRating
+from dinewick.reviews.monthly_ratings import list_monthly_ratings
 
 CHART_MONTH_COUNT = 12
 
@@ -54,12 +56,13 @@ class TopicStat:
 def get_stats(location: Location) -> Stats:
     timezone = location.timezone
     connection = find_connection(location.id)
-    rated_months = load_snapshot(connection, timezone).months if connection else []
+    # One more than the chart has, for a review that Google's clock dates in the next month.
+    rated_months = list_monthly_ratings(location.id, limit=CHART_MONTH_COUNT + 1)
     google_rating = connection.average_rating if connection else None
     rating = _round_rating(google_rating) if google_rating else None
     peers = list_peers(location.id)
 
-    totals_by_month = {totals["month"]: totals for totals in rated_months}
+    totals_by_month = {totals.month: totals for totals in rated_months}
     current_month = Month.from_time(get_current_time(), timezone)
     months = []
     for month in list_months(current_month.add_months(1 - CHART_MONTH_COUNT), current_month):
@@ -68,8 +71,8 @@ def get_stats(location: Location) -> Stats:
         months.append(
             MonthlyStat(
                 month=str(month),
-                avg_rating=totals["avg_rating"] if totals else None,
-                review_count=totals["review_count"] if totals else 0,
+                avg_rating=totals.avg_rating if totals else None,
+                review_count=totals.review_count if totals else 0,
                 peer_count=comparison.peer_count,
                 peer_avg=comparison.peer_avg,
                 percentile=comparison.percentile,
@@ -97,19 +100,19 @@ def list_topics(location: Location) -> list[TopicStat]:
             quoted_at=datetime.fromisoformat(totals["quoted_at"]),
             period_end=period_end,
         )
-        for totals in load_snapshot(connection, location.timezone).topics
+        for totals in load_snapshot(connection).topics
     ]
 
 
-def _compute_change(rated_months: list[MonthTotals]) -> RatingChange | None:
+def _compute_change(rated_months: Sequence[MonthlyRating]) -> RatingChange | None:
     """Subtract the rounded averages, so that the difference agrees with the figures shown."""
     if len(rated_months) < 2:
         return None
     latest, previous = rated_months[:2]
     return RatingChange(
-        from_month=previous["month"],
-        to_month=latest["month"],
-        difference=_round_rating(latest["avg_rating"]) - _round_rating(previous["avg_rating"]),
+        from_month=previous.month,
+        to_month=latest.month,
+        difference=_round_rating(latest.avg_rating) - _round_rating(previous.avg_rating),
     )
 
 

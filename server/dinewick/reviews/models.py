@@ -37,7 +37,7 @@ class Review(Model):
             "(state IN ('posting', 'failed')) = (pending_reply IS NOT NULL)", "pending_reply"
         ),
         CheckConstraint("state <> 'published' OR reply IS NOT NULL", "reply"),
-        # With `stars`, monthly averages read only the index.
+        # With `stars`, a recount of months reads only the index.
         Index(None, "location_id", "created_at", "id", postgresql_include=["stars"]),
         Index(None, "location_id", "suggested_at"),
         Index(
@@ -126,6 +126,24 @@ class ReviewTopic(Model):
     # Copies of the review's columns, so that one index serves the topic filter.
     location_id: Mapped[UUID]
     review_created_at: Mapped[datetime]
+
+
+class MonthlyRating(Model):
+    """The stored reviews created in one month. A month without reviews has no row."""
+
+    __tablename__ = "monthly_ratings"
+
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey(GoogleConnection.location_id, ondelete="CASCADE"), primary_key=True
+    )
+    month: Mapped[str] = mapped_column(primary_key=True)
+    """YYYY-MM, in the location's timezone."""
+    review_count: Mapped[int]
+    star_total: Mapped[int]
+
+    @property
+    def avg_rating(self) -> float:
+        return self.star_total / self.review_count
 
 
 class UnreadReview(UnreadMark, Model):

@@ -1,9 +1,13 @@
 from datetime import datetime
 
 import pytest
+from flask_migrate import downgrade, upgrade
 from sqlalchemy import event
 
-from tests.factories import rows_session
+from dinewick.core.database import db
+from dinewick.reviews.google import sync
+from tests.factories import LocationFactory, rows_session
+from tests.support import run_concurrently
 
 pytestmark = pytest.mark.usefixtures("clock")
 
@@ -181,19 +185,87 @@ def test_disconnect_empties_the_figures(run_command, location, import_reviews, g
     assert (stats["rating"], stats["reviewCount"], get_rated_months(stats)) == (None, 0, {})
 
 
-def test_read_after_an_unchanged_poll_scans_no_review(import_reviews, get_stats, get_topic_counts):
-    listing = import_reviews(("2026-11-02T12:00Z", 5))
-    get_stats()
+def test_deleting_a_months_only_review_leaves_a_gap(google, import_reviews, get_stats):
+    listing = import_reviews(("2026-08-02T12:00Z", 1), ("2026-09-03T12:00Z", 5))
+
+    google.delete_review(listing.review_ids[0])
     listing.sync()
+
+    stats = get_stats()
+    assert (get_rated_months(stats), stats["change"]) == ({"2026-09": (5.0, 1)}, None)
+
+
+def test_month_adds_up_across_the_pages_of_an_import(import_reviews, get_stats):
+    import_reviews(*[("2026-10-02T12:00Z", 5), ("2026-10-03T12:00Z", 2)] * 30)
+
+    assert get_rated_months(get_stats()) == {"2026-10": (3.5, 60)}
+
+
+def test_timezone_change_during_a_sync_applies_to_its_reviews(
+    monkeypatch, run_command, google, location, import_reviews, get_stats
+):
+    listing = import_reviews(("2026-10-31T20:00Z", 5))
+    google.edit_review(listing.review_ids[0], stars=2)
+    merge_reviews = sync.merge_reviews
+
+    def merge_after_timezone_change(connection, *arguments, **options):
+        # In a thread, so that the command has its own database session.
+        run_concurrently(
+            [lambda: run_command("locations", "update", location.id, "--timezone", "Asia/Tokyo")]
+        )
+        return merge_reviews(connection, *arguments, **options)
+
+    monkeypatch.setattr(sync, "merge_reviews", merge_after_timezone_change)
+    listing.sync()
+
+    assert get_rated_months(get_stats()) == {"2026-11": (2.0, 1)}
+
+
+def test_migration_counts_the_stored_reviews(
+    app, run_command, location, create_listing, import_reviews, get_stats
+):
+    run_command("locations", "update", location.id, "--timezone", "CET")
+    import_reviews(("2026-06-30T21:59Z", 1), ("2026-06-30T22:00Z", 5), ("2026-07-10T12:00Z", 4))
+    create_listing(LocationFactory()).connect().add_review(stars=2)
+    LocationFactory()
+    rows_session.commit()
+
+    with app.app_context():
+        downgrade(revision="weekly_summaries")
+        upgrade()
+        # Pooled connections have prepared statements for the dropped tables.
+        db.engine.dispose()
+
+    assert get_rated_months(get_stats()) == {"2026-06": (1.0, 1), "2026-07": (4.5, 2)}
+
+
+def record_statements(send_request):
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
 
     event.listen(rows_session.bind, "before_cursor_execute", record_statement)
-    get_stats()
-    get_topic_counts()
+    send_request()
     event.remove(rows_session.bind, "before_cursor_execute", record_statement)
+    return statements
+
+
+def test_stats_after_a_new_review_scan_no_review(import_reviews, get_stats):
+    import_reviews(("2026-11-02T12:00Z", 5)).add_review(stars=1)
+
+    statements = record_statements(get_stats)
+
+    assert any("FROM monthly_ratings" in statement for statement in statements)
+    assert [statement for statement in statements if "FROM review" in statement] == []
+
+
+def test_topics_after_an_unchanged_poll_scan_no_review(import_reviews, get_topic_counts):
+    listing = import_reviews(("2026-11-02T12:00Z", 5))
+    get_topic_counts()
+    listing.sync()
+
+    statements = record_statements(get_topic_counts)
 
     assert any("FROM reputation_snapshots" in statement for statement in statements)
     assert [statement for statement in statements if "FROM review" in statement] == []

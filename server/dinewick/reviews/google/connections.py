@@ -57,7 +57,7 @@ def disconnect_location(location_id: UUID) -> None:
 
 
 def increment_analysis_version(location_id: UUID) -> None:
-    """Invalidate the location's cached aggregates, in the transaction that changes its reviews.
+    """Invalidate the location's cached topic counts, in the transaction that changes its reviews.
 
     Lock order is reviews first, the connection row last: the caller already holds the row lock of
     every stored review that it changes.

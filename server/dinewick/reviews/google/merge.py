@@ -16,6 +16,7 @@ from dinewick.reviews import transitions
 from dinewick.reviews.google.connections import increment_analysis_version
 from dinewick.reviews.google.models import GoogleConnection
 from dinewick.reviews.models import Review, ReviewState, UnreadReview
+from dinewick.reviews.monthly_ratings import recount_months
 from dinewick.reviews.suggestions import ReviewAnalyser
 
 # Google can omit a reply from its responses for a while after accepting it.
@@ -69,6 +70,7 @@ def merge_reviews(
         announce_change(connection.location_id, Resource.REVIEW, review_id)
     if analyser.has_analysed:
         increment_analysis_version(connection.location_id)
+        recount_months(connection.location_id, [each.created_at for each in changed_reviews])
     return result
 
 

@@ -24,6 +24,7 @@ from dinewick.reviews.google.merge import merge_reviews
 from dinewick.reviews.google.models import GoogleConnection
 from dinewick.reviews.google.tokens import call_google
 from dinewick.reviews.models import Review
+from dinewick.reviews.monthly_ratings import recount_months
 
 FULL_PASS_INTERVAL = timedelta(days=1)
 MAX_RUN_SECONDS = 30
@@ -137,6 +138,7 @@ class SyncRun:
             db.session.delete(review)
             db.session.flush()  # Locks the review before the connection row.
             increment_analysis_version(review.location_id)
+            recount_months(review.location_id, [review.created_at])
             announce_change(review.location_id, Resource.REVIEW, review.id)
         else:
             result = merge_reviews(self._connection, [fetched], is_poll=False)
