@@ -26,6 +26,15 @@ test('the example follows the tone', async () => {
   expect(await screen.findByText('A formal reply from Sofia')).toBeOnTheScreen();
 });
 
+test('the chosen tone is described', async () => {
+  await openReplyStyle();
+
+  await press(/^Formal/, 'radio');
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Formal/);
+  expect(screen.getByText('Polite and polished')).toBeOnTheScreen();
+});
+
 test('the example follows the sign-off', async () => {
   await openReplyStyle();
 

@@ -7,7 +7,6 @@ import {
   FormError,
   FormField,
   OnlineButton,
-  RadioList,
   Screen,
   showToast,
   useDiscardGuard,
@@ -15,7 +14,7 @@ import {
 import { useCurrentLocation } from '../../session';
 import { buildTextRules, setServerErrors } from '../../utils/forms';
 import { ReplyExample } from './ReplyExample';
-import { REPLY_TONES } from './replyTones';
+import { ToneSelector } from './ToneSelector';
 
 export const TITLE = 'Reply style';
 const SIGN_OFF_RULES = buildTextRules(inputRules.ReplyStyleInput.signOff);
@@ -57,13 +56,13 @@ export function ReplyStyleForm({ savedStyle, updatedAt }) {
         </>
       }
     >
-      <RadioList control={form.control} name="tone" label="Tone" options={REPLY_TONES} />
+      <ToneSelector control={form.control} />
       <FormField
         control={form.control}
         name="signOff"
         rules={SIGN_OFF_RULES}
         label="Sign-off"
-        hint="Ends every suggested reply. Leave it empty for none."
+        hint="Optional. Ends every suggested reply."
         autoCapitalize="sentences"
         enterKeyHint="done"
       />

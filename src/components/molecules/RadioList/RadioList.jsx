@@ -23,7 +23,6 @@ export function RadioList({ control, name, label, options }) {
               key={option.value}
               role="radio"
               aria-checked={isChecked}
-              icon={option.icon}
               title={option.label}
               subtitle={option.description}
               trailing={
@@ -51,7 +50,6 @@ RadioList.propTypes = {
       value: PropTypes.string.isRequired,
       label: PropTypes.string.isRequired,
       description: PropTypes.string,
-      icon: PropTypes.string,
     }),
   ).isRequired,
 };
