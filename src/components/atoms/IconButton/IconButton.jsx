@@ -22,7 +22,7 @@ export function IconButton({ icon, label, onPress, variant = 'tonal', isDisabled
       containerColor={colors[VARIANT_COLORS[variant].container]}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, style]}
+      style={[styles.button, isDisabled && styles.disabled, style]}
     />
   );
 }

@@ -7,4 +7,5 @@ export const useStyles = createStyles(() => ({
     margin: 0,
     borderRadius: radii.control,
   },
+  disabled: { opacity: 0.38 },
 }));
