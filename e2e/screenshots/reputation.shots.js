@@ -25,6 +25,9 @@ defineTour('reputation of the seed', async ({ page, context, capture }) => {
   await getButton(page, 'All topics').click();
   await capture('topic-sheet');
 
+  await page.getByRole('dialog').getByRole('button').last().scrollIntoViewIfNeeded();
+  await capture('topic-sheet-end');
+
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Food, Praise/ })
@@ -68,6 +71,8 @@ defineTour('reputation with little data', async ({ page, capture }) => {
     await createLocation({ name: 'Alba Canal', isConnected: false }),
     await createLocation({ name: 'Alba Dock', reviews: [{ text: 'The pizza was delicious.' }] }),
     await createLocation({ name: LONG_NAME, reviews: sparseReviews }),
+    await createLocation({ name: 'Alba Market' }),
+    await createLocation({ name: 'Alba Park', reviews: buildMonthReviews(14, [4, 5]) }),
   ];
   const owner = await createMember(locations);
   await addPeer(locations[2], owner, LONG_NAME.replace('Bella', 'Buona'), 4.1);
@@ -76,6 +81,14 @@ defineTour('reputation with little data', async ({ page, capture }) => {
   await openReputation(page, owner);
   await getText(page, 'No rating yet').waitFor();
   await capture('reputation-empty');
+
+  await switchLocation(page, 'Alba Market');
+  await getText(page, /first Google review/).waitFor();
+  await capture('reputation-no-reviews');
+
+  await switchLocation(page, 'Alba Park');
+  await getText(page, /^No reviews in the last 12 months/).waitFor();
+  await capture('reputation-no-recent-reviews');
 
   await switchLocation(page, 'Alba Dock');
   await getText(page, /^One month so far/).waitFor();
@@ -119,6 +132,11 @@ defineTour('reply style', async ({ page, context, capture }) => {
   await openReplyStyle(page);
   await getText(page, /risotto[\s\S]*Olivo team/).waitFor();
   await capture('reply-style');
+
+  await page.getByRole('radio', { name: /^Formal/ }).click();
+  await page.getByRole('textbox', { name: 'Sign-off' }).fill('Sofia Conti, owner');
+  await getText(page, /risotto[\s\S]*Sofia Conti, owner/).waitFor();
+  await capture('reply-style-formal');
 
   await context.setOffline(true);
   await page.getByRole('radio', { name: /^Playful/ }).click();

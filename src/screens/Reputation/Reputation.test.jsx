@@ -91,12 +91,35 @@ test.each([
 test.each([
   [{ peerCount: 0 }, 'Compare with similar businesses'],
   [{ peerCount: 2, peerAvg: 4.15 }, 'Similar businesses average 4.2'],
-  [{ peerCount: 3, peerAvg: 4.8, percentile: 0 }, 'Ahead of 0% of similar businesses'],
+  [{ peerCount: 3, peerAvg: 4.8, percentile: 0 }, 'Behind all similar businesses'],
+  [{ peerCount: 3, peerAvg: 4.1, percentile: 100 }, 'Ahead of all similar businesses'],
   [{ peerCount: 5, peerAvg: 4.2, percentile: 80 }, 'Ahead of 80% of similar businesses'],
 ])('the comparison %j reads %p', async (comparison, expectedText) => {
   await openReputation({ stats: buildStats({ months: { '2027-01': comparison } }) });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the dashed line is explained with fewer than three similar businesses', async () => {
+  const months = { ...TWO_MONTHS, '2027-01': { peerCount: 2, peerAvg: 4.1 } };
+  await openReputation({ stats: buildStats({ months }) });
+
+  expect(await screen.findByText('Similar businesses average 4.1 (dashed line)')).toBeOnTheScreen();
+});
+
+test('without a chart, no dashed line is mentioned', async () => {
+  const months = { '2027-01': { peerCount: 5, peerAvg: 4.2, percentile: 80 } };
+  await openReputation({ stats: buildStats({ months }) });
+
+  expect(await screen.findByText('Their average is 4.2')).toBeOnTheScreen();
+});
+
+test('without Google, the missing rating is explained by the connection', async () => {
+  const stats = buildStats({ rating: null, reviewCount: 0 });
+
+  await openReputation({ stats, googleStatus: 'not_connected' });
+
+  expect(await screen.findByText(/appear once Google is connected\.$/)).toBeOnTheScreen();
 });
 
 test('staff are not invited to add similar businesses', async () => {

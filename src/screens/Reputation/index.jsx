@@ -11,6 +11,14 @@ import { RatingCard } from './RatingCard';
 import { ReputationSkeleton, TopicsSkeleton } from './ReputationSkeleton';
 import { Topics } from './Topics';
 
+const FIGURES = 'Your rating, its monthly trend and what guests mention';
+const NO_RATING_MESSAGES = {
+  connected: `${FIGURES} appear with your first Google review.`,
+  importing: `${FIGURES} appear as your reviews are imported.`,
+  not_connected: `${FIGURES} appear once Google is connected.`,
+  lost: `${FIGURES} appear once Google is connected again.`,
+};
+
 export function ReputationScreen() {
   const location = useCurrentLocation();
   const statsQuery = useStats(location.id);
@@ -24,14 +32,16 @@ export function ReputationScreen() {
     >
       {connectionStatus !== 'connected' && <GoogleConnectionNotice status={connectionStatus} />}
       <QueryContent query={statsQuery} skeleton={<ReputationSkeleton />}>
-        {(stats) => <Figures stats={stats} topicsQuery={topicsQuery} />}
+        {(stats) => (
+          <Figures stats={stats} topicsQuery={topicsQuery} connectionStatus={connectionStatus} />
+        )}
       </QueryContent>
     </Screen>
   );
 }
 
-function Figures({ stats, topicsQuery }) {
-  const benchmarkRow = <BenchmarkRow rating={stats.rating} month={stats.months.at(-1)} />;
+function Figures({ stats, topicsQuery, connectionStatus }) {
+  const benchmarkRow = <BenchmarkRow stats={stats} />;
   if (stats.rating === null) {
     return (
       <>
@@ -39,7 +49,7 @@ function Figures({ stats, topicsQuery }) {
           <EmptyState
             icon="stats-chart-outline"
             title="No rating yet"
-            message="Your rating, its monthly trend and what guests mention appear with your first Google review."
+            message={NO_RATING_MESSAGES[connectionStatus]}
           />
         </Card>
         <ListCard>{benchmarkRow}</ListCard>
@@ -60,4 +70,5 @@ function Figures({ stats, topicsQuery }) {
 Figures.propTypes = {
   stats: PropTypes.object.isRequired,
   topicsQuery: PropTypes.object.isRequired,
+  connectionStatus: PropTypes.oneOf(Object.keys(NO_RATING_MESSAGES)).isRequired,
 };

@@ -40,13 +40,14 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.xs,
     borderRadius: radii.tile,
   },
-  selectedMonthColumn: { backgroundColor: colors.primaryContainer },
+  // The negative margin keeps a point at 5.0 inside the highlight.
+  selectedMonthColumn: { marginTop: -spacing.xs, backgroundColor: colors.primaryContainer },
   pressed: { opacity: 0.6 },
   selection: { ...layout.row, borderRadius: radii.control, backgroundColor: colors.background },
   selectionTexts: { flex: 1, paddingVertical: spacing.xs },
   benchmarkRow: { gap: spacing.sm, paddingRight: spacing.sm },
 
-  topicsHeader: { ...spreadRow, marginBottom: -spacing.xs },
+  topicsHeader: { ...spreadRow, marginRight: -spacing.md, marginBottom: -spacing.xs },
   topicColumns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   topicColumn: { flex: 1 },
   topicCard: { flexGrow: 1, padding: 0, paddingBottom: spacing.sm, overflow: 'hidden' },
