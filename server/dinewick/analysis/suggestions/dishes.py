@@ -6,7 +6,7 @@ from itertools import pairwise
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.cues import load_cue
-from dinewick.analysis.suggestions.subjects import MENU_TOPICS, name_menu_item
+from dinewick.analysis.suggestions.subjects import MENU_TOPICS, NAME_TERMINATORS, name_menu_item
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
 
@@ -70,7 +70,7 @@ def _get_name(text: str, term: Term) -> str | None:
 
 def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:
     """Return whether `term` only modifies the next word: "herb garden", "grapefruit fizzer"."""
-    if text[term.end : next_term.start] not in (" ", "-"):
+    if text[term.end : next_term.start] not in (" ", "-") or next_term.phrase in NAME_TERMINATORS:
         return False
     if next_term.entry is UNKNOWN_ENTRY:
         is_word = next_term.phrase.isalpha() and not _PARTICIPLE_OR_ADVERB.fullmatch(

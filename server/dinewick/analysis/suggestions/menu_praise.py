@@ -35,9 +35,8 @@ def select_menu_praise(
     text: str, praise: Sequence[Mention], mentions: Sequence[Mention], stars: int
 ) -> Point | None:
     """Return one point for food and drinks. `praise` holds the safe ones of `mentions`."""
-    praise = [mention for mention in praise if mention.topic in MENU_TOPICS]
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    if stars < 4 and not praise:
+    if stars < 4 and not any(mention.topic in MENU_TOPICS for mention in praise):
         return None
     supports = {
         dish: support
@@ -90,7 +89,7 @@ def _infer_support(
         return _Support.NAMED if is_ordered or has_cue("approval", scope) else None
     # Without other praise of the food, a dish in a short five-star review earned the stars.
     is_sole_reason = stars == 5 and (is_ordered or len(text) <= _MAX_SHORT_TEXT_LENGTH)
-    return _Support.NAMED if is_sole_reason and dish.topic is Topic.FOOD else None
+    return _Support.NAMED if is_sole_reason and (dish.topic is Topic.FOOD or not praise) else None
 
 
 def _is_dismissed(text: str, dish: Dish) -> bool:

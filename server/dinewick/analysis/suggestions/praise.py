@@ -206,11 +206,11 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
 
 
 def _is_redundant(stated: Point, points: Sequence[Point]) -> bool:
-    """Return whether `points` already name the event, diet or place that `stated` is about."""
-    if stated.key == "venue":
-        return any(point.topic is Topic.ATMOSPHERE for point in points)
-    subjects = [subject for point in points for subject in point.subjects]
-    return any(value in subject for value in stated.slots.values() for subject in subjects)
+    """Return whether `points` already cover the topic, event or diet of `stated`."""
+    if stated.key in ("venue", "accurate_order"):
+        return any(point.topic is stated.topic for point in points)
+    names = [subject.removeprefix("the ") for point in points for subject in point.subjects]
+    return any(value in name or name in value for value in stated.slots.values() for name in names)
 
 
 def _merge_service_points(points: Sequence[Point]) -> list[Point]:

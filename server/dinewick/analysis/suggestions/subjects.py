@@ -14,7 +14,9 @@ GENERIC_SUBJECTS = {
 }
 
 _LISTS = load_file("subjects.toml")
+NAME_TERMINATORS = frozenset(_LISTS["name_terminators"].split())
 _GENERIC_WORDS = frozenset(f"{_LISTS['generic_food']} {_LISTS['generic_drinks']}".split())
+_NAMED_ENDINGS = tuple(_LISTS["named_phrases"])
 _FRAGMENTS = frozenset(_LISTS["fragments"].split())
 _DROPPED_MODIFIERS = frozenset(_LISTS["dropped_modifiers"].split())
 _SPELLINGS = {word: word.title() for word in _LISTS["proper_words"].split()} | {
@@ -59,7 +61,7 @@ def name_menu_item(subject: str, preceding_text: str) -> str | None:
     name = " ".join(words).lower()
     if not 0 < len(words) <= _MAX_WORD_COUNT or words[0] in ("and", "with", "&"):
         return None
-    if words[-1] in _GENERIC_WORDS and name not in _LISTS["named_phrases"]:
+    if words[-1] in _GENERIC_WORDS and name != "menu" and not name.endswith(_NAMED_ENDINGS):
         return None
     return " ".join(_SPELLINGS.get(word, word) for word in words).replace("'", "’")
 

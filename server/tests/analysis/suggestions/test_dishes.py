@@ -16,6 +16,8 @@ def get_names(text):
         ("we had chilean sea bass", "the Chilean sea bass"),
         ("we had salt and pepper chicken wings", "the salt and pepper chicken wings"),
         ("we had shrimp and grits", "the shrimp and grits"),
+        ("the cheesecake alone", "the cheesecake"),
+        ("the vegan tasting menu", "the vegan tasting menu"),
         ("we had the tapas menu", "the tapas menu"),
     ],
 )

@@ -126,6 +126,8 @@ def get_praise_keys(stars, text):
         ("Love the new look.", "new_look"),
         ("So glad this has opened in the village.", "new_opening"),
         ("Healthy choices.", "healthy"),
+        ("Everything was correct.", "accurate_order"),
+        ("They put petals on the table.", "extra_care"),
         ("She talked us through the menu.", "explanation"),
         ("Something for everyone.", "variety"),
         ("Really authentic.", "authentic_cooking"),
@@ -219,3 +221,7 @@ def test_reply_to_two_stars_repeats_one_point_at_most():
     text = "The pizza was good and the terrace was lovely, but the waiter was rude."
 
     assert len(get_praise_keys(2, text)) == 1
+
+
+def test_event_that_is_also_a_meal_is_named_once():
+    assert create_suggestion(5, "Amazing bottomless brunch.").text.count("brunch") == 1
