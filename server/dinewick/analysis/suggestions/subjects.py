@@ -88,7 +88,9 @@ def is_minor_subject(subject: str) -> bool:
 
 
 def is_plural(subjects: Sequence[str]) -> bool:
-    return len(subjects) > 1 or any(_PLURAL.search(subject) for subject in subjects)
+    return len(subjects) > 1 or any(
+        _PLURAL.search(subject) or subject.endswith("menus") for subject in subjects
+    )
 
 
 def is_same_subject(first: str, second: str) -> bool:

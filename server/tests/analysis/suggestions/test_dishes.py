@@ -1,6 +1,7 @@
 import pytest
 
 from dinewick.analysis.suggestions.dishes import find_dishes, find_unlisted_dish
+from dinewick.analysis.suggestions.subjects import is_plural
 
 
 def get_names(text):
@@ -57,3 +58,8 @@ def test_item_after_with_is_an_accompaniment():
 
 def test_known_word_is_no_unlisted_dish():
     assert find_unlisted_dish("this place is delicious") is None
+
+
+@pytest.mark.parametrize(("subject", "expected"), [("the menus", True), ("the hummus", False)])
+def test_noun_that_ends_in_us_has_its_number(subject, expected):
+    assert is_plural([subject]) is expected
