@@ -43,7 +43,7 @@ _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
 _DISTINCT_TOPICS = (Topic.CLEANLINESS, Topic.NOISE, Topic.PORTIONS)
 _BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING)
 # These belong to a topic, but do not answer a criticism of that topic as a whole.
-_PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply")
+_PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply", "wrong_order", "missing_item")
 _MENU_RANGE_KEYS = ("decline", "limited_choice", "dietary_choice", "removed_dish", "sold_out")
 # A complaint is dropped beside one of the others, which says the same or more.
 _SUPERSEDING_KEYS = {

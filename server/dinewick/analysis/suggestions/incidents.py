@@ -18,7 +18,7 @@ _REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"
 _DEFAULT_CONCERN = "what you describe"
 _CONCERN_RADIUS = 20
 _FOOD_KINDS = ("illness", "hygiene")
-_UNRELATED_TOPICS = (Topic.WAIT_TIME, Topic.SERVICE, Topic.VALUE_FOR_MONEY, Topic.DELIVERY)
+_UNRELATED_TOPICS = (Topic.WAIT_TIME, Topic.SERVICE, Topic.VALUE_FOR_MONEY)
 _MAX_UNRELATED_COUNT = 2
 _AMBIGUOUS_GROUPS = ("possible_incident", "implied_incident")
 

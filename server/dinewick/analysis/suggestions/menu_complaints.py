@@ -142,7 +142,7 @@ def _is_supported(mention: Mention, stars: int) -> bool:
         return _BACK_REFERENCE.match(quotation) is not None
     return (
         len(f"{before} {after}".split()) < _MAX_TERSE_WORD_COUNT
-        or load_cue("en", "predicate").pattern.match(after.lstrip(" :-")) is not None
+        or load_cue("en", "predicate").pattern.match(after.lstrip(" ,:-")) is not None
         or follows_cue("attribute", quotation, len(before))
     )
 

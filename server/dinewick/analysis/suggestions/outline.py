@@ -14,7 +14,6 @@ from dinewick.analysis.suggestions.phrasebook import join_items
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise import get_praise_tags, select_praise
 from dinewick.analysis.suggestions.qualities import apply_retractions
-from dinewick.analysis.suggestions.remarks import is_terse
 from dinewick.analysis.suggestions.staff import find_staff_names
 from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
@@ -193,7 +192,7 @@ def _classify_situation(
 
 
 def _is_uncritical(analysis: ReviewAnalysis, text: str) -> bool:
-    has_reservation = has_cue("reservation", text) or (is_terse(text) and has_cue("lead_in", text))
+    has_reservation = has_cue("reservation", text) or has_cue("lead_in", text)
     return not has_reservation and not any(
         mention.kind is MentionKind.IMPROVE and mention.is_certain for mention in analysis.mentions
     )

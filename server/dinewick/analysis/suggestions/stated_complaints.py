@@ -90,7 +90,9 @@ def _is_same_complaint(possible: Point, stated: Point) -> bool:
 
 def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     if point.key in ("stated_wait", "stated_late_delivery"):
-        return replace(point, slots={"duration": _format_duration(get_captured_text(match))})
+        matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
+        durations = [_format_duration(get_captured_text(other)) for other in matches]
+        return replace(point, slots={"duration": max(durations, key=_estimate_minutes)})
     if point.key == "dietary_choice":
         return replace(point, slots=get_diet_slot(match))
     if point.key == "skimpy_filling":
@@ -110,3 +112,13 @@ def _format_duration(duration: str) -> str:
     duration = re.sub(r"\b(?:an|one|1) ?(?:hour|hr)\b", "an hour", duration)
     duration = re.sub(r"hour (?=\d)", "hour and ", duration)
     return re.sub(r"(\d|two|three)\+?[ -]?(?:hours?|hrs?)$", r"\1 hours", duration)
+
+
+def _estimate_minutes(duration: str) -> int:
+    """Return a length that is exact enough to order the results of `_format_duration`."""
+    if "half an hour" in duration:
+        return 30
+    number = re.search(r"\d+", duration)
+    if "hour" in duration:
+        return 120 if "hours" in duration else 60
+    return int(number[0]) if number else 30
