@@ -29,6 +29,9 @@ from dinewick.analysis.suggestions.subjects import (
     merge_subjects,
 )
 
+MOST_FOOD = "so much of the food"
+SOME_FOOD = "some of the food"
+
 _MAX_SUBJECT_COUNT = 2
 _MAX_QUALITY_COUNT = 2
 _MAX_TERSE_WORD_COUNT = 5
@@ -57,7 +60,7 @@ def _find_sweeping_complaint(text: str, criticisms: Sequence[Mention]) -> Locate
     food = [mention for mention in criticisms if mention.topic is Topic.FOOD and mention.is_certain]
     if len(merge_subjects(food, _MIN_SWEEPING_DISH_COUNT)) < _MIN_SWEEPING_DISH_COUNT:
         return None
-    return locate_mention(text, food[0]), Point("food", Topic.FOOD, ("so much of the food",))
+    return locate_mention(text, food[0]), Point("food", Topic.FOOD, (MOST_FOOD,))
 
 
 def _select_dish_complaints(
@@ -104,7 +107,7 @@ def _select_dish_complaints(
 def _limit_generic_subject(point: Point) -> Point:
     """Keep the fault of an unnamed dish from being stated as the fault of all the food."""
     if point.key == "food_quality" and point.subjects == (GENERIC_SUBJECTS[Topic.FOOD],):
-        return replace(point, subjects=("some of the food",))
+        return replace(point, subjects=(SOME_FOOD,))
     return point
 
 
@@ -123,7 +126,7 @@ def _create_undescribed_complaint(
     is_sweeping = stars <= 2 and any(mention.subject == "food" for mention in chosen)
     if is_sweeping or len(subjects) > _MAX_SUBJECT_COUNT:
         is_partial = stars >= 3 and topic is Topic.FOOD
-        subjects = ("some of the dishes" if is_partial else GENERIC_SUBJECTS[topic],)
+        subjects = (SOME_FOOD if is_partial else GENERIC_SUBJECTS[topic],)
     key = "ordinary_dish" if chosen is faint else topic.value
     return locate_mention(text, chosen[0]), Point(key, topic, subjects)
 

@@ -153,7 +153,6 @@ def _get_point_tags(stars: int, praise: Sequence[Point], complaints: Sequence[Po
         "preference": stars >= 4 and has_only_preferences,
         "only_preferences": has_only_preferences,
         "only_wait": len(complaints) == 1 and complaints[0].key in _WAIT_KEYS,
-        "ends_with_preference": len(complaints) > 2 and complaints[2].is_preference,
         "kitchen_complaint": {point.topic for point in complaints} == {Topic.FOOD},
         "several_complaints": len(complaints) > 1,
     }

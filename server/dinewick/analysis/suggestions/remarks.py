@@ -6,14 +6,21 @@ from collections.abc import Sequence
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import has_cue, load_cue, load_cue_group, normalise_text
 from dinewick.analysis.suggestions.dishes import find_dishes
+from dinewick.analysis.suggestions.menu_complaints import MOST_FOOD, SOME_FOOD
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
-from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_generic_subject, is_same_subject
+from dinewick.analysis.suggestions.subjects import (
+    GENERIC_SUBJECTS,
+    MENU_TOPICS,
+    is_generic_subject,
+    is_same_subject,
+)
 from dinewick.analysis.topics.extraction import extract_topics
 
 # Up to this length, whatever a review does not praise is likely to explain its rating.
 _MAX_TERSE_WORD_COUNT = 30
 _CLAUSE = re.compile(r"(?:(?!\b(?:but|though|however|and the)\b)(?:[^.,;!?\n()]|\.\d))+")
 _MAX_REMARK_COUNT = 2
+_COLLECTIVE_SUBJECTS = (*GENERIC_SUBJECTS.values(), MOST_FOOD, SOME_FOOD)
 
 
 def find_remarks(
@@ -91,7 +98,8 @@ def _is_repeated(point: Point, located: Sequence[LocatedPoint], praise: Sequence
     return any(
         not other.subjects
         or any(
-            is_generic_subject(name) or is_same_subject(subject, name) for name in other.subjects
+            name in _COLLECTIVE_SUBJECTS or is_same_subject(subject, name)
+            for name in other.subjects
         )
         for other in rivals
     )

@@ -19,6 +19,7 @@ class _PointSlot:
     form: str
     max_count: int
     tags: tuple[str, ...] = ()
+    is_continuation: bool = False
 
 
 _POINT_SLOTS = {
@@ -26,7 +27,7 @@ _POINT_SLOTS = {
     "remark": _PointSlot("praise_point", "remark", 1),
     "praise_nouns": _PointSlot("praise_point", "noun", 4),
     "complaints": _PointSlot("complaint_point", "clause", 2),
-    "other_complaints": _PointSlot("complaint_point", "clause", 2),
+    "other_complaints": _PointSlot("complaint_point", "clause", 2, is_continuation=True),
     "complaint_nouns": _PointSlot("complaint_point", "noun", 3),
     "complaint_topics": _PointSlot("complaint_point", "noun", 3, tags=("neutral",)),
     "standard": _PointSlot("complaint_point", "standard", 1),
@@ -71,7 +72,7 @@ class Writer:
 
     def _write_sentence(self, step: str, pool: Sequence[Phrase]) -> str:
         fillable = self._slots.keys() | {
-            name for name, slot in _POINT_SLOTS.items() if self._unanswered[slot.kind]
+            name for name, slot in _POINT_SLOTS.items() if self._count_fitting_points(slot)
         }
         candidates = [phrase for phrase in pool if phrase.slots <= fillable]
         if not candidates:
@@ -84,9 +85,19 @@ class Writer:
         sentence = phrase.template.format_map(self._slots | values)
         return _DOUBLED_PUNCTUATION.sub(r"\1", sentence)
 
+    def _count_fitting_points(self, slot: _PointSlot) -> int:
+        points = self._unanswered[slot.kind][: slot.max_count]
+        if "neutral" in slot.tags:
+            return len(points)
+        # A matter of taste gets an apology only in the first sentence on a lower rating.
+        if slot.is_continuation or "high_rating" in self._tags:
+            return sum(not point.is_preference for point in points)
+        return len(points)
+
     def _write_points(self, slot: _PointSlot) -> str:
         unanswered = self._unanswered[slot.kind]
-        points, unanswered[:] = unanswered[: slot.max_count], unanswered[slot.max_count :]
+        count = self._count_fitting_points(slot)
+        points, unanswered[:] = unanswered[:count], unanswered[count:]
         if slot.form == "noun":
             return self._phrasebook.join_items(self._write_nouns(slot, points))
         first, *others = (self._write_point(slot, point) for point in points)

@@ -26,6 +26,12 @@ from tests.analysis.suggestions.replies import create_outline, create_replies
         (1, "Lebensmittelvergiftung nach dem Essen", "illness"),
         (1, "Three of us had the wings. Three of us were off work on Monday.", "illness"),
         (1, "The host looked at my dreadlocks and cited a dress code.", "discrimination"),
+        (1, "We both had loose motions after the biryani.", "illness"),
+        (1, "My son has a sesame allergy and they served him tahini.", "allergy"),
+        (1, "I asked if it had nuts and they said no. It had almonds in it.", "allergy"),
+        (1, "We were made to pay up front, unlike the other tables.", "discrimination"),
+        (2, "A male employee made my sister feel very uncomfortable.", "misconduct"),
+        (2, "The soup had a long hair in it.", "hygiene"),
         (1, "Die Bedienung war rassistisch.", "discrimination"),
         (1, "Había una cucaracha en la mesa", "hygiene"),
         (2, "Tuve una reacción alérgica muy fuerte", "allergy"),
@@ -55,6 +61,17 @@ def test_serious_report_is_recognised(stars, text, expected):
         (2, "The evening was spoiled by the noise."),
         (1, "I'm sick and tired of this place getting my order wrong."),
         (1, "To add insult to injury, the soup was cold."),
+        (2, "The crackling was so hard I almost broke a tooth."),
+        (1, "The noodles looked like maggots."),
+        (1, "I hope I don't get food poisoning."),
+        (1, "They handled it very poorly."),
+        (3, "One portion is enough to fill my stomach."),
+        (3, "It is curry for white people."),
+        (1, "What are you people doing?"),
+        (2, "The manager with black hair was rude."),
+        (2, "The waiter looked harassed."),
+        (1, "They don't give a rat's behind."),
+        (5, "A staple in our home."),
         (5, "Trotz meiner Glutenallergie konnte ich alles essen, super!"),
         (5, "Malgré mes allergies, j'ai très bien mangé"),
         (3, "La souris d'agneau était trop cuite"),
@@ -93,3 +110,28 @@ def test_illness_of_several_guests_is_attributed_to_the_party():
     replies = create_replies(1, "Three of our group had diarrhoea.")
 
     assert all("members of your party" in reply for reply in replies)
+
+
+def test_illness_of_a_companion_is_recognised_by_a_pronoun():
+    replies = create_replies(1, "My niece had the fish. She had food poisoning.")
+
+    assert all("someone in your party" in reply for reply in replies)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("There was a hair in my soup.", "what you found in your food"),
+        ("We saw a rat.", "what you saw"),
+        ("The chicken was raw.", "how the meat was cooked"),
+        ("I had an allergic reaction.", "the reaction you describe"),
+    ],
+)
+def test_serious_reply_says_what_the_report_is_about(text, expected):
+    assert all(expected in reply for reply in create_replies(1, text))
+
+
+def test_serious_reply_takes_note_of_an_unrelated_complaint():
+    [reply, *_] = create_replies(1, "We waited an hour. Then we got food poisoning.")
+
+    assert "the wait" in reply
