@@ -51,6 +51,8 @@ def name_menu_item(subject: str, preceding_text: str) -> str | None:
 
     Lower-case `preceding_text` can hold the start of the name: "tagliatelle al" for "ragù".
     """
+    for misspelling, correction in _LISTS["corrections"].items():
+        subject = subject.replace(misspelling, correction)
     name_start = _NAME_START.search(preceding_text)
     words = f"{name_start[0] if name_start else ''}{subject}".replace("’", "'").split()
     start = max((index + 1 for index, word in enumerate(words) if _is_dropped(word)), default=0)

@@ -50,6 +50,10 @@ def test_name_takes_its_usual_number(text, expected):
     assert get_names(text) == [expected]
 
 
+def test_misspelled_dish_is_corrected():
+    assert get_names("the chicken lo main") == ["the chicken lo mein"]
+
+
 def test_item_after_with_is_an_accompaniment():
     dishes = find_dishes("lamb served with some couscous")
 

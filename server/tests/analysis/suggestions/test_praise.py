@@ -155,6 +155,8 @@ def test_stated_praise_is_answered(text, expected):
         ("He had a huge bowl of soup.", "portions"),
         ("They were quick to clean the table.", "cleanliness"),
         ("Not ideal for date night.", "date"),
+        ("You made my son's birthday.", "children"),
+        ("He delivered the food quickly.", "delivery"),
         ("Great food, service was ok.", "service"),
     ],
 )
@@ -203,6 +205,7 @@ def test_mild_review_is_not_called_kind():
     ("text", "unexpected"),
     [
         ("Their wine collection is great.", "order"),
+        ("We ordered from the set menu.", "order"),
         ("My wife was the designated driver.", "order"),
         ("I come whenever I'm in the mood for noodles.", "visitor"),
         ("I had a hard time finding it.", "hardship"),
