@@ -14,6 +14,7 @@ from dinewick.analysis.suggestions.phrasebook import join_items
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise import get_praise_tags, select_praise
 from dinewick.analysis.suggestions.qualities import apply_retractions
+from dinewick.analysis.suggestions.remarks import has_unexplained_contrast
 from dinewick.analysis.suggestions.staff import find_staff_names
 from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
@@ -185,7 +186,9 @@ def _classify_situation(
         return Situation.BEREAVEMENT
     if "rating_only" in tags:
         return Situation.POSITIVE_RATING
-    has_reservation = stars == 4 and has_cue("reservation", text)
+    has_reservation = stars == 4 and (
+        has_cue("reservation", text) or has_unexplained_contrast(text)
+    )
     is_resolved = any(point.key == "resolution" for point in praise)
     return Situation.RESERVED if has_reservation and not is_resolved else Situation.POSITIVE
 

@@ -1,7 +1,9 @@
 """Complaints whose subject is known but whose nature is not: "the salsa could use more kick"."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import pairwise
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.cues import has_cue, load_cue, load_cue_group, normalise_text
@@ -18,9 +20,22 @@ from dinewick.analysis.topics.extraction import extract_topics
 
 # Up to this length, whatever a review does not praise is likely to explain its rating.
 _MAX_TERSE_WORD_COUNT = 30
-_CLAUSE = re.compile(r"(?:(?!\b(?:but|though|however|and the)\b)(?:[^.,;!?\n()]|\.\d))+")
+_MIN_CONTRAST_WORD_COUNT = 3
+_MAX_SUBJECT_WORD_COUNT = 4
 _MAX_REMARK_COUNT = 2
 _COLLECTIVE_SUBJECTS = (*GENERIC_SUBJECTS.values(), MOST_FOOD, SOME_FOOD)
+_CLAUSE_BOUNDARY = re.compile(
+    r"^|$|[,;!?\n()]|\.(?!\d)|\band(?= the )|\b(?P<conjunction>but|(?:al)?though|however)\b"
+)
+
+
+@dataclass(frozen=True, slots=True)
+class _Clause:
+    text: str
+    start: int
+    end: int
+    is_contrasted: bool
+    """True after "but", and before a final "though"."""
 
 
 def find_remarks(
@@ -32,34 +47,61 @@ def find_remarks(
         for mention in mentions
         if mention.kind is MentionKind.PRAISE and mention.is_certain and mention.subject
     ]
+    is_short = is_terse(text)
     remarks: list[LocatedPoint] = []
-    for clause in _CLAUSE.finditer(text):
-        is_answered = any(clause.start() <= index < clause.end() for index, _ in located)
-        point = None if is_answered else _find_remark(text, clause, stars)
+    for clause in _split_clauses(text):
+        if any(clause.start <= index < clause.end for index, _ in located):
+            continue
+        is_critical = (is_short or stars <= 3) if clause.is_contrasted else is_short and stars <= 2
+        point = _find_remark(clause.text, is_critical, stars)
         if (
             point
             and not _is_repeated(point, [*located, *remarks], praise)
-            and not _has_praise(clause[0])
+            and not _has_praise(clause.text)
         ):
-            remarks.append((clause.end() - 1, point))
+            remarks.append((clause.end - 1, point))
     return remarks[:_MAX_REMARK_COUNT]
+
+
+def has_unexplained_contrast(text: str) -> bool:
+    """Return whether terse `text` has a clause after "but" or "though" that praises nothing."""
+    return is_terse(text) and any(
+        clause.is_contrasted
+        and len(clause.text.split()) >= _MIN_CONTRAST_WORD_COUNT
+        and not has_cue("doubt_retraction", clause.text)
+        and not has_cue("accepted_cost", clause.text)
+        and not _has_praise(clause.text)
+        for clause in _split_clauses(text)
+    )
 
 
 def is_terse(text: str) -> bool:
     return len(text.split()) <= _MAX_TERSE_WORD_COUNT
 
 
-def _find_remark(text: str, clause: re.Match[str], stars: int) -> Point | None:
-    is_contrasted = text.endswith(("but", "though"), 0, clause.start()) or text.startswith(
-        "though", clause.end()
-    )
-    # Anything that a critical clause says of its subject is a complaint; others need a doubt.
-    is_critical = (stars <= 3 or is_contrasted) if is_terse(text) else stars <= 3 and is_contrasted
-    verb = load_cue("en", "statement" if is_critical else "doubt").pattern.search(clause[0])
-    if verb and not has_cue("doubt_retraction", clause[0]):
-        return _create_remark(clause[0][: verb.start()].strip(), stars)
-    if match := load_cue("en", "disparaged_dish").search(clause[0]):
-        return _create_remark(clause[0][match.end() :].strip(), stars)
+def _split_clauses(text: str) -> Iterator[_Clause]:
+    for before, after in pairwise(_CLAUSE_BOUNDARY.finditer(text)):
+        is_final_though = after[0] == "though" and not text[after.end() : after.end() + 2].strip(
+            " .,!"
+        )
+        # After praise, "though" opens the reservation; at the start of a sentence, it concedes.
+        follows_comma = text.endswith(", ", 0, before.start())
+        is_contrasted = (
+            before[0] == "but" or (bool(before["conjunction"]) and follows_comma) or is_final_though
+        )
+        if words := text[before.end() : after.start()].strip():
+            yield _Clause(words, before.end(), after.start(), is_contrasted)
+
+
+def _find_remark(clause: str, is_critical: bool, stars: int) -> Point | None:
+    """Any statement of a clause that `is_critical` counts; another clause must voice a doubt."""
+    match = load_cue("en", "disparaged_dish").search(clause)
+    words = clause[match.end() :].split() if match else []
+    if 0 < len(words) <= _MAX_SUBJECT_WORD_COUNT:
+        return _create_remark(" ".join(words), stars)
+    verb = load_cue("en", "statement" if is_critical else "doubt").pattern.search(clause)
+    if verb and not has_cue("doubt_retraction", clause):
+        return _create_remark(clause[: verb.start()].strip(), stars)
     return None
 
 
