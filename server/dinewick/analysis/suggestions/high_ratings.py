@@ -50,7 +50,9 @@ def _is_confirmed(text: str, index: int, point: Point, stars: int) -> bool:
     has_lead_in = has_cue("lead_in", get_sentence_start(text, index))
     if stars == 5:
         is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
-        return has_lead_in and not is_vague and (is_terse(text) or not point.is_preference)
+        if is_terse(text):
+            return not is_vague and (has_lead_in or has_cue("softener", sentence))
+        return not is_vague and has_lead_in and not point.is_preference
     # "The tasting menu took three hours" states a duration, but no complaint.
     if point.key == "stated_wait" and not _DELAY_WORDS.search(sentence):
         return has_cue("contrast", sentence) or has_cue("criticism", sentence)

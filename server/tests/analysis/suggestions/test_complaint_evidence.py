@@ -134,3 +134,9 @@ def test_conjunction_alone_is_no_reservation():
     text = "Not only is the food outstanding but the staff are brilliant."
 
     assert create_outline(4, text).situation == "positive"
+
+
+def test_unexplained_clause_after_but_is_a_reservation():
+    text = "Good pies but the whole thing is run like a school trip."
+
+    assert create_outline(4, text).situation == "reserved"
