@@ -1,6 +1,5 @@
 """Selection of the complaints that a reply acknowledges."""
 
-from collections import Counter
 from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, Topic
@@ -20,6 +19,7 @@ from dinewick.analysis.suggestions.points import (
     create_topic_point,
     find_cue_points,
 )
+from dinewick.analysis.suggestions.redundancy import limit_complaints
 from dinewick.analysis.suggestions.remarks import find_remarks
 from dinewick.analysis.suggestions.stated_complaints import (
     TIMING_TOPICS,
@@ -34,33 +34,13 @@ from dinewick.analysis.suggestions.subjects import (
 )
 
 _SERVICE_POINT = Point(Topic.SERVICE.value, Topic.SERVICE)
-_MAX_COMPLAINT_COUNT = 6
 # In a longer text, the first dish or feature that is named is rarely the subject.
 _MAX_INFERENCE_WORD_COUNT = 15
-_MAX_COUNTS_BY_TOPIC: dict[Topic | None, int] = {Topic.SERVICE: 3}
-_DEFAULT_MAX_COUNT_BY_TOPIC = 2
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
 _DISTINCT_TOPICS = (Topic.CLEANLINESS, Topic.NOISE, Topic.PORTIONS)
 _BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING)
 # These belong to a topic, but do not answer a criticism of that topic as a whole.
 _PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply", "wrong_order", "missing_item")
-_MENU_RANGE_KEYS = ("decline", "limited_choice", "dietary_choice", "removed_dish", "sold_out")
-# A complaint is dropped beside one of the others, which says the same or more.
-_SUPERSEDING_KEYS = {
-    "ordinary_food": ("food", "food_quality", "cold_food", "ordinary_dish", "not_fresh"),
-    "food": ("not_fresh", "doneness", "food_smell", "not_as_described"),
-    "delivery": ("driver",),
-    "service": ("slow_service",),
-    "wait_time": ("late_delivery",),
-    "not_hot": ("cold_food",),
-    "small_portions": ("skimpy_filling",),
-    "wrong_order": ("ignored_request", "doneness", "dietary_request"),
-    "missing_item": ("order_not_received",),
-    "unreachable": ("no_reply",),
-    "disorganised": ("understaffed",),
-    "cleanliness": ("unclean_item",),
-    "inflexible": ("tap_water", "repayment", "offer_refused", "unresolved"),
-}
 
 
 def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[Point]:
@@ -80,9 +60,9 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
         located += find_remarks(text, mentions, located, stars)
     located.sort(key=lambda item: item[0])
     if stars >= 4:
-        return _limit_complaints(confirm_complaints(text, located, stars))
+        return limit_complaints(confirm_complaints(text, located, stars))
     if located:
-        return _limit_complaints([point for _, point in located])
+        return limit_complaints([point for _, point in located])
     if stars == 3:
         return [_SERVICE_POINT] if has_cue("staff_reservation", text) else []
     return [] if is_glowing(text) else _infer_complaints(text, criticisms)[:1]
@@ -93,27 +73,6 @@ def is_glowing(text: str) -> bool:
     return has_cue("delight", text) and not any(
         has_cue(name, text) for name in ("sarcasm", "contrast", "criticism", "hostility")
     )
-
-
-def _limit_complaints(points: Sequence[Point]) -> list[Point]:
-    """Drop the complaints that others make redundant, and put matters of taste last."""
-    keys = {point.key for point in points}
-    if any("quality" in point.slots and point.subjects == ("the food",) for point in points):
-        # "The food was cold and the food didn't taste fresh" would repeat its subject.
-        points = [point for point in points if point.key != "not_fresh"]
-    counts: Counter[Topic | None] = Counter()
-    kept = []
-    for point in sorted(points, key=lambda point: point.is_preference):
-        is_named = not all(map(is_generic_subject, point.subjects))
-        is_superseded = not is_named and not keys.isdisjoint(_SUPERSEDING_KEYS.get(point.key, ()))
-        if is_superseded or (point.key == "ordinary" and len(points) > 1):
-            continue
-        counts[point.topic] += point.key not in _MENU_RANGE_KEYS
-        if counts[point.topic] <= _MAX_COUNTS_BY_TOPIC.get(
-            point.topic, _DEFAULT_MAX_COUNT_BY_TOPIC
-        ):
-            kept.append(point)
-    return kept[:_MAX_COMPLAINT_COUNT]
 
 
 def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:

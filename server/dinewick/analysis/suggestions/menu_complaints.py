@@ -50,8 +50,8 @@ def select_menu_complaints(
     """Return one complaint per dish with a stated quality, and one for all the others."""
     if stars <= 2 and (sweeping := _find_sweeping_complaint(text, criticisms)):
         drinks = [mention for mention in criticisms if mention.topic is Topic.DRINKS]
-        others = _select_dish_complaints(text, drinks, stated, stars) if drinks else []
-        return [sweeping, *others]
+        others = _select_dish_complaints(text, drinks, stated, stars)
+        return [sweeping, *(item for item in others if item[1].topic is Topic.DRINKS)]
     return _select_dish_complaints(text, criticisms, stated, stars)
 
 
@@ -84,7 +84,7 @@ def _select_dish_complaints(
         cold in point.slots["quality"] for _, point in described for cold in _COLD_QUALITIES
     )
     if not is_cold_described and (match := load_cue("en", "cold_arrival").search(text)):
-        described.append((match.start(), _COLD_FOOD))
+        _add_cold_food(described, match.start())
 
     if not described and not undescribed and stars <= 3:
         described += _find_unattached_quality(text)
@@ -195,6 +195,19 @@ def _is_dish_covered(subject: str, topic: Topic, described: Sequence[LocatedPoin
         if point.topic is topic
         for other in point.subjects
     )
+
+
+def _add_cold_food(described: list[LocatedPoint], index: int) -> None:
+    """Append the complaint of cold food, or merge it into another fault of the food as a whole."""
+    for position, (old_index, old) in enumerate(described):
+        if old.subjects == _COLD_FOOD.subjects:
+            first_fault = old.slots["quality"].partition(" and ")[0]
+            described[position] = (
+                old_index,
+                replace(old, slots={"quality": f"cold and {first_fault}"}),
+            )
+            return
+    described.append((index, _COLD_FOOD))
 
 
 def _add_described_complaint(described: list[LocatedPoint], index: int, new: Point) -> None:

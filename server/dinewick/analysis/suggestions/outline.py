@@ -104,7 +104,7 @@ def build_outline(
     if situation is Situation.NEUTRAL and _is_uncritical(analysis, english_text):
         tags.insert(0, "uncritical")
     # A detailed account holds more than its identified complaints, so its pools come first.
-    leading_tags = ["detailed_complaint"] if "detailed" in tags and review.stars <= 2 else []
+    leading_tags = [tag for tag in tags if tag == "detailed_complaint"]
     tags = leading_tags + _get_point_tags(review.stars, praise, complaints) + tags
     return Outline(situation, tags, praise, complaints, slots)
 
@@ -138,7 +138,7 @@ def _find_tags(review: ReviewContent, texts: Mapping[str, str]) -> list[str]:
     conditions = {
         "rating_only": not review.has_words,
         "brief": word_count <= _MAX_BRIEF_WORD_COUNT,
-        "detailed": word_count >= _MIN_DETAILED_WORD_COUNT,
+        "detailed_complaint": word_count >= _MIN_DETAILED_WORD_COUNT and review.stars <= 2,
         "explained": word_count >= _MIN_EXPLAINED_WORD_COUNT,
         "measured": not is_delighted,
         "high_rating": review.stars >= 4,

@@ -52,3 +52,9 @@ def test_detailed_account_is_acknowledged_as_a_whole():
     text = "The steak was dry. " + "Then another thing happened at the table next to ours. " * 5
 
     assert re.search("everything|all the points|each point", create_suggestion(1, text).text)
+
+
+def test_two_faults_of_the_food_share_one_subject():
+    reply = create_suggestion(2, "The food was bland. It all arrived stone cold.").text
+
+    assert "the food was cold and bland" in reply

@@ -3,7 +3,7 @@ import re
 import pytest
 
 from dinewick.analysis import SUPPORTED_LANGUAGES, Tone, Topic
-from dinewick.analysis.suggestions.cues import load_cue_group
+from dinewick.analysis.suggestions.cues import load_cue_group, load_cue_tables
 from dinewick.analysis.suggestions.data_files import load_file
 from dinewick.analysis.suggestions.phrasebook import load_phrasebook
 
@@ -42,6 +42,17 @@ def test_every_topic_and_cue_has_its_forms(language, kind):
     }
 
     assert expected - load_phrasebook(language, Tone.WARM).pools.keys() == set()
+
+
+@pytest.mark.parametrize("group", ["complaint", "fallback"])
+def test_every_english_complaint_table_has_its_forms(group):
+    expected = {
+        f"complaint_point.{key}.{form}"
+        for key in load_cue_tables("en")[group]
+        for form in ("clause", "noun", "standard")
+    }
+
+    assert expected - load_phrasebook("en", Tone.WARM).pools.keys() == set()
 
 
 def test_no_phrase_offers_compensation_or_claims_a_measure():
