@@ -17,7 +17,6 @@ _SUPERSEDING_KEYS = {
     "ordinary_food": ("food", "food_quality", "cold_food", "ordinary_dish", "not_fresh"),
     "food": ("not_fresh", "doneness", "food_smell", "not_as_described"),
     "delivery": ("driver",),
-    "service": ("slow_service",),
     "wait_time": ("late_delivery",),
     "not_hot": ("cold_food",),
     "small_portions": ("skimpy_filling",),

@@ -20,6 +20,8 @@ def get_complaint_keys(stars, text):
         (1, "I have been to many outlets and this is the worst.", "laptops"),
         (2, "The gravy was very dark and thick.", "lighting"),
         (2, "We queued outside in the cold for ages.", "cold_food"),
+        (1, "Her attitude went stone cold.", "cold_food"),
+        (3, "For once the rice wasn't extra salty.", "food_quality"),
         (1, "The service was horrible.", "rude_service"),
         (3, "Parking wasn't an issue, the soup was.", "parking"),
         (1, "They kept the deposit. Still waiting for the money.", "wait_time"),
