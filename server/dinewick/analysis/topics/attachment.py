@@ -13,6 +13,7 @@ _BEFORE_NOUN = frozenset(
 )
 _BETWEEN_NOUNS = frozenset({Role.CONJUNCTION, Role.COMMA, Role.ALTERNATIVE, Role.DETERMINER})
 _ATTRIBUTES = frozenset({Role.MODIFIER, Role.OPINION})
+_IN_NAME = _ATTRIBUTES | {Role.NEUTRAL, Role.VERB, Role.DETERMINER}
 _OBLIQUE_MARKERS = frozenset({Role.PREPOSITION, Role.ATTRIBUTION})
 _CONTINUATIONS = _DEGREES | {
     Role.ANAPHOR,
@@ -23,9 +24,10 @@ _CONTINUATIONS = _DEGREES | {
     Role.HEDGE,
 }
 _AUXILIARIES = frozenset({"did", "do", "does", "has", "have", "will", "would", "all", "both"})
-_OBJECT_PREPOSITIONS = frozenset({"with", "by", "about", "of"})
+_OBJECT_PREPOSITIONS = frozenset({"with", "by", "about", "of", "on"})
 _TRANSITIVE_ENDINGS = ("shame about", "pity about", " the", " their")
 _MAX_DIRECT_UNKNOWN_WORDS = 2
+_MAX_NAME_TERMS = 3
 
 
 @dataclass(slots=True)
@@ -105,12 +107,14 @@ def attach_opinion(
         return Attachment(subject.nouns, is_direct=True)
     if following and _is_attribute_or_object(gap):
         return Attachment(following.nouns, is_direct=True)
-    if following and len(gap) == 1 and gap[0].role is Role.NEUTRAL:
+    if following and len(gap) <= _MAX_NAME_TERMS and all(term.role in _IN_NAME for term in gap):
         return Attachment(following.nouns, is_direct=True)
     if subject:
         between = terms[subject.last_index + 1 : index]
         unknown_count = sum(term.role is Role.NEUTRAL for term in between)
-        return Attachment(subject.nouns, unknown_count <= _MAX_DIRECT_UNKNOWN_WORDS)
+        has_new_subject = any(term.role is Role.PRONOUN for term in between)
+        is_direct = unknown_count <= _MAX_DIRECT_UNKNOWN_WORDS and not has_new_subject
+        return Attachment(subject.nouns, is_direct)
     if following and any(term.role is Role.COPULA for term in gap):
         return Attachment(following.nouns, is_direct=len(gap) <= 4)
     if antecedent:
@@ -134,7 +138,8 @@ def _select_last_subject(groups: list[NounGroup]) -> NounGroup:
 
 def _is_predicate(terms: list[Term], group: NounGroup, index: int) -> bool:
     """Return whether the opinion at `index` directly follows `group`: "food (was) very good"."""
-    roles = {term.role for term in terms[group.last_index + 1 : index]} - _DEGREES
+    between = terms[group.last_index + 1 : index]
+    roles = {term.role for term in between if term.phrase not in _AUXILIARIES} - _DEGREES
     if roles:
         return roles == {Role.COPULA} and group.nouns[0].topic is not None
     # Without a copula, "terrible" in "great food terrible service" belongs to the next noun.

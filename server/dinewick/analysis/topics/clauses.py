@@ -20,7 +20,7 @@ _SUBJECT_STARTS = frozenset({Role.DETERMINER, Role.NOUN, Role.PRONOUN, Role.ANAP
 _NOUN_PHRASE = frozenset({Role.DETERMINER, Role.NOUN, Role.MODIFIER})
 _ADJECTIVE_PHRASE = frozenset({Role.OPINION, Role.INTENSIFIER, Role.DIMINISHER})
 _ADJECTIVE_LIST = _ADJECTIVE_PHRASE | _SEPARATORS
-_LIST_ENDS = frozenset({None, *_SEPARATORS, Role.PREPOSITION, Role.CONTRAST, Role.SUBORDINATOR})
+_LIST_ENDS = frozenset({None, *_SEPARATORS, *_BOUNDARIES, Role.PREPOSITION, Role.PRONOUN})
 
 
 @dataclass(slots=True)
@@ -29,6 +29,11 @@ class Clause:
     """The role of the word that separates this clause from the previous one."""
     terms: list[Term] = field(default_factory=list)
     roles: set[Role] = field(default_factory=set)
+
+    @property
+    def is_list_item(self) -> bool:
+        """True for a noun phrase that continues the previous clause: "and the soup"."""
+        return self.opener in _SEPARATORS and self.roles <= _NOUN_PHRASE
 
 
 @dataclass(slots=True)
@@ -74,6 +79,8 @@ def _joins_list(clause: Clause, terms: list[Term], index: int) -> bool:
     if not clause.terms or index + 1 == len(terms):
         return False
     previous_role = clause.terms[-1].role
+    if previous_role is Role.COMMA:
+        return terms[index].role is Role.CONJUNCTION
     if previous_role is Role.OPINION:
         end_index = _skip_roles(terms, index + 1, _ADJECTIVE_LIST)
         return (
@@ -81,11 +88,17 @@ def _joins_list(clause: Clause, terms: list[Term], index: int) -> bool:
             and terms[index + 1].role in _ADJECTIVE_PHRASE
             and (Role.COPULA not in clause.roles or get_role(terms, end_index) is Role.NOUN)
         )
+    if terms[index].role is Role.COMMA and terms[index + 1].role is Role.CONJUNCTION:
+        # Only a list of three or more nouns has a comma before its "and".
+        return Role.COMMA in clause.roles and _joins_list(clause, terms, index + 1)
     if previous_role is not Role.NOUN or terms[index + 1].role not in _NOUN_PHRASE:
         return False
     if clause.roles.isdisjoint(_PREDICATES):
         return True
     end_index = _skip_roles(terms, index + 1, _NOUN_PHRASE)
+    list_end_index = _skip_roles(terms, end_index, _NOUN_PHRASE | _SEPARATORS)
+    if clause.terms[-1].topic is None and get_role(terms, list_end_index) is Role.COPULA:
+        return False  # "We came last week and the food and service were great".
     next_role = get_role(terms, end_index)
     is_bare_noun = terms[index + 1].role is Role.NOUN and next_role is Role.NEUTRAL
     return terms[end_index - 1].role is Role.NOUN and (is_bare_noun or next_role in _LIST_ENDS)

@@ -36,6 +36,7 @@ class Role(Enum):
     COUNTERFACTUAL = auto()
     COMPARISON = auto()
     ATTRIBUTION = auto()
+    INTENTION = auto()
     HEDGE = auto()
     DOUBT = auto()
     DISMISSAL = auto()

@@ -12,13 +12,15 @@ from dinewick.analysis.topics.attachment import (
     find_noun_groups,
 )
 from dinewick.analysis.topics.clauses import Clause, Sentence
+from dinewick.analysis.topics.descriptions import remove_descriptions
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.polarity import Opinion, find_opinions
 from dinewick.analysis.topics.senses import select_implicit_sense, select_sense, select_topics
-from dinewick.analysis.topics.terms import Term, get_role
+from dinewick.analysis.topics.terms import Term
 
 _MIN_EXPLICIT_SCORE = 1.0
-_MAX_EXTENDED_QUOTATION_LENGTH = 200
+MAX_QUOTATION_LENGTH = 200
+"""The length up to which a quotation can span several clauses."""
 
 
 @dataclass(slots=True, eq=False)
@@ -46,9 +48,12 @@ class Evidence:
 
     def add_score(self, score: float, opinion: Opinion, *, is_explicit: bool) -> None:
         is_mild = opinion.is_diminished or opinion.is_negated
-        if score > 0 > self.score and not self.has_explicit_complaint:
+        is_opposite = score * self.score < 0
+        if is_opposite and self.is_explicit and not is_explicit:
+            return  # "The staff were rude and offered nothing".
+        if is_opposite and is_explicit and not self.is_explicit:
             self.score = 0  # "A tiny, cosy room".
-        elif score * self.score < 0:
+        elif is_opposite:
             # The last opinion decides only if it is a firm complaint: "tasty but cold".
             self.is_offset = score > 0 or is_mild or not is_explicit
             self.score = min(self.score, 0)
@@ -91,8 +96,10 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
             _extend_opinion(result, clause, previous_opinions[-1], groups[0])
         if opinions:
             _add_opinions(result, clause, opinions, groups, antecedent)
-        keeps_subject = antecedent and (not groups or groups[0].is_oblique)
-        result.last_groups = [antecedent] if antecedent and keeps_subject else groups
+        if antecedent and (not groups or groups[0].is_oblique):
+            result.last_groups = [antecedent]
+        elif groups:
+            result.last_groups = groups
     return result
 
 
@@ -109,24 +116,9 @@ def _add_opinions(
             result.general_score += opinion.compute_score(opinion.senses[None])
         else:
             attachments[opinion] = attach_opinion(clause.terms, opinion.index, groups, antecedent)
-    if len(attachments) > 1:
-        _remove_descriptions(clause, attachments)
+    remove_descriptions(clause, attachments)
     for opinion, attachment in attachments.items():
         _add_opinion(result, clause, opinion, attachment)
-
-
-def _remove_descriptions(clause: Clause, attachments: dict[Opinion, Attachment]) -> None:
-    """Remove "cold" from "loved the cold salad". The praise can be ironic, and so is hedged."""
-    for opinion, attachment in list(attachments.items()):
-        sense = opinion.senses.get("dish")
-        is_fault = sense is not None and sense.score < 0 and sense.topic is Topic.FOOD
-        if not is_fault or get_role(clause.terms, opinion.index + 1) is not Role.NOUN:
-            continue
-        for other, other_attachment in list(attachments.items()):
-            is_praise = None in other.senses and other.compute_score(other.senses[None]) >= 1
-            if is_praise and other_attachment.nouns is attachment.nouns:
-                other.is_hedged = True
-                attachments.pop(opinion, None)
 
 
 def _extend_opinion(
@@ -135,6 +127,8 @@ def _extend_opinion(
     """Carry `opinion` over to `group`: "great, especially the lamb", "fine except the soup"."""
     if clause.opener is Role.EXAMPLE:
         _add_opinion(result, clause, opinion, Attachment(group.nouns, is_direct=True))
+    elif clause.is_list_item:
+        _add_opinion(result, clause, opinion, Attachment(group.nouns, is_direct=False))
     elif clause.opener is Role.EXCEPTION:
         opposite = replace(opinion, is_negated=not opinion.is_negated)
         _add_opinion(result, clause, opposite, Attachment(group.nouns, is_direct=False))
@@ -156,6 +150,12 @@ def _add_opinion(
         if sense is None or (is_guess and None not in opinion.senses):
             continue
         score = opinion.compute_score(sense)
+        if opinion.is_hedged and 0 < score < _MIN_EXPLICIT_SCORE:
+            continue
+        # "Delicious" confirms that an unknown noun is a dish, and "great" does not.
+        is_topic_guess = target is not None and target.entry.is_guess and sense.topic is None
+        if is_topic_guess and (is_guess or score < 0):
+            continue
         topics = select_topics(sense, target)
         if not topics:
             result.general_score += score
@@ -165,8 +165,6 @@ def _add_opinion(
         if opinion.is_negated and score > 0 and not is_about_noun:
             continue  # "Not crowded" denies a complaint, but praises nothing.
         is_strong = min(abs(score), abs(sense.score)) >= _MIN_EXPLICIT_SCORE
-        # "Delicious" confirms that an unknown noun is a dish, and "great" does not.
-        is_topic_guess = target is not None and target.entry.is_guess and sense.topic is None
         is_explicit = is_strong and not (is_guess and is_about_noun) and not is_topic_guess
         for topic in topics:
             evidence = _get_evidence(result, clause, topic, target)
@@ -179,6 +177,6 @@ def _get_evidence(
     """Get or create the item for `topic` and `noun`, and extend its quotation to `clause`."""
     start, end = clause.terms[0].start, clause.terms[-1].end
     evidence = result.items.setdefault((topic, noun), Evidence(topic, noun, start, end))
-    if end - evidence.start <= _MAX_EXTENDED_QUOTATION_LENGTH:
+    if end - evidence.start <= MAX_QUOTATION_LENGTH:
         evidence.end = end
     return evidence

@@ -6,7 +6,7 @@ from dinewick.analysis.topics.entries import MENU_TOPICS, Entry, NounClass, Role
 from dinewick.analysis.topics.lexicon import load_lexicon
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, get_role
 
-_DISH_CLASS = NounClass("dish", Topic.FOOD, is_inferable=True)
+_DISH_CLASS = NounClass("dish", Topic.FOOD, is_inferable=False)
 _STAFF_CLASS = NounClass("staff", Topic.SERVICE, is_inferable=False)
 _ARTICLES = frozenset({"the", "their", "my", "our", "his", "her"})
 _NOT_BEFORE_NAME = frozenset({Role.NOUN, Role.DETERMINER, Role.PREPOSITION})

@@ -1,4 +1,4 @@
-"""Inference: a score for the nouns that have no opinion word of their own."""
+"""Inference: a kind for the topics that a sentence names, or tells of, without an opinion word."""
 
 from collections.abc import Iterator
 from typing import NamedTuple
@@ -6,12 +6,26 @@ from typing import NamedTuple
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.clauses import Clause
 from dinewick.analysis.topics.entries import MENU_TOPICS, Role
-from dinewick.analysis.topics.evidence import Evidence, SentenceEvidence
+from dinewick.analysis.topics.evidence import MAX_QUOTATION_LENGTH, Evidence, SentenceEvidence
 from dinewick.analysis.topics.terms import Term
 from dinewick.analysis.topics.tone import NEGATIVE_ROLES, Tone, measure_tone
 
-# The score of a noun in a sentence without any tone.
-_DEFAULT_SCORES = {Topic.VALUE_FOR_MONEY: -1, Topic.ATMOSPHERE: 1}
+
+class _Thresholds(NamedTuple):
+    """The scores at which a topic counts as praised, and as criticised."""
+
+    praise: int
+    complaint: int
+
+
+# Guests rarely name the staff without an opinion, and often name a dish or a price without one.
+_DEFAULT_THRESHOLDS = _Thresholds(praise=1, complaint=-3)
+_THRESHOLDS = {
+    Topic.SERVICE: _Thresholds(praise=1, complaint=-1),
+    Topic.VALUE_FOR_MONEY: _Thresholds(praise=2, complaint=-2),
+}
+_MIN_STORY_CUE_COUNT = 2
+_STAFF_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
 
 
 class _Candidate(NamedTuple):
@@ -23,7 +37,7 @@ class _Candidate(NamedTuple):
 
 
 def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iterator[Evidence]:
-    """Yield at most one item per sentence for each topic that it names without an opinion."""
+    """Yield at most one item per sentence for each topic that has no opinion in it."""
     has_complaint = any(item.score < 0 for result in sentences for item in result.items.values())
     attached_nouns = {noun for result in sentences for noun in result.attached_nouns}
     judged_nouns = {item.noun for result in sentences for item in result.items.values()}
@@ -37,7 +51,7 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
             and candidate.noun not in judged_nouns
             and not (candidate.topic in MENU_TOPICS and candidate.noun in attached_nouns)
         ]
-        if not candidates:
+        if not candidates and covered_topics:
             continue
         tone = measure_tone(result)
         for candidate in candidates:
@@ -46,16 +60,15 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
                 score = _infer_dish_score(candidate, tone, stars, has_complaint)
             else:
                 score = _infer_topic_score(candidate, tone, stars)
-            if topic not in covered_topics and _is_plausible(score, topic, stars):
+            if topic not in covered_topics and score and _fits_rating(score, stars):
                 covered_topics.add(topic)
                 yield Evidence(topic, noun, clause.terms[0].start, clause.terms[-1].end, score)
+        if covered_topics.isdisjoint(_STAFF_TOPICS) and _fits_rating(-1, stars):
+            yield from _infer_service_story(result.sentence.clauses, tone)
 
 
-def _is_plausible(score: float, topic: Topic, stars: int | None) -> bool:
-    if score >= 0:
-        return score > 0
-    # A complaint about another topic often names the room as its concession.
-    return topic is not Topic.ATMOSPHERE if stars is None else stars <= 3
+def _fits_rating(score: int, stars: int | None) -> bool:
+    return stars is None or (stars >= 4 if score > 0 else stars <= 3)
 
 
 def _find_candidates(result: SentenceEvidence) -> Iterator[_Candidate]:
@@ -66,24 +79,27 @@ def _find_candidates(result: SentenceEvidence) -> Iterator[_Candidate]:
                 if not (noun_class and noun_class.topic and noun_class.is_inferable):
                     continue
                 earlier_roles = {term.role for term in clause.terms[: group.first_index]}
-                if Role.ATTRIBUTION not in earlier_roles:
+                if earlier_roles.isdisjoint((Role.ATTRIBUTION, Role.INTENTION)):
                     is_incidental = group.is_oblique or Role.NARRATION in earlier_roles
                     yield _Candidate(noun, noun_class.topic, clause, is_incidental)
 
 
 def _infer_dish_score(
     candidate: _Candidate, tone: Tone, stars: int | None, review_has_complaint: bool
-) -> float:
-    """Dishes appear in stories about every topic, so a negative tone implies no complaint."""
-    if stars in (1, 2):
-        return 0 if review_has_complaint else -1
-    if not tone.topic_score and _is_denied(candidate):
+) -> int:
+    if stars in (1, 2) and not review_has_complaint:
         return -1
-    if candidate.clause.roles & NEGATIVE_ROLES or min(tone.general_score, tone.topic_score) < 0:
+    if not tone.has_topic_opinion and _is_denied(candidate):
+        return -1
+    score = tone.compute_score(candidate.noun)
+    # A dish in a story about the staff is rarely what the guest complains of.
+    if score + tone.story_cue_count <= _DEFAULT_THRESHOLDS.complaint:
+        return -1
+    if tone.has_complaint:
         return 0
-    if stars == 5 or (tone.general_score > 0 and tone.cue_score >= 0):
+    if stars == 5 and candidate.clause.roles.isdisjoint(NEGATIVE_ROLES):
         return 1
-    return 1 if tone.cue_score > 0 and not tone.topic_score and stars != 3 else 0
+    return int(score - tone.report_cue_count >= _DEFAULT_THRESHOLDS.praise)
 
 
 def _is_denied(candidate: _Candidate) -> bool:
@@ -96,18 +112,20 @@ def _is_denied(candidate: _Candidate) -> bool:
     )
 
 
-def _infer_topic_score(candidate: _Candidate, tone: Tone, stars: int | None) -> float:
-    _, topic, clause, is_incidental = candidate
-    if is_incidental and topic is not Topic.SERVICE:
-        return max(tone.general_score, 0)
-    if clause.roles & NEGATIVE_ROLES and Role.OPINION not in clause.roles:
-        return -1
-    if score := tone.get_score(candidate.noun):
-        return score
-    if stars is not None:
-        return stars - 3
-    if tone.cue_score:
-        return tone.cue_score
-    if topic is Topic.SERVICE:
-        return -1 if tone.is_anecdote else 0  # Most stories about the staff are complaints.
-    return _DEFAULT_SCORES.get(topic, 0)
+def _infer_topic_score(candidate: _Candidate, tone: Tone, stars: int | None) -> int:
+    score = tone.compute_score(candidate.noun)
+    if stars is not None and not candidate.is_incidental:
+        score += stars - 3
+    thresholds = _THRESHOLDS.get(candidate.topic, _DEFAULT_THRESHOLDS)
+    return (score >= thresholds.praise) - (score <= thresholds.complaint)
+
+
+def _infer_service_story(clauses: list[Clause], tone: Tone) -> Iterator[Evidence]:
+    """Yield a complaint for a sentence that tells of the staff without naming them."""
+    start, end = clauses[0].terms[0].start, clauses[-1].terms[-1].end
+    if (
+        tone.story_cue_count >= _MIN_STORY_CUE_COUNT
+        and tone.cue_score <= _THRESHOLDS[Topic.SERVICE].complaint
+        and end - start <= MAX_QUOTATION_LENGTH
+    ):
+        yield Evidence(Topic.SERVICE, None, start, end, score=-1)

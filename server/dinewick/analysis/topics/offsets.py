@@ -31,14 +31,15 @@ def _mark_conceded_complaints(result: SentenceEvidence) -> None:
         else:
             item.is_dismissed = has_approval
             if item.topic not in _LASTING_COMPLAINT_TOPICS:
-                item.is_offset |= item.is_mild or result.general_score >= 0
+                item.is_offset |= item.is_mild or result.general_score > 0
 
 
 def _mark_contradictions(result: SentenceEvidence) -> None:
-    """Mark a weak opinion, or a complaint without a subject, against an explicit opposite."""
+    """Mark a weak opinion, or a mild or subjectless complaint, against an explicit opposite."""
     items = result.items.values()
     explicit_kinds = {(item.topic, item.score > 0) for item in items if item.is_explicit}
     for item in items:
         if (item.topic, item.score < 0) in explicit_kinds:
             has_own_noun = item.noun is not None and item.noun.topic is item.topic
-            item.is_offset |= not item.is_explicit or (item.score < 0 and not has_own_noun)
+            is_minor_complaint = item.score < 0 and (item.is_mild or not has_own_noun)
+            item.is_offset |= is_minor_complaint or not item.is_explicit

@@ -14,13 +14,10 @@ _INERT_ROLES = frozenset(
 )
 _DEGREE_ROLES = frozenset({Role.EXCESS, Role.DIMINISHER})
 _NEGATION_SCOPE_TERMS = 8
-# The factors of the word before an opinion, and of the word that opens its clause.
-_WEIGHTS: dict[Role | None, float] = {
-    Role.INTENSIFIER: 1.3,
-    Role.DIMINISHER: 0.8,
-    Role.CONTRAST: 1.5,
-    Role.CONCESSION: 0.8,
-}
+# A complaint is negated only from nearby: "no excuse for the very poor service" is a complaint.
+_COMPLAINT_NEGATION_SCOPE_TERMS = 3
+# The factors of the word before an opinion.
+_WEIGHTS: dict[Role | None, float] = {Role.INTENSIFIER: 1.3, Role.DIMINISHER: 0.8}
 _NEGATED_COMPLAINT_SCORE = 0.7
 _NEGATED_PRAISE_SCORE = -1.5
 _COUNTERFACTUAL_SCORE = -0.9
@@ -55,9 +52,11 @@ class Opinion:
 
 
 def find_opinions(clause: Clause) -> list[Opinion]:
+    if clause.roles <= _INERT_ROLES:
+        return []
     terms = clause.terms
     opinions = []
-    negation_end = -1
+    negator_index: int | None = None
     is_counterfactual = Role.COMPARISON in clause.roles
     is_exception = clause.opener is Role.EXCEPTION  # "All except the soup was good".
     is_hedged = False
@@ -69,36 +68,91 @@ def find_opinions(clause: Clause) -> list[Opinion]:
         if role is Role.NEGATOR and (sense := _find_denial(terms, index)):
             opinions.append(Opinion(index, {None: sense}))
         elif role is Role.NEGATOR:
-            negation_end = -1 if _is_cancelled(terms, index) else index + _NEGATION_SCOPE_TERMS
+            is_void = _is_cancelled(terms, index) or _is_double_negation(
+                terms, negator_index, index
+            )
+            negator_index = None if is_void else index
         elif role is Role.COUNTERFACTUAL:
             is_counterfactual = True
         elif role is Role.HEDGE:
             is_hedged = True
-        elif role is Role.ATTRIBUTION:
+        elif role in (Role.ATTRIBUTION, Role.INTENTION):
             break
-        elif role in _OPINION_ROLES or (role in _DEGREE_ROLES and _implies_complaint(terms, index)):
-            previous_role = terms[index - 1].role if index else None
-            next_role = get_role(terms, index + 1)
-            is_excessive = previous_role is Role.EXCESS or role in _DEGREE_ROLES
-            has_scare_quotes = previous_role is Role.QUOTE and next_role is Role.QUOTE
-            senses = term.entry.senses
-            opinion = Opinion(
-                index,
-                senses={None: _IMPLIED_COMPLAINT} | senses if is_excessive else senses,
-                weight=_WEIGHTS.get(previous_role, 1.0) * _WEIGHTS.get(clause.opener, 1.0),
-                is_diminished=previous_role is Role.DIMINISHER,
-                is_negated=index <= negation_end,
-                is_excessive=is_excessive,
-                is_counterfactual=is_counterfactual or has_scare_quotes,
-                is_hedged=is_hedged,
-            )
+        elif _is_opinion(terms, index):
+            opinion = _build_opinion(clause, index)
+            opinion.is_negated = _is_negated(terms, negator_index, opinion)
+            opinion.is_counterfactual |= is_counterfactual
+            opinion.is_hedged = is_hedged
             opinions.append(opinion)
-            if is_excessive and next_role and terms[index + 1].phrase == "to":
+            next_role = get_role(terms, index + 1)
+            if opinion.is_excessive and next_role and terms[index + 1].phrase == "to":
                 break  # "Too loud to be romantic".
             # An opinion consumes the negation, except in a list: "not fresh or tasty".
-            if None in senses and next_role not in (Role.ALTERNATIVE, Role.OPINION):
-                negation_end = -1
+            if None in term.entry.senses and next_role not in (Role.ALTERNATIVE, Role.OPINION):
+                negator_index = None
     return opinions
+
+
+def _is_opinion(terms: list[Term], index: int) -> bool:
+    term = terms[index]
+    if term.role in _DEGREE_ROLES:
+        return _implies_complaint(terms, index)
+    return term.role in _OPINION_ROLES and not (
+        get_role(terms, index + 1) is Role.OPINION
+        and term.phrase in load_lexicon().word_lists["degree_opinions"]
+    )
+
+
+def _build_opinion(clause: Clause, index: int) -> Opinion:
+    """Return the opinion at `index`, as the words next to it modify it."""
+    terms = clause.terms
+    term = terms[index]
+    previous_role = terms[index - 1].role if index else None
+    is_excessive = previous_role is Role.EXCESS or term.role in _DEGREE_ROLES
+    has_scare_quotes = previous_role is Role.QUOTE and get_role(terms, index + 1) is Role.QUOTE
+    senses = term.entry.senses
+    if _is_preference(clause, index):
+        senses = {None: _PROBABLE_COMPLAINT}
+    return Opinion(
+        index,
+        senses={None: _IMPLIED_COMPLAINT} | senses if is_excessive else senses,
+        weight=_WEIGHTS.get(previous_role, 1.0),
+        is_diminished=previous_role is Role.DIMINISHER or clause.opener is Role.CONCESSION,
+        is_excessive=is_excessive,
+        is_counterfactual=has_scare_quotes,
+    )
+
+
+def _is_preference(clause: Clause, index: int) -> bool:
+    """Return whether the comparative at `index` favours another place: "better pizza at home"."""
+    terms = clause.terms
+    return (
+        terms[index].phrase in load_lexicon().word_lists["preferences"]
+        and get_role(terms, index + 1) in (Role.NOUN, Role.MODIFIER)
+        and terms[index + 1].class_name not in ("venue", "other")
+        and not (index and terms[index - 1].phrase in ("the", "a", "even"))
+        and Role.NEGATOR not in clause.roles
+    )
+
+
+def _is_negated(terms: list[Term], negator_index: int | None, opinion: Opinion) -> bool:
+    if negator_index is None:
+        return False
+    distance = opinion.index - negator_index
+    if any(sense.score >= 0 for sense in opinion.senses.values()):
+        return distance <= _NEGATION_SCOPE_TERMS
+    is_partial = terms[negator_index].phrase in load_lexicon().word_lists["partial_negators"]
+    return distance <= _COMPLAINT_NEGATION_SCOPE_TERMS and not (is_partial and distance == 1)
+
+
+def _is_double_negation(terms: list[Term], first_index: int | None, index: int) -> bool:
+    """Return whether two negators cancel out: "never had anything that was not fresh"."""
+    return (
+        first_index is not None
+        and 2 < index - first_index <= _NEGATION_SCOPE_TERMS
+        and terms[first_index].phrase in load_lexicon().word_lists["cancellable_negators"]
+        and terms[index].phrase in ("not", "have not")
+    )
 
 
 def _is_cancelled(terms: list[Term], index: int) -> bool:

@@ -1,58 +1,84 @@
-"""Tone: what a sentence as a whole suggests about a noun in it."""
+"""Tone: what a sentence as a whole suggests about a topic that has no explicit opinion in it."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 
-from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.entries import MENU_TOPICS, Role
 from dinewick.analysis.topics.evidence import SentenceEvidence
 from dinewick.analysis.topics.lexicon import load_lexicon
 from dinewick.analysis.topics.terms import Term
 
 NEGATIVE_ROLES = frozenset({Role.NEGATOR, Role.COUNTERFACTUAL, Role.COMPARISON})
-_FIRST_PERSON = frozenset({"i", "me", "my", "we", "us", "our"})
+_GENERAL_PRAISE_SCORE = 2
+_GENERAL_COMPLAINT_SCORE = -1
 
 
 @dataclass(slots=True)
 class Tone:
-    general_score: float
-    """The sum of the opinions without a topic."""
+    cue_score: int
+    """The number of cues for praise less the number of cues for a complaint."""
+    report_cue_count: int
+    """The number of words that mark a plain report: "we ordered", "yesterday"."""
+    story_cue_count: int
+    """The number of words that mark a story about the staff: "she", "told", "phone"."""
+    adjective_scores: defaultdict[str | None, float]
+    """By noun class, the sum of the words that have a sense only for some nouns: "plain"."""
+    has_topic_opinion: bool
+    has_complaint: bool
     contrast_start: int
     """The offset of the text after "but", or 0 if the sentence has no contrast."""
     score_before_contrast: float
     score_after_contrast: float
-    cue_score: int
-    """The number of positive cues less the number of negative cues."""
-    is_anecdote: bool
-    """True if the sentence is in the first person."""
 
-    @property
-    def topic_score(self) -> float:
-        return self.score_before_contrast + self.score_after_contrast
-
-    def get_score(self, noun: Term) -> float:
-        """Return the score on the side of "but" that `noun` is on, or the opposite of the other."""
-        own_score, other_score = self.score_before_contrast, self.score_after_contrast
+    def compute_score(self, noun: Term) -> int:
+        """Return the score of `noun`: positive for praise, and negative for a complaint."""
+        score = self.cue_score + _get_sign(self.adjective_scores[noun.class_name])
+        if noun.topic in MENU_TOPICS:
+            return score  # Dishes appear beside every topic, and share no opinion with it.
+        own_side_score, other_side_score = self.score_before_contrast, self.score_after_contrast
         if noun.start >= self.contrast_start:
-            own_score, other_score = other_score, own_score
-        return own_score or -other_score or self.general_score
+            own_side_score, other_side_score = other_side_score, own_side_score
+        return score + _get_sign(own_side_score or -other_side_score)
 
 
 def measure_tone(result: SentenceEvidence) -> Tone:
     word_lists = load_lexicon().word_lists
-    positive_cues, negative_cues = word_lists["positive_cues"], word_lists["negative_cues"]
-    sentence = result.sentence
-    terms = [term for clause in sentence.clauses for term in clause.terms]
-    cue_score = sum(
-        (term.phrase in positive_cues)
-        - (term.phrase in negative_cues or term.role in NEGATIVE_ROLES)
-        for term in terms
-    )
-    cue_score += (sentence.terminator == "!") - (sentence.terminator == "?")
+    terms = [term for clause in result.sentence.clauses for term in clause.terms]
+    phrases = {term.phrase for term in terms}
     items, contrast_start = result.items.values(), result.contrast_start
     return Tone(
-        result.general_score,
-        contrast_start,
+        cue_score=_count_cues(result, phrases),
+        report_cue_count=len(phrases & word_lists["report_cues"]),
+        story_cue_count=len(phrases & word_lists["story_cues"]),
+        adjective_scores=_sum_adjectives(terms),
+        has_topic_opinion=bool(items),
+        has_complaint=result.general_score < 0 or any(item.score < 0 for item in items),
+        contrast_start=contrast_start,
         score_before_contrast=sum(item.score for item in items if item.start < contrast_start),
         score_after_contrast=sum(item.score for item in items if item.start >= contrast_start),
-        cue_score=cue_score,
-        is_anecdote=any(term.phrase in _FIRST_PERSON for term in terms),
     )
+
+
+def _count_cues(result: SentenceEvidence, phrases: set[str]) -> int:
+    word_lists = load_lexicon().word_lists
+    sentence = result.sentence
+    negative_roles = {role for clause in sentence.clauses for role in clause.roles & NEGATIVE_ROLES}
+    score = len(phrases & word_lists["positive_cues"]) + (sentence.terminator == "!")
+    score -= len(phrases & word_lists["negative_cues"]) + (sentence.terminator == "?")
+    score -= len(negative_roles)
+    if result.general_score:
+        score += _GENERAL_PRAISE_SCORE if result.general_score > 0 else _GENERAL_COMPLAINT_SCORE
+    return score
+
+
+def _sum_adjectives(terms: list[Term]) -> defaultdict[str | None, float]:
+    scores: defaultdict[str | None, float] = defaultdict(float)
+    for term in terms:
+        if term.role is Role.OPINION and None not in term.entry.senses:
+            for class_name, sense in term.entry.senses.items():
+                scores[class_name] += sense.score
+    return scores
+
+
+def _get_sign(score: float) -> int:
+    return (score > 0) - (score < 0)

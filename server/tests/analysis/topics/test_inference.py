@@ -35,3 +35,27 @@ def test_ambiguous_fault_is_uncertain_and_yields_to_five_stars(stars, expected):
     mentions = extract_topics("The lamb fell apart.", stars)
 
     assert [mention.is_certain for mention in mentions] == expected
+
+
+def test_several_negative_cues_imply_a_complaint_about_a_dish():
+    assert extract_pairs("Honestly, why so much oil on the noodles?") == {("food", "improve")}
+
+
+def test_report_cues_outweigh_a_positive_cue():
+    assert extract_pairs("Today we ordered the dumplings!") == set()
+
+
+def test_story_about_unnamed_staff_is_an_uncertain_service_complaint():
+    mentions = extract_topics("She would not look at our table.", stars=2)
+
+    assert [(mention.topic, mention.kind, mention.is_certain) for mention in mentions] == [
+        ("service", "improve", False)
+    ]
+
+
+def test_story_about_unnamed_staff_yields_to_four_stars():
+    assert extract_pairs("She would not look at our table.", stars=4) == set()
+
+
+def test_happy_hour_without_an_opinion_is_no_complaint_about_prices():
+    assert extract_pairs("We came during happy hour.") == set()

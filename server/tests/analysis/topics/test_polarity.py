@@ -124,3 +124,64 @@ def test_general_approval_does_not_withdraw_a_service_complaint():
     text = "The waiter was a bit rude, but we had a great night."
 
     assert extract_pairs(text) == {("service", "improve")}
+
+
+def test_weak_opposite_does_not_cancel_an_explicit_opinion():
+    assert extract_pairs("The waiter was rude and offered a shrug.") == {("service", "improve")}
+
+
+def test_verb_in_a_relative_clause_is_not_praise_of_the_staff():
+    assert extract_pairs("Worst service I have ever experienced.") == {("service", "improve")}
+
+
+def test_distant_negator_leaves_a_complaint():
+    text = "There is no good reason for such very poor service."
+
+    assert extract_pairs(text) == {("service", "improve")}
+
+
+def test_partial_negator_leaves_a_complaint():
+    assert extract_pairs("The gravy was barely tepid.") == {("food", "improve")}
+
+
+def test_double_negation_is_praise():
+    assert extract_pairs("I have never found anything here that was not tasty.") == {
+        ("food", "praise")
+    }
+
+
+@pytest.mark.parametrize(
+    ("text", "kind"),
+    [("The hake was super dry.", "improve"), ("The hake was so so good.", "praise")],
+)
+def test_opinion_word_used_as_a_degree_only_strengthens_the_next(text, kind):
+    assert extract_pairs(text) == {("food", kind)}
+
+
+def test_comparative_before_a_noun_is_a_complaint():
+    assert extract_pairs("The station has better pizza.") == {("food", "improve")}
+
+
+def test_negated_comparative_before_a_noun_is_praise():
+    assert extract_pairs("I have never had better pizza than here.") == {("food", "praise")}
+
+
+@pytest.mark.parametrize("stars", [None, 5])
+def test_dish_that_the_guest_intends_to_try_has_no_mention(stars):
+    assert extract_pairs("Next time I will try the ramen!", stars) == set()
+
+
+def test_size_that_was_ordered_is_no_opinion():
+    assert extract_pairs("We shared a small pizza and a large salad.", stars=3) == set()
+
+
+def test_size_after_a_copula_is_an_opinion():
+    assert extract_pairs("The pizza was small.") == {("portions", "improve")}
+
+
+def test_not_caring_for_a_dish_is_about_the_food():
+    assert extract_pairs("I didn't care for the biscuits.") == {("food", "improve")}
+
+
+def test_guest_who_does_not_know_makes_no_complaint_about_the_staff():
+    assert extract_pairs("I don't know what they put in it.") == set()

@@ -1,0 +1,47 @@
+"""Descriptions: the adjectives that identify a dish, and do not judge it."""
+
+from dinewick.analysis.mentions import Topic
+from dinewick.analysis.topics.attachment import Attachment
+from dinewick.analysis.topics.clauses import Clause
+from dinewick.analysis.topics.entries import MENU_TOPICS, Role
+from dinewick.analysis.topics.lexicon import load_lexicon
+from dinewick.analysis.topics.polarity import Opinion
+from dinewick.analysis.topics.terms import Term, get_role
+
+_EMPHASIS_ROLES = frozenset({Role.COPULA, Role.INTENSIFIER, Role.NEGATOR, Role.EXCESS})
+
+
+def remove_descriptions(clause: Clause, attachments: dict[Opinion, Attachment]) -> None:
+    for opinion, attachment in list(attachments.items()):
+        if attachment.nouns and _names_order(clause, opinion, attachment.nouns[0]):
+            del attachments[opinion]
+        elif praise := _find_enclosing_praise(clause, opinion, attachments):
+            del attachments[opinion]
+            praise.is_hedged = True  # "Loved the cold fries" can be ironic.
+
+
+def _names_order(clause: Clause, opinion: Opinion, noun: Term) -> bool:
+    """Return whether the adjective only says what was ordered: "we had a large, hot pastrami"."""
+    if noun.topic not in MENU_TOPICS or None in opinion.senses or opinion.index == 0:
+        return False
+    previous_term, adjective = clause.terms[opinion.index - 1 : opinion.index + 1]
+    if adjective.start > noun.start or previous_term.role in _EMPHASIS_ROLES:
+        return False
+    sense = opinion.senses.get(noun.class_name)
+    is_weak = sense is not None and abs(sense.score) < 1
+    return is_weak or adjective.phrase in load_lexicon().word_lists["order_sizes"]
+
+
+def _find_enclosing_praise(
+    clause: Clause, opinion: Opinion, attachments: dict[Opinion, Attachment]
+) -> Opinion | None:
+    """Return "loved" if `opinion` is "cold" in "loved the cold salad"."""
+    sense = opinion.senses.get("dish")
+    is_fault = sense is not None and sense.score < 0 and sense.topic is Topic.FOOD
+    if not is_fault or get_role(clause.terms, opinion.index + 1) is not Role.NOUN:
+        return None
+    for other, attachment in attachments.items():
+        is_praise = None in other.senses and other.compute_score(other.senses[None]) >= 1
+        if is_praise and attachment.nouns is attachments[opinion].nouns:
+            return other
+    return None
