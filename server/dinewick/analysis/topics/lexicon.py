@@ -2,7 +2,7 @@
 
 import re
 import tomllib
-from collections.abc import Iterator
+from collections.abc import Hashable, Iterator
 from dataclasses import dataclass, field, replace
 from functools import cache
 from itertools import product
@@ -72,8 +72,10 @@ class Lexicon:
         else:
             children[last_word] = self._get_leaf(entry)
 
-    def clear_word_cache(self) -> None:
+    def compact(self) -> None:
+        """Release the memory that only loading needs. No entry can be added afterwards."""
         self._words_by_text.clear()
+        _share_subtrees(self.root, {})
 
     def _get_leaf(self, entry: Entry) -> TrieNode:
         """To save memory, an entry's phrases share a leaf, and all leaves one empty dictionary."""
@@ -91,6 +93,14 @@ class Lexicon:
             ]
             self.vocabulary.update(self._words_by_text[text])
         return self._words_by_text[text]
+
+
+def _share_subtrees(node: TrieNode, nodes_by_content: dict[Hashable, TrieNode]) -> TrieNode:
+    """Return one instance for all equal subtrees, which "(a|b) (c|d)" patterns produce in bulk."""
+    for word, child in node.children.items():
+        node.children[word] = _share_subtrees(child, nodes_by_content)
+    content = (id(node.entry), *node.children, *map(id, node.children.values()))
+    return nodes_by_content.setdefault(content, node)
 
 
 def _merge_entries(phrase: str, known: Entry, entry: Entry) -> Entry:
@@ -120,7 +130,7 @@ def load_lexicon() -> Lexicon:
             _add_nouns(lexicon, table)
         for table in document.get("opinions", []):
             _add_opinions(lexicon, table)
-    lexicon.clear_word_cache()
+    lexicon.compact()
     return lexicon
 
 
