@@ -86,6 +86,9 @@ def _is_too_vague(mention: Mention, stars: int) -> bool:
     preceding_words = quotation.partition(normalise_text(mention.subject or quotation))[0].split()
     if stars >= 3 and preceding_words and has_cue("delight", preceding_words[-1]):
         return not has_cue("contrast", quotation)
+    # In "the base is excellent, charred and chewy", the later adjectives describe the praise.
+    if subject and has_cue("praising_predicate", quotation) and not has_cue("contrast", quotation):
+        return mention.topic in MENU_TOPICS and stars >= 3
     # A remark about the menu itself says nothing against the cooking.
     return subject == "the menu"
 

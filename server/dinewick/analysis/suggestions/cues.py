@@ -87,6 +87,11 @@ def follows_cue(name: str, text: str, index: int) -> bool:
     return load_cue("en", name).pattern.search(preceding_text) is not None
 
 
+def starts_with_cue(name: str, text: str) -> bool:
+    """Return whether normalised `text` starts with the English cue `name`."""
+    return load_cue("en", name).pattern.match(text) is not None
+
+
 @cache
 def load_cue_tables(language: str) -> Mapping[str, Any]:
     return load_directory(f"cues/{language}")

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
+from functools import lru_cache
 from itertools import pairwise
 
 from dinewick.analysis.mentions import Topic
@@ -12,6 +13,7 @@ from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
 
 _CONTEXT_RADIUS = 40
 _SERVING_WORDS = ("meal", "dish", "dishes", "dinner", "lunch")
+_MEASURES = ("pint", "pints", "shot", "shots")
 _PARTICIPLE_OR_ADVERB = re.compile(r"\w+(?:ed|ly)")
 
 
@@ -26,7 +28,8 @@ class Dish:
     """True after another dish and "with" or "in": the sauce in "prawns in garlic sauce"."""
 
 
-def find_dishes(text: str) -> list[Dish]:
+@lru_cache(maxsize=1)
+def find_dishes(text: str) -> tuple[Dish, ...]:
     """Return the dishes and drinks of normalised English `text`, in reading order."""
     terms = find_terms(f"{text}.")
     dishes: list[Dish] = []
@@ -41,18 +44,24 @@ def find_dishes(text: str) -> list[Dish]:
             dish = Dish(f"the {name}", term.topic, term.start, term.end, is_accompaniment)
             if previous_term and _is_one_name(text, dishes, previous_term, dish):
                 first = dishes.pop()
-                dish = replace(first, name=f"{first.name} and {name}", end=term.end)
+                link = " of " if link == " of " else " and "
+                dish = replace(first, name=first.name + link + name, end=term.end)
             dishes.append(dish)
         previous_term = term
-    return dishes
+    return tuple(dishes)
 
 
 def find_unlisted_dish(text: str) -> str | None:
     """Return a praised dish that the lexicon lacks: "the zarzamel was perfectly crisp"."""
     match = load_cue("en", "unlisted_dish").search(text)
-    if not match or any(term.entry is not UNKNOWN_ENTRY for term in find_terms(match["dish"])):
+    return name_unlisted_dish(match["dish"]) if match else None
+
+
+def name_unlisted_dish(words: str) -> str | None:
+    """Return `words` with an article, or None if the lexicon knows any of them."""
+    if any(term.entry is not UNKNOWN_ENTRY for term in find_terms(words)):
         return None
-    name = name_menu_item(match["dish"], "")
+    name = name_menu_item(words, "")
     return f"the {name}" if name else None
 
 
@@ -70,6 +79,8 @@ def _get_name(text: str, term: Term) -> str | None:
 
 def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:
     """Return whether `term` only modifies the next word: "herb garden", "grapefruit fizzer"."""
+    if term.phrase in _MEASURES and next_term.phrase == "of":
+        return True
     if text[term.end : next_term.start] not in (" ", "-") or next_term.phrase in NAME_TERMINATORS:
         return False
     if next_term.entry is UNKNOWN_ENTRY:
@@ -82,12 +93,12 @@ def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:
 
 
 def _is_one_name(text: str, dishes: list[Dish], previous_term: Term, dish: Dish) -> bool:
-    """Return whether "and" may join `dish` to the last of `dishes`: "steak and kidney pie"."""
+    """Return whether `dish` continues the last of `dishes`: "steak and kidney pie"."""
     return (
         bool(dishes)
         and dishes[-1].start == previous_term.start
         and dishes[-1].topic is dish.topic
         and previous_term.entry.is_compounding
-        and text[previous_term.end : dish.start] in (" and ", " & ")
+        and text[previous_term.end : dish.start] in (" and ", " & ", " of ")
         and text[previous_term.start : previous_term.end].isalpha()
     )

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Topic
+from dinewick.analysis.suggestions.clauses import is_terse
 from dinewick.analysis.suggestions.cues import (
     get_following_text,
     get_sentence,
@@ -14,7 +15,6 @@ from dinewick.analysis.suggestions.cues import (
     load_cue_tables,
 )
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
-from dinewick.analysis.suggestions.remarks import is_terse
 from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_generic_subject
 
 _DELAY_WORDS = re.compile(r"wait|before|late|to (?:arrive|come|get|be)")

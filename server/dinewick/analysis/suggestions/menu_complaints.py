@@ -14,6 +14,7 @@ from dinewick.analysis.suggestions.cues import (
     locate_mention,
     normalise_text,
 )
+from dinewick.analysis.suggestions.dishes import name_unlisted_dish
 from dinewick.analysis.suggestions.points import (
     LocatedPoint,
     Point,
@@ -80,6 +81,8 @@ def _select_dish_complaints(
         elif mention.is_certain and not _is_about_something_else(text, mention, stated):
             undescribed.append(mention)
 
+    if stars <= 4 and not described:
+        described += _find_unlisted_dish_fault(text)
     is_cold_described = any(
         cold in point.slots["quality"] for _, point in described for cold in _COLD_QUALITIES
     )
@@ -175,6 +178,15 @@ def _find_unattached_quality(text: str) -> list[LocatedPoint]:
         for quality in _FOOD_ONLY_QUALITIES
         if (match := load_cue_group("en", "quality")[quality].search(text))
     ][:1]
+
+
+def _find_unlisted_dish_fault(text: str) -> list[LocatedPoint]:
+    """Return the fault of a dish that the lexicon lacks: "the zarzamel was soggy"."""
+    match = load_cue("en", "unlisted_faulty_dish").search(text)
+    if not match or not (name := name_unlisted_dish(match["dish"])):
+        return []
+    point = Point("food_quality", Topic.FOOD, (name,), {"quality": match["quality"]})
+    return [(match.start("dish"), point)]
 
 
 def _describe_faulty_subject(mention: Mention) -> str:

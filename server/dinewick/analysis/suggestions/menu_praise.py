@@ -1,10 +1,14 @@
 """Selection of the dishes and drinks that a reply names as praised."""
 
+import re
 from collections.abc import Sequence
+from dataclasses import dataclass
 from enum import IntEnum
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import get_sentence, has_cue, normalise_text
+from dinewick.analysis.suggestions.clause_subjects import find_subject
+from dinewick.analysis.suggestions.clauses import find_clause, is_short
+from dinewick.analysis.suggestions.cues import get_sentence, has_cue, locate_mention, normalise_text
 from dinewick.analysis.suggestions.dishes import Dish, find_dishes, find_unlisted_dish
 from dinewick.analysis.suggestions.points import Point
 from dinewick.analysis.suggestions.subjects import (
@@ -15,11 +19,12 @@ from dinewick.analysis.suggestions.subjects import (
     is_same_subject,
 )
 
+IMPLIED_KEY = "implied_dish"
+
 _MAX_SUBJECT_COUNT = 3
 # Each dish is compared with every mention, so this bound keeps the time linear in the text.
 _MAX_ASSESSED_COUNT = 25
 _NEIGHBOUR_RADIUS = 40
-_MAX_SHORT_TEXT_LENGTH = 200
 _SENTENCE_RADIUS = 250
 
 
@@ -28,20 +33,36 @@ class _Support(IntEnum):
 
     PRAISED = 0
     IN_PRAISED_SENTENCE = 1
-    NAMED = 2
+    DESCRIBED = 2
+    NAMED = 3
+
+
+@dataclass(frozen=True, slots=True)
+class _Review:
+    text: str
+    stars: int
+    praise: Sequence[Mention]
+    criticisms: Sequence[Mention]
+    complaints: Sequence[Point]
 
 
 def select_menu_praise(
-    text: str, praise: Sequence[Mention], mentions: Sequence[Mention], stars: int
+    text: str,
+    praise: Sequence[Mention],
+    mentions: Sequence[Mention],
+    complaints: Sequence[Point],
+    stars: int,
 ) -> Point | None:
     """Return one point for food and drinks. `praise` holds the safe ones of `mentions`."""
-    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    if stars < 4 and not any(mention.topic in MENU_TOPICS for mention in praise):
+    is_menu_praised = any(mention.topic in MENU_TOPICS for mention in praise)
+    if stars < 4 and not is_menu_praised:
         return None
+    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
+    review = _Review(text, stars, praise, criticisms, complaints)
     supports = {
         dish: support
         for dish in find_dishes(text)[:_MAX_ASSESSED_COUNT]
-        if (support := _assess_dish(text, dish, praise, criticisms, stars)) is not None
+        if (support := _assess_dish(review, dish)) is not None
     }
     items = [(dish.topic, dish.name) for dish in _choose_dishes(supports)]
     if not items and stars >= 4 and (name := find_unlisted_dish(text)):
@@ -50,46 +71,93 @@ def select_menu_praise(
     if not items:
         return None
     topics = {topic for topic, _ in items}
-    # The phrases for drinks suit any list, because none of them credits the kitchen.
-    key = Topic.DRINKS if Topic.DRINKS in topics else Topic.FOOD
     topic = Topic.FOOD if Topic.FOOD in topics else Topic.DRINKS
-    return Point(key.value, topic, tuple(name for _, name in items))
+    subjects = tuple(name for _, name in items)
+    if not is_menu_praised and supports and min(supports.values()) >= _Support.DESCRIBED:
+        return Point(IMPLIED_KEY, topic, subjects)
+    # The phrases for drinks suit any list, because none of them credits the kitchen.
+    return Point((Topic.DRINKS if Topic.DRINKS in topics else Topic.FOOD).value, topic, subjects)
 
 
-def _assess_dish(
-    text: str, dish: Dish, praise: Sequence[Mention], criticisms: Sequence[Mention], stars: int
-) -> _Support | None:
-    if any(is_same_subject(dish.name, other.subject or "") for other in criticisms):
+def _assess_dish(review: _Review, dish: Dish) -> _Support | None:
+    criticised_subjects = [
+        *(mention.subject or "" for mention in review.criticisms),
+        *(subject for point in review.complaints for subject in point.subjects),
+    ]
+    if any(is_same_subject(dish.name, subject) for subject in criticised_subjects):
         return None
-    sentence = get_sentence(text, dish.start)
-    if has_cue("not_eaten", sentence) or _is_dismissed(text, dish):
+    text = review.text
+    if has_cue("not_eaten", get_sentence(text, dish.start)) or _is_dismissed(text, dish):
         return None
-    subjects = [describe_subject(mention) or "" for mention in praise if mention.is_certain]
-    if not dish.is_accompaniment and any(_is_named_by(dish, subject) for subject in subjects):
+    if dish.is_accompaniment:
+        return None
+    subjects = [
+        describe_subject(mention) or ""
+        for mention in review.praise
+        if mention.is_certain or review.stars < 4
+    ]
+    if any(_is_named_by(dish, subject) for subject in subjects):
         return _Support.PRAISED
-    if stars < 4 or dish.is_accompaniment or is_minor_subject(dish.name):
+    if review.stars < 4 or is_minor_subject(dish.name):
         return None
-    return _infer_support(text, dish, praise, criticisms, stars)
+    return _infer_support(review, dish)
 
 
-def _infer_support(
-    text: str, dish: Dish, praise: Sequence[Mention], criticisms: Sequence[Mention], stars: int
-) -> _Support | None:
+def _infer_support(review: _Review, dish: Dish) -> _Support | None:
     """Judge a dish without a mention of its own by its sentence and the one that follows."""
-    scope = _get_clause(text, dish) if stars == 5 else get_sentence(text, dish.start)
-    if has_cue("caveat", scope) or _quotes_any(scope, criticisms):
-        return None
+    text = review.text
+    scope = _get_clause(text, dish) if review.stars == 5 else get_sentence(text, dish.start)
     next_sentence = _get_next_sentence(text, dish.end)
-    if has_cue("dish_approval", scope) or has_cue("approval_of_previous", next_sentence):
+    has_caveat = has_cue("caveat", scope) or _quotes_any(scope, review.criticisms)
+    if not has_caveat and (
+        has_cue("dish_approval", scope) or has_cue("approval_of_previous", next_sentence)
+    ):
         return _Support.IN_PRAISED_SENTENCE
-    if has_cue("caveat", next_sentence) or any(other.topic in MENU_TOPICS for other in criticisms):
+    if is_short(text):
+        if not _is_praise_implied(review, dish):
+            return None
+        subject = find_subject(find_clause(text, dish.start), [dish])
+        if subject and subject.name == dish.name:
+            return _Support.DESCRIBED
+    elif (
+        has_caveat
+        or has_cue("caveat", next_sentence)
+        or any(other.topic in MENU_TOPICS for other in review.criticisms)
+    ):
         return None
-    is_ordered = has_cue("dish_order", scope)
-    if any(mention.topic is dish.topic for mention in praise):
-        return _Support.NAMED if is_ordered or has_cue("approval", scope) else None
-    # Without other praise of the food, a dish in a short five-star review earned the stars.
-    is_sole_reason = stars == 5 and (is_ordered or len(text) <= _MAX_SHORT_TEXT_LENGTH)
-    return _Support.NAMED if is_sole_reason and (dish.topic is Topic.FOOD or not praise) else None
+    return _Support.NAMED if _is_reason_for_rating(review, dish, scope) else None
+
+
+def _is_reason_for_rating(review: _Review, dish: Dish, sentence: str) -> bool:
+    """Return whether `dish`, which `sentence` only names, is likely to have earned the stars."""
+    is_ordered = has_cue("dish_order", sentence)
+    if any(mention.topic is dish.topic for mention in review.praise):
+        return is_ordered or has_cue("approval", sentence)
+    is_relevant = is_short(review.text) or (review.stars == 5 and is_ordered)
+    return is_relevant and (dish.topic is Topic.FOOD or not review.praise)
+
+
+def _is_praise_implied(review: _Review, dish: Dish) -> bool:
+    """Return whether a short review of four or five stars says nothing against `dish`."""
+    text = review.text
+    clause = find_clause(text, dish.start)
+    following_clause = find_clause(text, clause.end)
+    if has_cue("dish_doubt", clause.text) or _quotes_any(clause.text, review.criticisms):
+        return False
+    if following_clause is not clause and has_cue("doubt_about_previous", following_clause.text):
+        return False
+    if clause.is_contrasted:
+        # After praise, "but" introduces a reservation. After a doubt, it introduces praise.
+        preceding_text = get_sentence(text, dish.start).partition(clause.text)[0]
+        return review.stars == 5 and not has_cue("approval", preceding_text)
+    if review.stars == 5:
+        return True
+    if review.complaints or review.criticisms or has_cue("contrast", text):
+        # A mixed review states its praise first.
+        indexes = [locate_mention(text, mention) for mention in review.criticisms]
+        has_approval = has_cue("approval", get_sentence(text, dish.start))
+        return clause.end <= min(indexes, default=len(text)) and has_approval
+    return not has_cue("reservation", text)
 
 
 def _is_dismissed(text: str, dish: Dish) -> bool:
@@ -107,7 +175,8 @@ def _get_clause(text: str, dish: Dish) -> str:
 
 
 def _is_named_by(dish: Dish, subject: str) -> bool:
-    return subject in (dish.name, *(f"the {part}" for part in dish.name.split(" and ")[1:]))
+    parts = re.split(" and | of ", dish.name.removeprefix("the "))
+    return subject in (dish.name, *(f"the {part}" for part in parts))
 
 
 def _quotes_any(sentence: str, mentions: Sequence[Mention]) -> bool:
@@ -124,7 +193,7 @@ def _choose_dishes(supports: dict[Dish, _Support]) -> list[Dish]:
     """Return the best-supported dishes in reading order. A side or sauce is a last resort."""
     main_dishes = {dish: supports[dish] for dish in supports if not is_minor_subject(dish.name)}
     candidates = main_dishes or supports
-    if any(support is not _Support.NAMED for support in candidates.values()):
+    if any(support < _Support.DESCRIBED for support in candidates.values()):
         candidates = {
             dish: support for dish, support in candidates.items() if support is not _Support.NAMED
         }

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
+from dinewick.analysis.suggestions.clauses import find_clause, is_short, is_terse, split_clauses
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
     has_cue,
@@ -12,7 +13,7 @@ from dinewick.analysis.suggestions.cues import (
     locate_mention,
     normalise_text,
 )
-from dinewick.analysis.suggestions.menu_praise import select_menu_praise
+from dinewick.analysis.suggestions.menu_praise import IMPLIED_KEY, select_menu_praise
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_diet_slot
 from dinewick.analysis.suggestions.subjects import (
     MENU_TOPICS,
@@ -26,6 +27,9 @@ _MAX_PRAISE_COUNTS = {2: 1, 3: 3, 4: 4, 5: 4}
 _MAX_STRAY_CRITICISM_COUNT = 2
 # Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
+# With five stars, a statement about one of these is praise whatever its wording.
+_IMPLIED_TOPICS = (Topic.SERVICE, Topic.PORTIONS)
+_PERSONAL_TOPICS = (Topic.SERVICE, Topic.DELIVERY)
 # These points are answered only where the review praises little else.
 _FILLER_KEYS = (
     "discovery",
@@ -39,7 +43,7 @@ _FILLER_KEYS = (
 # A service point, and the point that combines it with praise of the speed.
 _QUICK_SERVICE_KEYS = {"service": "quick_service", "friendly_service": "quick_friendly_service"}
 _SERVICE_KEYS = (*_QUICK_SERVICE_KEYS, *_QUICK_SERVICE_KEYS.values(), "extra_care")
-_COMMON_KEYS = (*Topic, *_SERVICE_KEYS, "happy_hour")
+_COMMON_KEYS = (*Topic, IMPLIED_KEY, *_SERVICE_KEYS, "happy_hour")
 
 
 def select_praise(
@@ -50,7 +54,7 @@ def select_praise(
         return []
     praise = _select_safe_mentions(text, mentions, complaints, stars)
     stated = _select_stated_praise(text, complaints) if stars >= 4 else []
-    menu_point = select_menu_praise(text, praise, mentions, stars)
+    menu_point = select_menu_praise(text, praise, mentions, complaints, stars)
     points = [menu_point] if menu_point else []
     points += _create_topic_points(praise, stated)
     points += [point for point in stated if not _is_redundant(point, points)]
@@ -93,7 +97,7 @@ def _select_safe_mentions(
         if mention.kind is MentionKind.PRAISE
         and (mention.is_certain or _is_inference_confirmed(text, mention, stars))
         and (stars >= 4 or mention.topic not in _LOGISTICS_TOPICS)
-        and (stars >= 4 or _has_approval(mention))
+        and (stars >= 4 or _has_approval(mention) or _opens_terse_review(text, mention))
         and _names_topic(mention)
         and not _is_doubtful(text, mention, stars)
         and not _is_contradicted(mention, complaints)
@@ -111,14 +115,24 @@ def _find_plain_praise(text: str) -> list[Mention]:
 
 
 def _is_inference_confirmed(text: str, mention: Mention, stars: int) -> bool:
-    """Return whether a high rating and an approving sentence confirm an inferred `mention`."""
-    sentence = get_sentence(text, locate_mention(text, mention))
-    return (
-        stars >= 4
-        and mention.subject is not None
-        and _has_approval(mention)
-        and not has_cue("caveat", sentence)
-    )
+    """Return whether its wording or a terse five-star review confirms an inferred `mention`."""
+    if mention.subject is None:
+        return False
+    index = locate_mention(text, mention)
+    if not is_short(text):
+        has_caveat = has_cue("caveat", get_sentence(text, index))
+        return stars >= 4 and _has_approval(mention) and not has_caveat
+    clause = find_clause(text, index)
+    if _has_approval(mention):
+        # In "the waiter was nice but vanished", the reservation is about the same subject.
+        is_retracted = clause.is_conceded and stars < 5 and mention.topic in _PERSONAL_TOPICS
+        return not has_cue("caveat", clause.text) and not is_retracted
+    return stars == 5 and mention.topic in _IMPLIED_TOPICS and not has_cue("contrast", text)
+
+
+def _opens_terse_review(text: str, mention: Mention) -> bool:
+    """Return whether `mention` is in the first clause, where a mixed review has its praise."""
+    return is_terse(text) and locate_mention(text, mention) < split_clauses(text)[0].end
 
 
 def _has_approval(mention: Mention) -> bool:
@@ -147,6 +161,8 @@ def _is_contradicted(mention: Mention, complaints: Sequence[Point]) -> bool:
     if mention.topic not in MENU_TOPICS:
         return any(point.key == point.topic or not point.is_preference for point in rivals)
     subject = describe_subject(mention) or ""
+    if subject == "the menu":
+        return bool(rivals)
     return any(is_same_subject(subject, other) for point in rivals for other in point.subjects)
 
 
@@ -223,7 +239,7 @@ def _merge_service_points(points: Sequence[Point]) -> list[Point]:
 
 def _get_rank(point: Point) -> int:
     """Order named dishes first, then what is particular to this review, then common topics."""
-    if point.key in MENU_TOPICS:
+    if point.key in (*MENU_TOPICS, IMPLIED_KEY):
         return 2 if all(map(is_generic_subject, point.subjects)) else 0
     if point.key in _SERVICE_KEYS:
         return 3

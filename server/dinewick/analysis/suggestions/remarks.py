@@ -1,12 +1,17 @@
 """Complaints whose subject is known but whose nature is not: "the salsa could use more kick"."""
 
-import re
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
-from itertools import pairwise
+from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import has_cue, load_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.clause_subjects import Subject, find_subject
+from dinewick.analysis.suggestions.clauses import Clause, is_short, is_terse, split_clauses
+from dinewick.analysis.suggestions.cues import (
+    get_sentence,
+    has_cue,
+    load_cue,
+    normalise_text,
+    starts_with_cue,
+)
 from dinewick.analysis.suggestions.dishes import find_dishes
 from dinewick.analysis.suggestions.menu_complaints import MOST_FOOD, SOME_FOOD
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
@@ -18,111 +23,89 @@ from dinewick.analysis.suggestions.subjects import (
 )
 from dinewick.analysis.topics.extraction import extract_topics
 
-# Up to this length, whatever a review does not praise is likely to explain its rating.
-_MAX_TERSE_WORD_COUNT = 30
 _MIN_CONTRAST_WORD_COUNT = 3
-_MAX_SUBJECT_WORD_COUNT = 4
 _MAX_REMARK_COUNT = 2
 _COLLECTIVE_SUBJECTS = (*GENERIC_SUBJECTS.values(), MOST_FOOD, SOME_FOOD)
-_CLAUSE_BOUNDARY = re.compile(
-    r"^|$|[,;!?\n()]|\.(?!\d)|\band(?= the )|\b(?P<conjunction>but|(?:al)?though|however)\b"
-)
-
-
-@dataclass(frozen=True, slots=True)
-class _Clause:
-    text: str
-    start: int
-    end: int
-    is_contrasted: bool
-    """True after "but", and before a final "though"."""
+# The phrases of these topics state no nature either, and read better than a named subject.
+_UNNAMED_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.WAIT_TIME)
 
 
 def find_remarks(
     text: str, mentions: Sequence[Mention], located: Sequence[LocatedPoint], stars: int
 ) -> list[LocatedPoint]:
     """Return the criticised subjects of normalised `text` that `located` does not answer."""
-    praise = [
-        normalise_text(mention.subject)
-        for mention in mentions
-        if mention.kind is MentionKind.PRAISE and mention.is_certain and mention.subject
-    ]
-    is_short = is_terse(text)
     remarks: list[LocatedPoint] = []
-    for clause in _split_clauses(text):
-        if any(clause.start <= index < clause.end for index, _ in located):
-            continue
-        is_critical = (is_short or stars <= 3) if clause.is_contrasted else is_short and stars <= 2
-        point = _find_remark(clause.text, is_critical, stars)
-        if (
-            point
-            and not _is_repeated(point, [*located, *remarks], praise)
-            and not _has_praise(clause.text)
-        ):
-            remarks.append((clause.end - 1, point))
-    return remarks[:_MAX_REMARK_COUNT]
+    follows_complaint = False
+    for clause in split_clauses(text):
+        is_complaint = any(clause.start <= index < clause.end for index, _ in located)
+        continues_complaint = follows_complaint and clause.is_coordinated
+        subject = (
+            None
+            if is_complaint
+            else _find_criticised_subject(text, clause, mentions, stars, continues_complaint)
+        )
+        if subject and not _is_answered(subject, [*located, *remarks]):
+            remarks.append((clause.end - 1, _create_remark(subject, stars)))
+        if len(remarks) == _MAX_REMARK_COUNT:
+            break
+        follows_complaint = is_complaint or subject is not None
+    return remarks
 
 
 def has_unexplained_contrast(text: str) -> bool:
     """Return whether terse `text` has a clause after "but" or "though" that praises nothing."""
+    contrasted = [clause.text for clause in split_clauses(text) if clause.is_contrasted]
     return is_terse(text) and any(
-        clause.is_contrasted
-        and len(clause.text.split()) >= _MIN_CONTRAST_WORD_COUNT
-        and not has_cue("doubt_retraction", clause.text)
-        and not has_cue("accepted_cost", clause.text)
-        and not _has_praise(clause.text)
-        for clause in _split_clauses(text)
+        len(clause.split()) >= _MIN_CONTRAST_WORD_COUNT
+        and not has_cue("doubt_retraction", clause)
+        and not has_cue("accepted_cost", clause)
+        and not _has_praise(clause)
+        for clause in contrasted[:1]
     )
 
 
-def is_terse(text: str) -> bool:
-    return len(text.split()) <= _MAX_TERSE_WORD_COUNT
-
-
-def _split_clauses(text: str) -> Iterator[_Clause]:
-    for before, after in pairwise(_CLAUSE_BOUNDARY.finditer(text)):
-        is_final_though = after[0] == "though" and not text[after.end() : after.end() + 2].strip(
-            " .,!"
-        )
-        # After praise, "though" opens the reservation; at the start of a sentence, it concedes.
-        follows_comma = text.endswith(", ", 0, before.start())
-        is_contrasted = (
-            before[0] == "but" or (bool(before["conjunction"]) and follows_comma) or is_final_though
-        )
-        if words := text[before.end() : after.start()].strip():
-            yield _Clause(words, before.end(), after.start(), is_contrasted)
-
-
-def _find_remark(clause: str, is_critical: bool, stars: int) -> Point | None:
-    """Any statement of a clause that `is_critical` counts; another clause must voice a doubt."""
-    match = load_cue("en", "disparaged_dish").search(clause)
-    words = clause[match.end() :].split() if match else []
-    if 0 < len(words) <= _MAX_SUBJECT_WORD_COUNT:
-        return _create_remark(" ".join(words), stars)
-    verb = load_cue("en", "statement" if is_critical else "doubt").pattern.search(clause)
-    if verb and not has_cue("doubt_retraction", clause):
-        return _create_remark(clause[: verb.start()].strip(), stars)
-    return None
-
-
-def _create_remark(noun_phrase: str, stars: int) -> Point | None:
-    """Return a complaint about the subject that ends `noun_phrase`, the words before the verb."""
-    subjects = [
-        *(
-            (dish.topic, dish.name)
-            for dish in find_dishes(noun_phrase)
-            if dish.end == len(noun_phrase)
-        ),
-        *(
-            (Topic(topic), f"the {match[0]}")
-            for topic, cue in load_cue_group("en", "remark_subject").items()
-            if (match := cue.search(noun_phrase))
-        ),
-    ]
-    if not subjects or has_cue("prepositional_subject", noun_phrase):
+def _find_criticised_subject(
+    text: str, clause: Clause, mentions: Sequence[Mention], stars: int, continues_complaint: bool
+) -> Subject | None:
+    """Return the subject of `clause` if its wording, its position or `stars` implies criticism."""
+    disparagement = load_cue("en", "disparaged_subject").search(clause.text)
+    subject = find_subject(
+        clause, find_dishes(text), clause.start + disparagement.end() if disparagement else 0
+    )
+    if subject is None or has_cue("doubt_retraction", clause.text):
         return None
-    topic, subject = subjects[0]
-    return Point("remark" if stars >= 3 else "feature", topic, (subject,), is_preference=stars >= 4)
+    if _is_praised_elsewhere(subject, clause, mentions):
+        return None
+    is_statement = starts_with_cue("statement", subject.predicate)
+    # Topic analysis reads "rude staff, and the risotto was crunchy" as praise of the risotto.
+    if continues_complaint and is_statement and stars <= 3 and is_short(text):
+        return None if has_cue("approval", clause.text) else subject
+    is_critical = (
+        (disparagement and not subject.predicate)
+        or starts_with_cue("doubt", subject.predicate)
+        or (is_statement and _is_critical_position(text, clause, stars))
+        or (is_short(text) and _has_criticism(clause, subject, mentions))
+    )
+    return subject if is_critical and not _has_praise(clause.text) else None
+
+
+def _is_critical_position(text: str, clause: Clause, stars: int) -> bool:
+    """Return whether any statement in `clause` that is not praise explains a missing star."""
+    if stars <= 3:
+        return clause.is_contrasted or (is_short(text) and not clause.is_conceded)
+    is_reserved = has_cue("star_deduction", get_sentence(text, clause.start))
+    return is_short(text) and (clause.is_contrasted or is_reserved)
+
+
+def _has_criticism(clause: Clause, subject: Subject, mentions: Sequence[Mention]) -> bool:
+    """Return whether a softener and topic analysis agree: "rice slightly over seasoned"."""
+    return has_cue("softener", clause.text) and any(
+        mention.kind is MentionKind.IMPROVE
+        and mention.is_certain
+        and mention.topic is subject.topic
+        and normalise_text(mention.quotation) == clause.text
+        for mention in mentions
+    )
 
 
 def _has_praise(clause: str) -> bool:
@@ -130,18 +113,35 @@ def _has_praise(clause: str) -> bool:
     return any(mention.kind is MentionKind.PRAISE for mention in extract_topics(clause, 2))
 
 
-def _is_repeated(point: Point, located: Sequence[LocatedPoint], praise: Sequence[str]) -> bool:
-    [subject] = point.subjects
-    rivals = [other for _, other in located if other.topic is point.topic]
-    if any(is_same_subject(subject, other) for other in praise):
-        return True
-    if point.topic not in MENU_TOPICS or is_generic_subject(subject):
+def _is_praised_elsewhere(subject: Subject, clause: Clause, mentions: Sequence[Mention]) -> bool:
+    return any(
+        mention.kind is MentionKind.PRAISE
+        and mention.is_certain
+        and is_same_subject(subject.name, mention.subject or "")
+        and normalise_text(mention.quotation) != clause.text
+        for mention in mentions
+    )
+
+
+def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
+    rivals = [other for _, other in located if other.topic is subject.topic]
+    if subject.topic not in MENU_TOPICS or is_generic_subject(subject.name):
         return bool(rivals)
     return any(
         not other.subjects
         or any(
-            name in _COLLECTIVE_SUBJECTS or is_same_subject(subject, name)
+            name in _COLLECTIVE_SUBJECTS or is_same_subject(subject.name, name)
             for name in other.subjects
         )
         for other in rivals
     )
+
+
+def _create_remark(subject: Subject, stars: int) -> Point:
+    if subject.topic in _UNNAMED_TOPICS:
+        return Point(subject.topic.value, subject.topic, is_preference=True)
+    if stars <= 2 and subject.topic in (*MENU_TOPICS, Topic.SERVICE):
+        subjects = (subject.name,) if subject.topic in MENU_TOPICS else ()
+        return Point(subject.topic.value, subject.topic, subjects)
+    key = "remark" if stars >= 3 else "feature"
+    return Point(key, subject.topic, (subject.name,), is_preference=stars >= 4)

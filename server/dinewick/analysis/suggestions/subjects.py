@@ -22,8 +22,8 @@ _DROPPED_MODIFIERS = frozenset(_LISTS["dropped_modifiers"].split())
 _SPELLINGS = {word: word.title() for word in _LISTS["proper_words"].split()} | {
     word: word.upper() for word in _LISTS["acronyms"].split()
 }
-_WORD = re.compile(r"[^\W\d_]+(?:[-'][^\W\d_]+)*|&")
-_POSSESSIVE = re.compile(r"(?!shepherd|chef|goat|fisherman|ploughman)\w+'s")
+_WORD = re.compile(r"[^\W\d_]+(?:[-'][^\W\d_]+)*'?|&")
+_POSSESSIVE = re.compile(r"(?!shepherd|chef|goat|fisherman|ploughman)\w+(?:'s|s')")
 # "The fries" and "the eggs Benedict", but not "the sea bass" or "the steak with chips".
 _PLURAL = re.compile(r"^(?:(?! with | on | in ).)*[^siu’]s(?: [A-Z]\w+| with .*| on .*| in .*)?$")
 _PARTICIPLE = re.compile(r"[\w-]+[^e]ed")

@@ -1,0 +1,62 @@
+"""The dish or topic that a clause makes a statement about."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from dinewick.analysis.mentions import Topic
+from dinewick.analysis.suggestions.clauses import Clause
+from dinewick.analysis.suggestions.cues import load_cue_group
+from dinewick.analysis.suggestions.dishes import Dish
+from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.terms import Term
+
+# The roles that can precede the head noun of a subject: "my brother's very sad fries".
+_LEADING_ROLES = (
+    Role.DETERMINER,
+    Role.MODIFIER,
+    Role.OPINION,
+    Role.INTENSIFIER,
+    Role.DIMINISHER,
+    Role.NEUTRAL,
+)
+_MAX_LEADING_TERM_COUNT = 4
+
+
+@dataclass(frozen=True, slots=True)
+class Subject:
+    topic: Topic
+    name: str
+    """A noun phrase with its article: "the risotto", "the chairs"."""
+    predicate: str
+    """The rest of the clause. Empty for a clause without a verb: "sad fries"."""
+
+
+def find_subject(clause: Clause, dishes: Sequence[Dish], start: int = 0) -> Subject | None:
+    """Return the subject of `clause` from index `start`. `dishes` holds those of the text."""
+    head = _find_head([term for term in clause.terms if term.end > start])
+    if head is None:
+        return None
+    predicate = clause.text[head.end - clause.start :].strip()
+    if dish := next((dish for dish in dishes if dish.start <= head.start < dish.end), None):
+        return Subject(dish.topic, dish.name, clause.text[dish.end - clause.start :].strip())
+    noun_phrase = clause.text[: head.end - clause.start]
+    for topic, cue in load_cue_group("en", "remark_subject").items():
+        if match := cue.search(noun_phrase):
+            return Subject(Topic(topic), f"the {match[0]}", predicate)
+    return None
+
+
+def _find_head(terms: Sequence[Term]) -> Term | None:
+    """Return the last noun of the noun phrase that `terms` start with."""
+    head = None
+    for index, term in enumerate(terms):
+        if term.role is Role.NOUN:
+            head = term
+        elif head or not _can_precede_head(term) or index == _MAX_LEADING_TERM_COUNT:
+            break
+    return head
+
+
+def _can_precede_head(term: Term) -> bool:
+    # A longer phrase can hold a subject and a verb of its own: "did not know what".
+    return term.role in _LEADING_ROLES and term.phrase.count(" ") < 2
