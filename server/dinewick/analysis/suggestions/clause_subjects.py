@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.clauses import Clause
 from dinewick.analysis.suggestions.cues import load_cue_group
-from dinewick.analysis.suggestions.dishes import Dish
+from dinewick.analysis.suggestions.dishes import find_dishes
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.terms import Term
 
@@ -31,18 +31,25 @@ class Subject:
     """The rest of the clause. Empty for a clause without a verb: "sad fries"."""
 
 
-def find_subject(clause: Clause, dishes: Sequence[Dish], start: int = 0) -> Subject | None:
-    """Return the subject of `clause` from index `start`. `dishes` holds those of the text."""
+def find_subject(text: str, clause: Clause, start: int = 0) -> Subject | None:
+    """Return the subject of `clause`, a clause of `text`, ignoring the words before `start`."""
     head = _find_head([term for term in clause.terms if term.end > start])
     if head is None:
         return None
-    predicate = clause.text[head.end - clause.start :].strip()
-    if dish := next((dish for dish in dishes if dish.start <= head.start < dish.end), None):
-        return Subject(dish.topic, dish.name, clause.text[dish.end - clause.start :].strip())
-    noun_phrase = clause.text[: head.end - clause.start]
+    for dish in find_dishes(text):
+        if dish.start <= head.start < dish.end:
+            return Subject(dish.topic, dish.name, text[dish.end : clause.end].strip())
     for topic, cue in load_cue_group("en", "remark_subject").items():
-        if match := cue.search(noun_phrase):
-            return Subject(Topic(topic), f"the {match[0]}", predicate)
+        if match := cue.search(text[clause.start : head.end]):
+            return Subject(Topic(topic), f"the {match[0]}", text[head.end : clause.end].strip())
+    return None
+
+
+def find_object(text: str, clause: Clause) -> Subject | None:
+    """Return the first dish anywhere in `clause`: "the kitchen sent my salmon out raw"."""
+    for dish in find_dishes(text):
+        if clause.start <= dish.start < clause.end and not dish.is_accompaniment:
+            return Subject(dish.topic, dish.name, text[dish.end : clause.end].strip())
     return None
 
 
@@ -58,5 +65,6 @@ def _find_head(terms: Sequence[Term]) -> Term | None:
 
 
 def _can_precede_head(term: Term) -> bool:
-    # A longer phrase can hold a subject and a verb of its own: "did not know what".
-    return term.role in _LEADING_ROLES and term.phrase.count(" ") < 2
+    # A phrase can hold a subject and a verb of its own: "did not know what".
+    is_phrase = " " in term.phrase and term.role in (Role.NEUTRAL, Role.OPINION)
+    return term.role in _LEADING_ROLES and not is_phrase

@@ -20,7 +20,7 @@ from dinewick.analysis.suggestions.points import (
     find_cue_points,
 )
 from dinewick.analysis.suggestions.redundancy import limit_complaints
-from dinewick.analysis.suggestions.remarks import find_remarks
+from dinewick.analysis.suggestions.remarks import find_comment, find_remarks
 from dinewick.analysis.suggestions.stated_complaints import (
     TIMING_TOPICS,
     create_refined_point,
@@ -56,13 +56,16 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
             is_credible = point.key != Topic.SERVICE or is_general_criticism(mention, stars)
             if is_credible and not _is_covered(text, mention, point, located):
                 located.append((locate_mention(text, mention), point))
-    if stars <= 4 and not (stars <= 2 and is_glowing(text)):
-        located += find_remarks(text, mentions, located, stars)
-    located.sort(key=lambda item: item[0])
     if stars >= 4:
-        return limit_complaints(confirm_complaints(text, located, stars))
-    if located:
+        located = confirm_complaints(text, located, stars)
+    if stars <= 4 and not (stars <= 2 and is_glowing(text)):
+        remarks = find_remarks(text, mentions, located, stars)
+        located += confirm_complaints(text, remarks, stars) if stars == 4 else remarks
+    located.sort(key=lambda item: item[0])
+    if located or stars == 5:
         return limit_complaints([point for _, point in located])
+    if stars == 4:
+        return [comment] if (comment := find_comment(text, mentions)) else []
     if stars == 3:
         return [_SERVICE_POINT] if has_cue("staff_reservation", text) else []
     return [] if is_glowing(text) else _infer_complaints(text, criticisms)[:1]

@@ -12,6 +12,9 @@ from dinewick.analysis.suggestions.data_files import load_directory
 _GAP = r"(?:[^\w'.!?\n]+[\w']+){0,6}?[^\w.!?\n]+"
 _MACRO = re.compile(r"(?<!\?P)<(\w+)>")
 _SENTENCE_END = re.compile(r"[!?\n]|\.(?!\d)")
+_BARE_CONTRACTION = re.compile(
+    r"\b(was|were|is|are|do|does|did|has|have|had|could|would|should|ca|wo)nt\b"
+)
 # These bounds keep the cost of one match independent of the text's length.
 _SENTENCE_RADIUS = 160
 _NEGATION_RADIUS = 40
@@ -46,8 +49,9 @@ class Cue:
 
 
 def normalise_text(text: str) -> str:
-    """Return `text` as cues expect it: lower case, straight apostrophes, single spaces."""
-    return re.sub(r"[^\S\n]+", " ", text.lower().replace("’", "'").replace("´", "'"))
+    """Return `text` as cues expect it: lower case, single spaces, "wasn't" for "wasnt"."""
+    text = re.sub(r"[^\S\n]+", " ", text.lower().replace("’", "'").replace("´", "'"))
+    return _BARE_CONTRACTION.sub(r"\1n't", text)
 
 
 def locate_mention(text: str, mention: Mention) -> int:

@@ -26,14 +26,17 @@ _VAGUE_KEYS = ("food", "drinks", "service", "booking", "delivery", "ordinary_foo
 _NOTED_KEYS = (*MENU_TOPICS, "ordinary_food", "ordinary_dish")
 
 
-def confirm_complaints(text: str, located: Sequence[LocatedPoint], stars: int) -> list[Point]:
+def confirm_complaints(
+    text: str, located: Sequence[LocatedPoint], stars: int
+) -> list[LocatedPoint]:
     """Return the complaints that their context confirms, marking those that need no apology."""
-    points = [point for index, point in located if _is_confirmed(text, index, point, stars)]
-    if load_cue_group("en", "praise")["resolution"].search(text):
-        points = [point for point in points if point.is_preference]
+    is_resolved = bool(located) and load_cue_group("en", "praise")["resolution"].search(text)
     return [
-        replace(point, is_preference=True) if stars == 5 or point.key in _NOTED_KEYS else point
-        for point in points
+        (index, replace(point, is_preference=True))
+        if stars == 5 or point.key in _NOTED_KEYS
+        else (index, point)
+        for index, point in located
+        if _is_confirmed(text, index, point, stars) and (point.is_preference or not is_resolved)
     ]
 
 

@@ -11,6 +11,7 @@ from dinewick.analysis.suggestions.clauses import find_clause, is_short
 from dinewick.analysis.suggestions.cues import get_sentence, has_cue, locate_mention, normalise_text
 from dinewick.analysis.suggestions.dishes import Dish, find_dishes, find_unlisted_dish
 from dinewick.analysis.suggestions.points import Point
+from dinewick.analysis.suggestions.qualities import find_quality
 from dinewick.analysis.suggestions.subjects import (
     GENERIC_SUBJECTS,
     MENU_TOPICS,
@@ -57,7 +58,7 @@ def select_menu_praise(
     is_menu_praised = any(mention.topic in MENU_TOPICS for mention in praise)
     if stars < 4 and not is_menu_praised:
         return None
-    criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
+    criticisms = [mention for mention in mentions if _is_credible_criticism(text, mention, stars)]
     review = _Review(text, stars, praise, criticisms, complaints)
     supports = {
         dish: support
@@ -79,6 +80,15 @@ def select_menu_praise(
     return Point((Topic.DRINKS if Topic.DRINKS in topics else Topic.FOOD).value, topic, subjects)
 
 
+def _is_credible_criticism(text: str, mention: Mention, stars: int) -> bool:
+    """Return False for praise, and for hyperbole with five stars: "it ruined other soups"."""
+    if mention.kind is not MentionKind.IMPROVE:
+        return False
+    if stars < 5 or not is_short(text) or has_cue("contrast", text):
+        return True
+    return bool(find_quality(mention)) or has_cue("disapproval", normalise_text(mention.quotation))
+
+
 def _assess_dish(review: _Review, dish: Dish) -> _Support | None:
     criticised_subjects = [
         *(mention.subject or "" for mention in review.criticisms),
@@ -98,9 +108,10 @@ def _assess_dish(review: _Review, dish: Dish) -> _Support | None:
     ]
     if any(_is_named_by(dish, subject) for subject in subjects):
         return _Support.PRAISED
-    if review.stars < 4 or is_minor_subject(dish.name):
-        return None
-    return _infer_support(review, dish)
+    support = _infer_support(review, dish) if review.stars >= 4 else None
+    if is_minor_subject(dish.name):
+        return support if support is _Support.DESCRIBED and not review.praise else None
+    return support
 
 
 def _infer_support(review: _Review, dish: Dish) -> _Support | None:
@@ -116,7 +127,7 @@ def _infer_support(review: _Review, dish: Dish) -> _Support | None:
     if is_short(text):
         if not _is_praise_implied(review, dish):
             return None
-        subject = find_subject(find_clause(text, dish.start), [dish])
+        subject = find_subject(text, find_clause(text, dish.start))
         if subject and subject.name == dish.name:
             return _Support.DESCRIBED
     elif (
@@ -152,12 +163,13 @@ def _is_praise_implied(review: _Review, dish: Dish) -> bool:
         return review.stars == 5 and not has_cue("approval", preceding_text)
     if review.stars == 5:
         return True
-    if review.complaints or review.criticisms or has_cue("contrast", text):
-        # A mixed review states its praise first.
-        indexes = [locate_mention(text, mention) for mention in review.criticisms]
-        has_approval = has_cue("approval", get_sentence(text, dish.start))
-        return clause.end <= min(indexes, default=len(text)) and has_approval
-    return not has_cue("reservation", text)
+    # A four-star review states its praise first, and whatever follows can be its reservation.
+    indexes = [locate_mention(text, mention) for mention in review.criticisms]
+    if clause.end > min(indexes, default=len(text)):
+        return False
+    is_uncritical = not (review.complaints or review.criticisms or has_cue("contrast", text))
+    is_leading = is_uncritical and (clause.start == 0 or has_cue("dish_order", clause.text))
+    return is_leading or has_cue("approval", get_sentence(text, dish.start))
 
 
 def _is_dismissed(text: str, dish: Dish) -> bool:

@@ -90,7 +90,11 @@ def _select_safe_mentions(
 ) -> list[Mention]:
     """Return the praise mentions that the rest of the review does not put in doubt."""
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    candidates = [*mentions, *_find_plain_praise(text)] if stars >= 4 else mentions
+    candidates = [
+        *mentions,
+        *(_find_plain_praise(text) if stars >= 4 else ()),
+        *(_find_staff_actions(text) if stars == 5 else ()),
+    ]
     return [
         mention
         for mention in candidates
@@ -111,6 +115,15 @@ def _find_plain_praise(text: str) -> list[Mention]:
         Mention(Topic(topic), MentionKind.PRAISE, None, match[0], is_certain=True)
         for topic, cue in load_cue_group("en", "plain_praise").items()
         if (match := cue.search(text))
+    ]
+
+
+def _find_staff_actions(text: str) -> list[Mention]:
+    """Return inferred praise for each clause of short `text` that tells what the staff did."""
+    return [
+        Mention(Topic.SERVICE, MentionKind.PRAISE, "staff", clause.text, is_certain=False)
+        for clause in (split_clauses(text) if is_short(text) else ())
+        if has_cue("staff_action", clause.text)
     ]
 
 
@@ -181,7 +194,7 @@ def _is_criticised(text: str, mention: Mention, criticisms: Sequence[Mention], s
         if is_same_subject(subject, other_subject):
             return True
         # "The pizza was tasty but cold": the criticism has no subject of its own.
-        if is_generic_subject(other_subject) and normalise_text(other.quotation) in sentence:
+        if other.subject in (None, "food") and normalise_text(other.quotation) in sentence:
             return True
     return False
 

@@ -17,7 +17,7 @@ _SUPERSEDING_KEYS = {
     "ordinary_food": ("food", "food_quality", "cold_food", "ordinary_dish", "not_fresh"),
     "food": ("not_fresh", "doneness", "food_smell", "not_as_described"),
     "delivery": ("driver",),
-    "wait_time": ("late_delivery",),
+    "wait_time": ("late_delivery", "cancelled_order"),
     "not_hot": ("cold_food",),
     "small_portions": ("skimpy_filling",),
     "wrong_order": ("ignored_request", "doneness", "dietary_request"),

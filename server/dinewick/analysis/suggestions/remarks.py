@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.clause_subjects import Subject, find_subject
+from dinewick.analysis.suggestions.clause_subjects import Subject, find_object, find_subject
 from dinewick.analysis.suggestions.clauses import Clause, is_short, is_terse, split_clauses
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
@@ -12,7 +12,6 @@ from dinewick.analysis.suggestions.cues import (
     normalise_text,
     starts_with_cue,
 )
-from dinewick.analysis.suggestions.dishes import find_dishes
 from dinewick.analysis.suggestions.menu_complaints import MOST_FOOD, SOME_FOOD
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
 from dinewick.analysis.suggestions.subjects import (
@@ -28,6 +27,8 @@ _MAX_REMARK_COUNT = 2
 _COLLECTIVE_SUBJECTS = (*GENERIC_SUBJECTS.values(), MOST_FOOD, SOME_FOOD)
 # The phrases of these topics state no nature either, and read better than a named subject.
 _UNNAMED_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.WAIT_TIME)
+# An amount of money beside one of these is no remark on the prices.
+_PAYMENT_KEYS = ("bill", "order_not_received", "missing_item", "cancelled_order")
 
 
 def find_remarks(
@@ -38,11 +39,10 @@ def find_remarks(
     follows_complaint = False
     for clause in split_clauses(text):
         is_complaint = any(clause.start <= index < clause.end for index, _ in located)
-        continues_complaint = follows_complaint and clause.is_coordinated
         subject = (
             None
             if is_complaint
-            else _find_criticised_subject(text, clause, mentions, stars, continues_complaint)
+            else _find_criticised_subject(text, clause, mentions, stars, follows_complaint)
         )
         if subject and not _is_answered(subject, [*located, *remarks]):
             remarks.append((clause.end - 1, _create_remark(subject, stars)))
@@ -64,46 +64,77 @@ def has_unexplained_contrast(text: str) -> bool:
     )
 
 
+def find_comment(text: str, mentions: Sequence[Mention]) -> Point | None:
+    """Return a subject that terse `text` describes after its praise, in unknown polarity."""
+    if not is_terse(text) or has_cue("reservation", text) or has_cue("accepted_cost", text):
+        return None
+    for clause in split_clauses(text)[1:]:
+        subject = find_subject(text, clause)
+        if (
+            subject
+            and subject.name not in (*_COLLECTIVE_SUBJECTS, "the menu")
+            and not clause.is_coordinated
+            and _is_statement(subject)
+            and not _is_approved(subject, clause, mentions)
+            and not _has_praise(clause.text)
+        ):
+            return Point("comment", subject.topic, (subject.name,), is_preference=True)
+    return None
+
+
 def _find_criticised_subject(
-    text: str, clause: Clause, mentions: Sequence[Mention], stars: int, continues_complaint: bool
+    text: str, clause: Clause, mentions: Sequence[Mention], stars: int, follows_complaint: bool
 ) -> Subject | None:
     """Return the subject of `clause` if its wording, its position or `stars` implies criticism."""
-    disparagement = load_cue("en", "disparaged_subject").search(clause.text)
-    subject = find_subject(
-        clause, find_dishes(text), clause.start + disparagement.end() if disparagement else 0
-    )
-    if subject is None or has_cue("doubt_retraction", clause.text):
+    lead = load_cue("en", "critical_lead").search(clause.text)
+    subject = find_subject(text, clause, clause.start + lead.end() if lead else 0)
+    is_reservation = is_short(text) and _is_reservation(text, clause, stars)
+    if subject is None and is_reservation and not follows_complaint:
+        subject = find_object(text, clause)
+    if subject is None or _is_approved(subject, clause, mentions):
         return None
-    if _is_praised_elsewhere(subject, clause, mentions):
-        return None
-    is_statement = starts_with_cue("statement", subject.predicate)
     # Topic analysis reads "rude staff, and the risotto was crunchy" as praise of the risotto.
-    if continues_complaint and is_statement and stars <= 3 and is_short(text):
+    continues_complaint = follows_complaint and clause.is_coordinated
+    if continues_complaint and _is_statement(subject) and stars <= 3 and is_short(text):
         return None if has_cue("approval", clause.text) else subject
     is_critical = (
-        (disparagement and not subject.predicate)
+        is_reservation
+        or (lead is not None and (is_short(text) or not subject.predicate))
         or starts_with_cue("doubt", subject.predicate)
-        or (is_statement and _is_critical_position(text, clause, stars))
-        or (is_short(text) and _has_criticism(clause, subject, mentions))
+        or (_is_statement(subject) and _is_critical_statement(text, clause, subject, stars))
     )
     return subject if is_critical and not _has_praise(clause.text) else None
 
 
-def _is_critical_position(text: str, clause: Clause, stars: int) -> bool:
-    """Return whether any statement in `clause` that is not praise explains a missing star."""
-    if stars <= 3:
-        return clause.is_contrasted or (is_short(text) and not clause.is_conceded)
-    is_reserved = has_cue("star_deduction", get_sentence(text, clause.start))
-    return is_short(text) and (clause.is_contrasted or is_reserved)
+def _is_reservation(text: str, clause: Clause, stars: int) -> bool:
+    """Return whether `clause` follows conceded praise, or explains a missing star."""
+    sentence = get_sentence(text, clause.start)
+    if has_cue("star_deduction", sentence):
+        return not clause.is_conceded
+    preceding_text = sentence.partition(clause.text)[0]
+    return stars <= 3 and clause.is_contrasted and has_cue("approval", preceding_text)
 
 
-def _has_criticism(clause: Clause, subject: Subject, mentions: Sequence[Mention]) -> bool:
-    """Return whether a softener and topic analysis agree: "rice slightly over seasoned"."""
-    return has_cue("softener", clause.text) and any(
-        mention.kind is MentionKind.IMPROVE
+def _is_critical_statement(text: str, clause: Clause, subject: Subject, stars: int) -> bool:
+    """Return whether a statement in `clause` that is not praise counts as criticism."""
+    if not is_short(text):
+        return stars <= 3 and clause.is_contrasted
+    if stars <= 2 or (stars == 3 and not is_generic_subject(subject.name)):
+        return not clause.is_conceded
+    return clause.is_contrasted or has_cue("critical_predicate", clause.text)
+
+
+def _is_statement(subject: Subject) -> bool:
+    return bool(subject.predicate) and not starts_with_cue("neutral_predicate", subject.predicate)
+
+
+def _is_approved(subject: Subject, clause: Clause, mentions: Sequence[Mention]) -> bool:
+    """Return whether `clause` has a word of approval, or another clause praises `subject`."""
+    return has_cue("doubt_retraction", clause.text) or any(
+        mention.kind is MentionKind.PRAISE
         and mention.is_certain
-        and mention.topic is subject.topic
-        and normalise_text(mention.quotation) == clause.text
+        and is_same_subject(subject.name, mention.subject or "")
+        and normalise_text(mention.quotation) != clause.text
         for mention in mentions
     )
 
@@ -113,18 +144,10 @@ def _has_praise(clause: str) -> bool:
     return any(mention.kind is MentionKind.PRAISE for mention in extract_topics(clause, 2))
 
 
-def _is_praised_elsewhere(subject: Subject, clause: Clause, mentions: Sequence[Mention]) -> bool:
-    return any(
-        mention.kind is MentionKind.PRAISE
-        and mention.is_certain
-        and is_same_subject(subject.name, mention.subject or "")
-        and normalise_text(mention.quotation) != clause.text
-        for mention in mentions
-    )
-
-
 def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
     rivals = [other for _, other in located if other.topic is subject.topic]
+    if subject.topic is Topic.VALUE_FOR_MONEY:
+        rivals += [other for _, other in located if other.key in _PAYMENT_KEYS]
     if subject.topic not in MENU_TOPICS or is_generic_subject(subject.name):
         return bool(rivals)
     return any(
