@@ -7,8 +7,11 @@ from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.clauses import Clause
 from dinewick.analysis.suggestions.cues import load_cue_group
 from dinewick.analysis.suggestions.dishes import find_dishes
+from dinewick.analysis.suggestions.subjects import is_generic_subject
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.terms import Term
+
+STAFF_SUBJECT = "the staff"
 
 # The roles that can precede the head noun of a subject: "my brother's very sad fries".
 _LEADING_ROLES = (
@@ -20,6 +23,7 @@ _LEADING_ROLES = (
     Role.NEUTRAL,
 )
 _MAX_LEADING_TERM_COUNT = 4
+_QUANTITY_NOUNS = ("slice", "slices", "pieces", "bits")
 
 
 @dataclass(frozen=True, slots=True)
@@ -34,22 +38,26 @@ class Subject:
 def find_subject(text: str, clause: Clause, start: int = 0) -> Subject | None:
     """Return the subject of `clause`, a clause of `text`, ignoring the words before `start`."""
     head = _find_head([term for term in clause.terms if term.end > start])
-    if head is None:
-        return None
-    for dish in find_dishes(text):
-        if dish.start <= head.start < dish.end:
-            return Subject(dish.topic, dish.name, text[dish.end : clause.end].strip())
-    for topic, cue in load_cue_group("en", "remark_subject").items():
-        if match := cue.search(text[clause.start : head.end]):
-            return Subject(Topic(topic), f"the {match[0]}", text[head.end : clause.end].strip())
-    return None
+    return _create_subject(text, clause, head) if head else None
 
 
 def find_object(text: str, clause: Clause) -> Subject | None:
-    """Return the first dish anywhere in `clause`: "the kitchen sent my salmon out raw"."""
+    """Return the first dish or topic anywhere in `clause`: "I have seen bigger portions"."""
+    nouns = (term for term in clause.terms if term.role is Role.NOUN)
+    subjects = (_create_subject(text, clause, noun) for noun in nouns)
+    return next((item for item in subjects if item and not is_generic_subject(item.name)), None)
+
+
+def _create_subject(text: str, clause: Clause, noun: Term) -> Subject | None:
     for dish in find_dishes(text):
-        if clause.start <= dish.start < clause.end and not dish.is_accompaniment:
+        if dish.start <= noun.start < dish.end:
             return Subject(dish.topic, dish.name, text[dish.end : clause.end].strip())
+    predicate = text[noun.end : clause.end].strip()
+    for topic, cue in load_cue_group("en", "remark_subject").items():
+        if match := cue.search(text[clause.start : noun.end]):
+            return Subject(Topic(topic), f"the {match[0]}", predicate)
+    if noun.topic is Topic.SERVICE:
+        return Subject(Topic.SERVICE, STAFF_SUBJECT, predicate)
     return None
 
 
@@ -59,6 +67,8 @@ def _find_head(terms: Sequence[Term]) -> Term | None:
     for index, term in enumerate(terms):
         if term.role is Role.NOUN:
             head = term
+        elif head and head.phrase in _QUANTITY_NOUNS and term.phrase == "of":
+            head = None
         elif head or not _can_precede_head(term) or index == _MAX_LEADING_TERM_COUNT:
             break
     return head

@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from dinewick.analysis.topics.clauses import split_sentences
-from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.terms import Term, find_terms
 
 _MAX_TERSE_WORD_COUNT = 30
@@ -64,7 +63,7 @@ def _iterate_clauses(text: str) -> Iterator[Clause]:
                 terms=clause.terms,
                 is_contrasted=index >= contrast_index,
                 is_conceded=index < contrast_index < len(spans),
-                is_coordinated=index > 0 and clause.opener is Role.CONJUNCTION,
+                is_coordinated=index > 0 and text.endswith(" and ", 0, start),
             )
         previous_end = spans[-1][1]
 

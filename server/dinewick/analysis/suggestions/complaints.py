@@ -33,7 +33,6 @@ from dinewick.analysis.suggestions.subjects import (
     is_generic_subject,
 )
 
-_SERVICE_POINT = Point(Topic.SERVICE.value, Topic.SERVICE)
 # In a longer text, the first dish or feature that is named is rarely the subject.
 _MAX_INFERENCE_WORD_COUNT = 15
 _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
@@ -66,9 +65,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
         return limit_complaints([point for _, point in located])
     if stars == 4:
         return [comment] if (comment := find_comment(text, mentions)) else []
-    if stars == 3:
-        return [_SERVICE_POINT] if has_cue("staff_reservation", text) else []
-    return [] if is_glowing(text) else _infer_complaints(text, criticisms)[:1]
+    return [] if stars == 3 or is_glowing(text) else _infer_complaints(text, criticisms)[:1]
 
 
 def is_glowing(text: str) -> bool:

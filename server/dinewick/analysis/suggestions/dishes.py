@@ -1,6 +1,7 @@
 """The dishes and drinks that a text names in full."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import lru_cache
 from itertools import pairwise
@@ -13,6 +14,8 @@ from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
 
 _CONTEXT_RADIUS = 40
 _SERVING_WORDS = ("meal", "dish", "dishes", "dinner", "lunch")
+_MAX_COMPOUND_WORD_COUNT = 3
+_INFLECTED_WORD = re.compile(r"\w+(?:ed|ly|ing|s)|\w{1,2}")
 _MEASURES = ("pint", "pints", "shot", "shots")
 _PARTICIPLE_OR_ADVERB = re.compile(r"\w+(?:ed|ly)")
 
@@ -31,7 +34,7 @@ class Dish:
 @lru_cache(maxsize=1)
 def find_dishes(text: str) -> tuple[Dish, ...]:
     """Return the dishes and drinks of normalised English `text`, in reading order."""
-    terms = find_terms(f"{text}.")
+    terms = _merge_compounds(text, find_terms(f"{text}."))
     dishes: list[Dish] = []
     previous_term = None
     for term, next_term in pairwise(terms):
@@ -63,6 +66,34 @@ def name_unlisted_dish(words: str) -> str | None:
         return None
     name = name_menu_item(words, "")
     return f"the {name}" if name else None
+
+
+def _merge_compounds(text: str, terms: list[Term]) -> list[Term]:
+    """Join the terms of one name that the lexicon splits: "pork belly bao", "tea leaf salad"."""
+    merged: list[Term] = []
+    for term in terms:
+        gap_count = int(bool(merged) and merged[-1].entry is UNKNOWN_ENTRY)
+        parts = [*merged[-1 - gap_count :], term]
+        if len(parts) == gap_count + 2 and _is_compound(text, parts):
+            del merged[-1 - gap_count :]
+            subject = " ".join(part.subject or part.phrase for part in parts)
+            merged.append(replace(term, start=parts[0].start, subject=subject))
+        else:
+            merged.append(term)
+    return merged
+
+
+def _is_compound(text: str, parts: Sequence[Term]) -> bool:
+    first, *_, last = parts
+    words = text[first.start : last.end].split(" ")
+    return (
+        all(term.role is Role.NOUN and term.topic in MENU_TOPICS for term in (first, last))
+        and last.topic is Topic.FOOD
+        and all(term.subject and name_menu_item(term.subject, "") for term in (first, last))
+        and len(words) <= _MAX_COMPOUND_WORD_COUNT
+        and all(word.isalpha() for word in words)
+        and not any(_INFLECTED_WORD.fullmatch(term.phrase.split()[-1]) for term in parts[:-1])
+    )
 
 
 def _get_name(text: str, term: Term) -> str | None:

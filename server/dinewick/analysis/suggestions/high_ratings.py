@@ -60,4 +60,5 @@ def _is_confirmed(text: str, index: int, point: Point, stars: int) -> bool:
     if point.key == "stated_wait" and not _DELAY_WORDS.search(sentence):
         return has_cue("contrast", sentence) or has_cue("criticism", sentence)
     is_ambiguous = load_cue_tables("en")["complaint"].get(point.key, {}).get("is_ambiguous")
-    return not is_ambiguous or has_lead_in or has_cue("softener", sentence)
+    is_explicit = has_lead_in or has_cue("softener", sentence)
+    return not is_ambiguous or is_explicit or (is_terse(text) and not has_cue("advice", sentence))

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.clauses import is_terse
+from dinewick.analysis.suggestions.clauses import find_clause, is_terse
 from dinewick.analysis.suggestions.criticisms import has_verdict, is_general_criticism
 from dinewick.analysis.suggestions.cues import (
     follows_cue,
@@ -132,20 +132,18 @@ def _create_undescribed_complaint(
         is_partial = stars >= 3 and topic is Topic.FOOD
         subjects = (SOME_FOOD if is_partial else GENERIC_SUBJECTS[topic],)
     elif subjects == (GENERIC_SUBJECTS[topic],):
-        subjects = _find_quoted_dish(text, chosen[0]) or subjects
+        subjects = _find_intended_dish(text, chosen[0]) or subjects
     key = "ordinary_dish" if chosen is faint else topic.value
     return locate_mention(text, chosen[0]), Point(key, topic, subjects)
 
 
-def _find_quoted_dish(text: str, mention: Mention) -> tuple[str, ...]:
-    """Return the first dish of terse `text`, if it is in the quotation of unnamed `mention`."""
-    quotation = normalise_text(mention.quotation)
-    is_unnamed = is_terse(text) and not mention.subject
-    return tuple(
-        dish.name
-        for dish in (find_dishes(text)[:1] if is_unnamed else ())
-        if dish.topic is mention.topic and text[dish.start : dish.end] in quotation
-    )
+def _find_intended_dish(text: str, mention: Mention) -> tuple[str, ...]:
+    """Return the only dish of terse `text`, which a `mention` without a subject refers to."""
+    dishes = [dish for dish in find_dishes(text) if not dish.is_accompaniment]
+    if mention.subject or not is_terse(text) or len(dishes) != 1:
+        return ()
+    is_approved = has_cue("approval", find_clause(text, dishes[0].start).text)
+    return (dishes[0].name,) if dishes[0].topic is mention.topic and not is_approved else ()
 
 
 def _is_supported(mention: Mention, stars: int) -> bool:

@@ -168,8 +168,11 @@ def _is_praise_implied(review: _Review, dish: Dish) -> bool:
     if clause.end > min(indexes, default=len(text)):
         return False
     is_uncritical = not (review.complaints or review.criticisms or has_cue("contrast", text))
-    is_leading = is_uncritical and (clause.start == 0 or has_cue("dish_order", clause.text))
-    return is_leading or has_cue("approval", get_sentence(text, dish.start))
+    return (
+        (clause.start == 0 and not has_cue("dish_order", clause.text))
+        or (is_uncritical and has_cue("dish_order", clause.text))
+        or has_cue("approval", get_sentence(text, dish.start))
+    )
 
 
 def _is_dismissed(text: str, dish: Dish) -> bool:
@@ -188,7 +191,8 @@ def _get_clause(text: str, dish: Dish) -> str:
 
 def _is_named_by(dish: Dish, subject: str) -> bool:
     parts = re.split(" and | of ", dish.name.removeprefix("the "))
-    return subject in (dish.name, *(f"the {part}" for part in parts))
+    words = subject.removeprefix("the ")
+    return subject == dish.name or any(f" {part}".endswith(f" {words}") for part in parts)
 
 
 def _quotes_any(sentence: str, mentions: Sequence[Mention]) -> bool:

@@ -30,6 +30,8 @@ _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE
 # With five stars, a statement about one of these is praise whatever its wording.
 _IMPLIED_TOPICS = (Topic.SERVICE, Topic.PORTIONS)
 _PERSONAL_TOPICS = (Topic.SERVICE, Topic.DELIVERY)
+# These complaints about the service contradict praise of a delivery.
+_ORDER_KEYS = ("missing_item", "wrong_order", "ignored_request")
 # These points are answered only where the review praises little else.
 _FILLER_KEYS = (
     "discovery",
@@ -53,6 +55,8 @@ def select_praise(
     if not _is_praise_credible(text, stars):
         return []
     praise = _select_safe_mentions(text, mentions, complaints, stars)
+    if stars == 5 and is_short(text) and not complaints and not has_cue("contrast", text):
+        praise += _find_cue_mentions("implied_praise", text)
     stated = _select_stated_praise(text, complaints) if stars >= 4 else []
     menu_point = select_menu_praise(text, praise, mentions, complaints, stars)
     points = [menu_point] if menu_point else []
@@ -90,11 +94,7 @@ def _select_safe_mentions(
 ) -> list[Mention]:
     """Return the praise mentions that the rest of the review does not put in doubt."""
     criticisms = [mention for mention in mentions if mention.kind is MentionKind.IMPROVE]
-    candidates = [
-        *mentions,
-        *(_find_plain_praise(text) if stars >= 4 else ()),
-        *(_find_staff_actions(text) if stars == 5 else ()),
-    ]
+    candidates = [*mentions, *_find_cue_mentions("plain_praise", text)] if stars >= 4 else mentions
     return [
         mention
         for mention in candidates
@@ -109,21 +109,12 @@ def _select_safe_mentions(
     ]
 
 
-def _find_plain_praise(text: str) -> list[Mention]:
-    """Return the praise that names its topic outright: "great food", "service was superb"."""
+def _find_cue_mentions(group: str, text: str) -> list[Mention]:
+    """Return praise for each topic whose cue in the tables `[group.*]` holds in `text`."""
     return [
         Mention(Topic(topic), MentionKind.PRAISE, None, match[0], is_certain=True)
-        for topic, cue in load_cue_group("en", "plain_praise").items()
+        for topic, cue in load_cue_group("en", group).items()
         if (match := cue.search(text))
-    ]
-
-
-def _find_staff_actions(text: str) -> list[Mention]:
-    """Return inferred praise for each clause of short `text` that tells what the staff did."""
-    return [
-        Mention(Topic.SERVICE, MentionKind.PRAISE, "staff", clause.text, is_certain=False)
-        for clause in (split_clauses(text) if is_short(text) else ())
-        if has_cue("staff_action", clause.text)
     ]
 
 
@@ -154,6 +145,8 @@ def _has_approval(mention: Mention) -> bool:
 
 def _names_topic(mention: Mention) -> bool:
     """Return False if the topic has a `[topic_word.*]` cue that the quotation lacks."""
+    if mention.topic is Topic.FOOD and mention.subject:
+        return True
     cue = load_cue_group("en", "topic_word", "possible").get(mention.topic)
     return cue is None or bool(cue.search(normalise_text(mention.quotation)))
 
@@ -171,6 +164,8 @@ def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
 def _is_contradicted(mention: Mention, complaints: Sequence[Point]) -> bool:
     """Return whether the reply also answers a complaint about the subject of `mention`."""
     rivals = [point for point in complaints if point.topic is mention.topic]
+    if mention.topic is Topic.DELIVERY and any(point.key in _ORDER_KEYS for point in complaints):
+        return True
     if mention.topic not in MENU_TOPICS:
         return any(point.key == point.topic or not point.is_preference for point in rivals)
     subject = describe_subject(mention) or ""

@@ -46,13 +46,6 @@ def limit_complaints(points: Sequence[Point]) -> list[Point]:
 def _is_redundant(point: Point, points: Sequence[Point]) -> bool:
     if point.key == "ordinary":
         return len(points) > 1
-    if point.key == "not_fresh":
-        # "The food was cold and the food didn't taste fresh" would repeat its subject.
-        return any(
-            subject.endswith("the food") and not _is_redundant(other, points)
-            for other in points
-            for subject in other.subjects
-        )
     superseding_keys = _SUPERSEDING_KEYS.get(point.key, ())
     is_named = not all(map(is_generic_subject, point.subjects))
     return not is_named and any(other.key in superseding_keys for other in points)

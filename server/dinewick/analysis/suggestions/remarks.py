@@ -3,7 +3,12 @@
 from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.clause_subjects import Subject, find_object, find_subject
+from dinewick.analysis.suggestions.clause_subjects import (
+    STAFF_SUBJECT,
+    Subject,
+    find_object,
+    find_subject,
+)
 from dinewick.analysis.suggestions.clauses import Clause, is_short, is_terse, split_clauses
 from dinewick.analysis.suggestions.cues import (
     get_sentence,
@@ -72,7 +77,7 @@ def find_comment(text: str, mentions: Sequence[Mention]) -> Point | None:
         subject = find_subject(text, clause)
         if (
             subject
-            and subject.name not in (*_COLLECTIVE_SUBJECTS, "the menu")
+            and subject.name not in (*_COLLECTIVE_SUBJECTS, STAFF_SUBJECT, "the menu")
             and not clause.is_coordinated
             and _is_statement(subject)
             and not _is_approved(subject, clause, mentions)
@@ -87,19 +92,24 @@ def _find_criticised_subject(
 ) -> Subject | None:
     """Return the subject of `clause` if its wording, its position or `stars` implies criticism."""
     lead = load_cue("en", "critical_lead").search(clause.text)
-    subject = find_subject(text, clause, clause.start + lead.end() if lead else 0)
+    subject = find_subject(text, clause, clause.start + lead.end()) if lead else None
+    is_disparaged = subject is not None and (is_short(text) or not subject.predicate)
     is_reservation = is_short(text) and _is_reservation(text, clause, stars)
+    subject = subject or find_subject(text, clause)
     if subject is None and is_reservation and not follows_complaint:
         subject = find_object(text, clause)
     if subject is None or _is_approved(subject, clause, mentions):
         return None
-    # Topic analysis reads "rude staff, and the risotto was crunchy" as praise of the risotto.
-    continues_complaint = follows_complaint and clause.is_coordinated
-    if continues_complaint and _is_statement(subject) and stars <= 3 and is_short(text):
-        return None if has_cue("approval", clause.text) else subject
+    if subject.name == STAFF_SUBJECT and stars >= 4 and not is_disparaged:
+        return None
+    # Position outweighs mild praise: "rude staff, and the risotto was crunchy".
+    is_continuation = follows_complaint and clause.is_coordinated and _is_statement(subject)
+    is_placed = is_reservation or (is_continuation and is_short(text))
+    if is_placed and stars <= 3 and not has_cue("approval", clause.text):
+        return subject
     is_critical = (
         is_reservation
-        or (lead is not None and (is_short(text) or not subject.predicate))
+        or is_disparaged
         or starts_with_cue("doubt", subject.predicate)
         or (_is_statement(subject) and _is_critical_statement(text, clause, subject, stars))
     )
@@ -112,16 +122,24 @@ def _is_reservation(text: str, clause: Clause, stars: int) -> bool:
     if has_cue("star_deduction", sentence):
         return not clause.is_conceded
     preceding_text = sentence.partition(clause.text)[0]
-    return stars <= 3 and clause.is_contrasted and has_cue("approval", preceding_text)
+    is_accepted = stars >= 4 and (not is_terse(text) or has_cue("accepted_cost", sentence))
+    return clause.is_contrasted and has_cue("approval", preceding_text) and not is_accepted
 
 
 def _is_critical_statement(text: str, clause: Clause, subject: Subject, stars: int) -> bool:
     """Return whether a statement in `clause` that is not praise counts as criticism."""
+    if subject.name == STAFF_SUBJECT:
+        # What the staff did is told as often in their favour: "the manager took it off the bill".
+        return is_short(text) and clause.is_contrasted and stars == 3
     if not is_short(text):
         return stars <= 3 and clause.is_contrasted
-    if stars <= 2 or (stars == 3 and not is_generic_subject(subject.name)):
-        return not clause.is_conceded
-    return clause.is_contrasted or has_cue("critical_predicate", clause.text)
+    if clause.is_contrasted or has_cue("critical_predicate", clause.text):
+        return True
+    if stars == 3:
+        # A mixed review has its praise in the first clause, unless a later one approves.
+        is_praise_position = clause.start == 0 and not has_cue("approval", text)
+        return not (clause.is_conceded or is_praise_position or is_generic_subject(subject.name))
+    return stars <= 2 and not clause.is_conceded
 
 
 def _is_statement(subject: Subject) -> bool:
@@ -163,8 +181,9 @@ def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
 def _create_remark(subject: Subject, stars: int) -> Point:
     if subject.topic in _UNNAMED_TOPICS:
         return Point(subject.topic.value, subject.topic, is_preference=True)
-    if stars <= 2 and subject.topic in (*MENU_TOPICS, Topic.SERVICE):
-        subjects = (subject.name,) if subject.topic in MENU_TOPICS else ()
-        return Point(subject.topic.value, subject.topic, subjects)
-    key = "remark" if stars >= 3 else "feature"
-    return Point(key, subject.topic, (subject.name,), is_preference=stars >= 4)
+    if subject.topic is Topic.SERVICE:
+        return Point(subject.topic.value, subject.topic, is_preference=stars >= 4)
+    if stars >= 3:
+        return Point("remark", subject.topic, (subject.name,), is_preference=stars >= 4)
+    key = subject.topic.value if subject.topic in MENU_TOPICS else "feature"
+    return Point(key, subject.topic, (subject.name,))
