@@ -26,6 +26,7 @@ _CONTINUATIONS = _DEGREES | {
 _AUXILIARIES = frozenset({"did", "do", "does", "has", "have", "will", "would", "all", "both"})
 _OBJECT_PREPOSITIONS = frozenset({"with", "by", "about", "of", "on"})
 _TRANSITIVE_ENDINGS = ("shame about", "pity about", " the", " their")
+_REASON_PREFIXES = (("for", "the"), ("for", "their"), ("for", "its"))
 _MAX_DIRECT_UNKNOWN_WORDS = 2
 _MAX_NAME_TERMS = 3
 
@@ -50,6 +51,8 @@ class Attachment:
 
 def find_noun_groups(clause: Clause) -> list[NounGroup]:
     groups: list[NounGroup] = []
+    if Role.NOUN not in clause.roles:
+        return groups
     is_coordinated = is_oblique = False
     for index, term in enumerate(clause.terms):
         role = term.role
@@ -72,11 +75,11 @@ def find_antecedent(
     clause: Clause, groups: list[NounGroup], previous_groups: list[NounGroup]
 ) -> NounGroup | None:
     """Find the subject of a clause that has none of its own: "but was cold", "it was cold"."""
+    if not previous_groups:
+        return None
     first_term = clause.terms[0]
     is_continuation = first_term.role in _CONTINUATIONS or first_term.phrase in _AUXILIARIES
-    if not previous_groups or not (
-        is_continuation or (Role.ANAPHOR in clause.roles and not groups)
-    ):
+    if not is_continuation and (groups or Role.ANAPHOR not in clause.roles):
         return None
     if first_term.phrase == "it" and _has_dummy_subject(clause.terms):
         return None
@@ -120,6 +123,15 @@ def attach_opinion(
     if antecedent:
         return Attachment(antecedent.nouns, is_direct=True)
     return Attachment(following.nouns if following else [], is_direct=False)
+
+
+def find_reason(terms: list[Term], index: int, groups: list[NounGroup]) -> NounGroup | None:
+    """Find the nouns that explain the verdict at `index`: "will be back for the noodles"."""
+    for group in groups:
+        gap = [term.phrase for term in terms[index + 1 : group.first_index]]
+        if len(gap) <= _MAX_NAME_TERMS and tuple(gap[-2:]) in _REASON_PREFIXES:
+            return group if group.nouns[0].topic else None
+    return None
 
 
 def _has_dummy_subject(terms: list[Term]) -> bool:

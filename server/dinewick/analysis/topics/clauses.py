@@ -13,10 +13,14 @@ _MAX_LOOKAHEAD_TERMS = 8
 _BOUNDARIES = frozenset(
     {Role.CONTRAST, Role.CONCESSION, Role.SUBORDINATOR, Role.EXAMPLE, Role.EXCEPTION}
 )
+_EXCEPTION_PREFIXES = (("not", "the"), ("unlike", "the"))
 _TERMINATORS = frozenset({Role.TERMINATOR})
 _SEPARATORS = frozenset({Role.COMMA, Role.CONJUNCTION})
+_DELIMITERS = _BOUNDARIES | _SEPARATORS
 _PREDICATES = frozenset({Role.COPULA, Role.OPINION, Role.VERDICT, Role.VERB, Role.NARRATION})
 _SUBJECT_STARTS = frozenset({Role.DETERMINER, Role.NOUN, Role.PRONOUN, Role.ANAPHOR})
+_FRONTING_ROLES = frozenset({Role.PREPOSITION, Role.ATTRIBUTION, Role.CONCESSION, Role.EXCEPTION})
+_INCOMPLETE_ENDS = frozenset({Role.PREPOSITION, Role.DETERMINER, Role.COPULA})
 _NOUN_PHRASE = frozenset({Role.DETERMINER, Role.NOUN, Role.MODIFIER})
 _ADJECTIVE_PHRASE = frozenset({Role.OPINION, Role.INTENSIFIER, Role.DIMINISHER})
 _ADJECTIVE_LIST = _ADJECTIVE_PHRASE | _SEPARATORS
@@ -34,6 +38,12 @@ class Clause:
     def is_list_item(self) -> bool:
         """True for a noun phrase that continues the previous clause: "and the soup"."""
         return self.opener in _SEPARATORS and self.roles <= _NOUN_PHRASE
+
+    @property
+    def is_exception(self) -> bool:
+        """True if the nouns take the opposite of the previous opinion: "not the soup"."""
+        first_phrases = tuple(term.phrase for term in self.terms[:2])
+        return self.opener is Role.EXCEPTION or first_phrases in _EXCEPTION_PREFIXES
 
 
 @dataclass(slots=True)
@@ -57,7 +67,7 @@ def _split_clauses(terms: list[Term]) -> list[Clause]:
     clauses = [clause]
     for index, term in enumerate(terms):
         role = term.role
-        if role in _BOUNDARIES or (role in _SEPARATORS and not _joins_list(clause, terms, index)):
+        if role in _DELIMITERS and (role in _BOUNDARIES or not _joins_list(clause, terms, index)):
             if clause.terms:
                 clause = Clause(role)
                 clauses.append(clause)
@@ -65,7 +75,9 @@ def _split_clauses(terms: list[Term]) -> list[Clause]:
                 clause.opener = role
             continue
         if len(clause.terms) == _MAX_CLAUSE_TERMS or (
-            role in _SUBJECT_STARTS and _starts_clause(clause, terms, index)
+            role in _SUBJECT_STARTS
+            and not _PREDICATES.isdisjoint(clause.roles)
+            and _starts_clause(clause, terms, index)
         ):
             clause = Clause()
             clauses.append(clause)
@@ -93,9 +105,9 @@ def _joins_list(clause: Clause, terms: list[Term], index: int) -> bool:
         return Role.COMMA in clause.roles and _joins_list(clause, terms, index + 1)
     if previous_role is not Role.NOUN or terms[index + 1].role not in _NOUN_PHRASE:
         return False
-    if clause.roles.isdisjoint(_PREDICATES):
-        return True
     end_index = _skip_roles(terms, index + 1, _NOUN_PHRASE)
+    if clause.roles.isdisjoint(_PREDICATES):
+        return not _precedes_subject(clause, terms, index, end_index)
     list_end_index = _skip_roles(terms, end_index, _NOUN_PHRASE | _SEPARATORS)
     if clause.terms[-1].topic is None and get_role(terms, list_end_index) is Role.COPULA:
         return False  # "We came last week and the food and service were great".
@@ -104,12 +116,22 @@ def _joins_list(clause: Clause, terms: list[Term], index: int) -> bool:
     return terms[end_index - 1].role is Role.NOUN and (is_bare_noun or next_role in _LIST_ENDS)
 
 
+def _precedes_subject(clause: Clause, terms: list[Term], index: int, end_index: int) -> bool:
+    """Return whether a new subject spans `index` to `end_index`: "for the price, the food is"."""
+    has_determiner = terms[index + 1].role is Role.DETERMINER
+    has_copula = get_role(terms, end_index) is Role.COPULA
+    if has_determiner and has_copula and Role.PRONOUN in clause.roles:
+        return True  # "We had no booking and the food was great".
+    is_fronted = clause.terms[0].role in _FRONTING_ROLES or clause.opener in _FRONTING_ROLES
+    return terms[index].role is Role.COMMA and (
+        (is_fronted and has_determiner) or (has_copula and Role.COMMA not in clause.roles)
+    )
+
+
 def _starts_clause(clause: Clause, terms: list[Term], index: int) -> bool:
     """Return whether an unpunctuated clause starts at `index`: "food was great staff were rude"."""
-    if clause.roles.isdisjoint(_PREDICATES):
-        return False
     previous_role = clause.terms[-1].role
-    if previous_role in (Role.PREPOSITION, Role.DETERMINER, Role.COPULA):
+    if previous_role in _INCOMPLETE_ENDS:
         return False
     if terms[index].role is Role.PRONOUN:
         return previous_role is Role.OPINION and terms[index].phrase in ("i", "we")

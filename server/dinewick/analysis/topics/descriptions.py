@@ -4,10 +4,12 @@ from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.attachment import Attachment
 from dinewick.analysis.topics.clauses import Clause
 from dinewick.analysis.topics.entries import MENU_TOPICS, Role
-from dinewick.analysis.topics.lexicon import load_lexicon
+from dinewick.analysis.topics.lexicon import SCORES, load_lexicon
 from dinewick.analysis.topics.polarity import Opinion
 from dinewick.analysis.topics.terms import Term, get_role
 
+# A fault in these topics can be what the guest likes: "great greasy food", "a fun, loud crowd".
+_DESCRIPTIVE_TOPICS = (Topic.FOOD, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
 _EMPHASIS_ROLES = frozenset({Role.COPULA, Role.INTENSIFIER, Role.NEGATOR, Role.EXCESS})
 
 
@@ -22,7 +24,7 @@ def remove_descriptions(clause: Clause, attachments: dict[Opinion, Attachment]) 
 
 def _names_order(clause: Clause, opinion: Opinion, noun: Term) -> bool:
     """Return whether the adjective only says what was ordered: "we had a large, hot pastrami"."""
-    if noun.topic not in MENU_TOPICS or None in opinion.senses or opinion.index == 0:
+    if None in opinion.senses or opinion.index == 0 or noun.topic not in MENU_TOPICS:
         return False
     previous_term, adjective = clause.terms[opinion.index - 1 : opinion.index + 1]
     if adjective.start > noun.start or previous_term.role in _EMPHASIS_ROLES:
@@ -36,8 +38,12 @@ def _find_enclosing_praise(
     clause: Clause, opinion: Opinion, attachments: dict[Opinion, Attachment]
 ) -> Opinion | None:
     """Return "loved" if `opinion` is "cold" in "loved the cold salad"."""
-    sense = opinion.senses.get("dish")
-    is_fault = sense is not None and sense.score < 0 and sense.topic is Topic.FOOD
+    sense = opinion.senses.get("dish") or opinion.senses.get(None)
+    is_fault = (
+        sense is not None
+        and SCORES["strong_negative"] < sense.score < 0
+        and sense.topic in _DESCRIPTIVE_TOPICS
+    )
     if not is_fault or get_role(clause.terms, opinion.index + 1) is not Role.NOUN:
         return None
     for other, attachment in attachments.items():

@@ -6,6 +6,19 @@ from enum import Enum, auto
 from dinewick.analysis.mentions import Topic
 
 MENU_TOPICS = (Topic.FOOD, Topic.DRINKS)
+_PARENT_TOPICS = {
+    Topic.DRINKS: Topic.FOOD,
+    Topic.PORTIONS: Topic.FOOD,
+    Topic.WAIT_TIME: Topic.SERVICE,
+    Topic.BOOKING: Topic.SERVICE,
+    Topic.DELIVERY: Topic.SERVICE,
+    Topic.NOISE: Topic.ATMOSPHERE,
+}
+
+
+def get_parent_topic(topic: Topic) -> Topic:
+    """Return the broader topic that `topic` is part of, or `topic` if there is none."""
+    return _PARENT_TOPICS.get(topic, topic)
 
 
 class Role(Enum):

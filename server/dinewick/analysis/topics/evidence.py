@@ -10,8 +10,10 @@ from dinewick.analysis.topics.attachment import (
     attach_opinion,
     find_antecedent,
     find_noun_groups,
+    find_reason,
 )
 from dinewick.analysis.topics.clauses import Clause, Sentence
+from dinewick.analysis.topics.context import apply_context
 from dinewick.analysis.topics.descriptions import remove_descriptions
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.polarity import Opinion, find_opinions
@@ -35,6 +37,7 @@ class Evidence:
     has_explicit_praise: bool = False
     has_explicit_complaint: bool = False
     has_complaint: bool = False
+    has_neutral_opinion: bool = False
     is_mild: bool = False
     """True if the last complaint is softened: "a bit loud", "not great"."""
     is_offset: bool = False
@@ -49,9 +52,14 @@ class Evidence:
     def add_score(self, score: float, opinion: Opinion, *, is_explicit: bool) -> None:
         is_mild = opinion.is_diminished or opinion.is_negated
         is_opposite = score * self.score < 0
+        is_mild_complaint = is_mild and score < 0
+        self.has_neutral_opinion |= score == 0
         if is_opposite and self.is_explicit and not is_explicit:
             return  # "The staff were rude and offered nothing".
-        if is_opposite and is_explicit and not self.is_explicit:
+        if self.has_neutral_opinion and score < 0 and not is_opposite:
+            # "OK, nothing special" is no complaint, and "OK but stale" is one.
+            self.is_offset = is_mild and (self.is_offset or not self.has_complaint)
+        elif is_opposite and is_explicit and not self.is_explicit and not is_mild_complaint:
             self.score = 0  # "A tiny, cosy room".
         elif is_opposite:
             # The last opinion decides only if it is a firm complaint: "tasty but cold".
@@ -85,7 +93,7 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
     starts_with_anaphor = sentence.clauses[0].terms[0].role is Role.ANAPHOR
     result = SentenceEvidence(sentence, previous_groups if starts_with_anaphor else [])
     opinions: list[Opinion] = []
-    for clause in sentence.clauses:
+    for index, clause in enumerate(sentence.clauses):
         groups = find_noun_groups(clause)
         result.clause_groups.append(groups)
         antecedent = find_antecedent(clause, groups, result.last_groups)
@@ -95,6 +103,7 @@ def collect_evidence(sentence: Sentence, previous_groups: list[NounGroup]) -> Se
         if previous_opinions and groups and not opinions:
             _extend_opinion(result, clause, previous_opinions[-1], groups[0])
         if opinions:
+            apply_context(sentence.clauses, index, opinions, previous_opinions)
             _add_opinions(result, clause, opinions, groups, antecedent)
         if antecedent and (not groups or groups[0].is_oblique):
             result.last_groups = [antecedent]
@@ -114,6 +123,8 @@ def _add_opinions(
     for opinion in opinions:
         if clause.terms[opinion.index].role is Role.VERDICT:
             result.general_score += opinion.compute_score(opinion.senses[None])
+            if reason := find_reason(clause.terms, opinion.index, groups):
+                attachments[opinion] = Attachment(reason.nouns, is_direct=False)
         else:
             attachments[opinion] = attach_opinion(clause.terms, opinion.index, groups, antecedent)
     remove_descriptions(clause, attachments)
@@ -129,7 +140,7 @@ def _extend_opinion(
         _add_opinion(result, clause, opinion, Attachment(group.nouns, is_direct=True))
     elif clause.is_list_item:
         _add_opinion(result, clause, opinion, Attachment(group.nouns, is_direct=False))
-    elif clause.opener is Role.EXCEPTION:
+    elif clause.is_exception:
         opposite = replace(opinion, is_negated=not opinion.is_negated)
         _add_opinion(result, clause, opposite, Attachment(group.nouns, is_direct=False))
 
@@ -156,7 +167,7 @@ def _add_opinion(
         is_topic_guess = target is not None and target.entry.is_guess and sense.topic is None
         if is_topic_guess and (is_guess or score < 0):
             continue
-        topics = select_topics(sense, target)
+        topics = select_topics(sense, target, opinion.phrase)
         if not topics:
             result.general_score += score
         elif len(topics) > 1 and (topics[0], target) in result.items:
@@ -176,7 +187,9 @@ def _get_evidence(
 ) -> Evidence:
     """Get or create the item for `topic` and `noun`, and extend its quotation to `clause`."""
     start, end = clause.terms[0].start, clause.terms[-1].end
-    evidence = result.items.setdefault((topic, noun), Evidence(topic, noun, start, end))
+    evidence = result.items.get((topic, noun))
+    if evidence is None:
+        evidence = result.items[topic, noun] = Evidence(topic, noun, start, end)
     if end - evidence.start <= MAX_QUOTATION_LENGTH:
         evidence.end = end
     return evidence

@@ -8,7 +8,7 @@ from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, get_role
 
 _DISH_CLASS = NounClass("dish", Topic.FOOD, is_inferable=False)
 _STAFF_CLASS = NounClass("staff", Topic.SERVICE, is_inferable=False)
-_ARTICLES = frozenset({"the", "their", "my", "our", "his", "her"})
+_ARTICLES = frozenset({"the", "their"})
 _NOT_BEFORE_NAME = frozenset({Role.NOUN, Role.DETERMINER, Role.PREPOSITION})
 _AFTER_CUISINE = frozenset({None, Role.PREPOSITION, Role.PRONOUN, Role.TERMINATOR, Role.NEGATOR})
 _MAX_NAME_TERMS = 3
@@ -17,6 +17,7 @@ _MAX_PREDICATE_TERMS = 4
 
 def guess_nouns(text: str, terms: list[Term]) -> None:
     """Change the roles in `terms` of the words that name a dish or a member of staff."""
+    modifier_role = Role.MODIFIER  # An enum attribute is slow to look up once per term.
     for index, term in enumerate(terms):
         if term.entry is UNKNOWN_ENTRY:
             word = text[term.start : term.end]
@@ -24,7 +25,7 @@ def guess_nouns(text: str, terms: list[Term]) -> None:
                 _convert_to_noun(term, _STAFF_CLASS)
             elif _is_dish_frame(terms, index):
                 _convert_to_noun(term, _DISH_CLASS)
-        elif term.role is Role.MODIFIER and _is_cuisine_frame(terms, index):
+        elif term.role is modifier_role and _is_cuisine_frame(terms, index):
             _convert_to_noun(term, _DISH_CLASS)
         elif (
             term.class_name == "dish"

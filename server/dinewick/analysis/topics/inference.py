@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.topics.clauses import Clause
-from dinewick.analysis.topics.entries import MENU_TOPICS, Role
+from dinewick.analysis.topics.entries import MENU_TOPICS, Role, get_parent_topic
 from dinewick.analysis.topics.evidence import MAX_QUOTATION_LENGTH, Evidence, SentenceEvidence
 from dinewick.analysis.topics.terms import Term
 from dinewick.analysis.topics.tone import NEGATIVE_ROLES, Tone, measure_tone
@@ -46,21 +46,27 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
         # An opinion about its price or speed leaves a dish unjudged, and implies nothing more.
         candidates = [
             candidate
-            for candidate in _find_candidates(result)
-            if candidate.topic not in covered_topics
-            and candidate.noun not in judged_nouns
+            for candidate in _find_candidates(result, covered_topics)
+            if candidate.noun not in judged_nouns
             and not (candidate.topic in MENU_TOPICS and candidate.noun in attached_nouns)
         ]
         if not candidates and covered_topics:
             continue
         tone = measure_tone(result)
+        judged_kinds = {
+            (get_parent_topic(item.topic), item.score > 0)
+            for item in result.items.values()
+            if item.score
+        }
         for candidate in candidates:
             noun, topic, clause, _ = candidate
             if topic in MENU_TOPICS:
                 score = _infer_dish_score(candidate, tone, stars, has_complaint)
             else:
                 score = _infer_topic_score(candidate, tone, stars)
-            if topic not in covered_topics and score and _fits_rating(score, stars):
+            is_contradicted = (get_parent_topic(topic), score < 0) in judged_kinds
+            is_new = topic not in covered_topics and not is_contradicted
+            if is_new and score and _fits_rating(score, stars):
                 covered_topics.add(topic)
                 yield Evidence(topic, noun, clause.terms[0].start, clause.terms[-1].end, score)
         if covered_topics.isdisjoint(_STAFF_TOPICS) and _fits_rating(-1, stars):
@@ -71,10 +77,12 @@ def _fits_rating(score: int, stars: int | None) -> bool:
     return stars is None or (stars >= 4 if score > 0 else stars <= 3)
 
 
-def _find_candidates(result: SentenceEvidence) -> Iterator[_Candidate]:
+def _find_candidates(result: SentenceEvidence, covered_topics: set[Topic]) -> Iterator[_Candidate]:
     for clause, groups in zip(result.sentence.clauses, result.clause_groups, strict=True):
         for group in groups:
             for noun in group.nouns:
+                if noun.topic in covered_topics:
+                    continue
                 noun_class = noun.entry.noun_class
                 if not (noun_class and noun_class.topic and noun_class.is_inferable):
                     continue
@@ -92,8 +100,9 @@ def _infer_dish_score(
     if not tone.has_topic_opinion and _is_denied(candidate):
         return -1
     score = tone.compute_score(candidate.noun)
-    # A dish in a story about the staff is rarely what the guest complains of.
-    if score + tone.story_cue_count <= _DEFAULT_THRESHOLDS.complaint:
+    # A drink, or a dish in a story about the staff, is rarely what the guest complains of.
+    is_food = candidate.topic is Topic.FOOD
+    if is_food and score + tone.story_cue_count <= _DEFAULT_THRESHOLDS.complaint:
         return -1
     if tone.has_complaint:
         return 0

@@ -1,7 +1,7 @@
 """Offsets: the opinions that their own sentence plays down, and that only the stars can decide."""
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.topics.entries import Role, get_parent_topic
 from dinewick.analysis.topics.evidence import SentenceEvidence
 
 # General approval after "but" does not withdraw these: "a bit rude, but we had a great night".
@@ -14,6 +14,8 @@ def mark_offsets(result: SentenceEvidence) -> None:
         _mark_conceded_complaints(result)
     if len(result.items) > 1:
         _mark_contradictions(result)
+    if result.general_score < 0:
+        _mark_weak_praise(result)
 
 
 def _mark_conceded_complaints(result: SentenceEvidence) -> None:
@@ -35,11 +37,18 @@ def _mark_conceded_complaints(result: SentenceEvidence) -> None:
 
 
 def _mark_contradictions(result: SentenceEvidence) -> None:
-    """Mark a weak opinion, or a mild or subjectless complaint, against an explicit opposite."""
+    """Mark a weak, mild or subjectless opinion against an explicit opposite in a related topic."""
     items = result.items.values()
-    explicit_kinds = {(item.topic, item.score > 0) for item in items if item.is_explicit}
+    explicit_kinds = {
+        (get_parent_topic(item.topic), item.score > 0) for item in items if item.is_explicit
+    }
     for item in items:
-        if (item.topic, item.score < 0) in explicit_kinds:
-            has_own_noun = item.noun is not None and item.noun.topic is item.topic
-            is_minor_complaint = item.score < 0 and (item.is_mild or not has_own_noun)
-            item.is_offset |= is_minor_complaint or not item.is_explicit
+        topic = get_parent_topic(item.topic)
+        if (topic, item.score < 0) in explicit_kinds:
+            has_own_noun = item.noun is not None and item.noun.topic in (item.topic, topic)
+            item.is_offset |= item.is_mild or not has_own_noun or not item.is_explicit
+
+
+def _mark_weak_praise(result: SentenceEvidence) -> None:
+    for item in result.items.values():
+        item.is_offset |= item.score > 0 and not item.is_explicit

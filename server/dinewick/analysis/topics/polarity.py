@@ -13,6 +13,9 @@ _INERT_ROLES = frozenset(
     | {Role.ANAPHOR, Role.INTENSIFIER, Role.VERB, Role.NARRATION, Role.CONJUNCTION, Role.COMMA}
 )
 _DEGREE_ROLES = frozenset({Role.EXCESS, Role.DIMINISHER})
+# A phrase such as "nothing special" is as mild as a negated word such as "not great".
+_UNDERSTATEMENT_PREFIXES = ("nothing ", "not ", "just ", "could ")
+_MAX_CONDITION_TERMS = 4
 _NEGATION_SCOPE_TERMS = 8
 # A complaint is negated only from nearby: "no excuse for the very poor service" is a complaint.
 _COMPLAINT_NEGATION_SCOPE_TERMS = 3
@@ -30,6 +33,7 @@ class Opinion:
     """An opinion word in its context. Its score also depends on the noun that it attaches to."""
 
     index: int
+    phrase: str
     senses: dict[str | None, Sense]
     weight: float = 1.0
     is_diminished: bool = False
@@ -62,11 +66,12 @@ def find_opinions(clause: Clause) -> list[Opinion]:
     is_hedged = False
     for index, term in enumerate(terms):
         role = term.role
-        is_counterfactual |= is_exception and role is Role.COPULA
         if role in _INERT_ROLES:
+            if is_exception and role is Role.COPULA:
+                is_counterfactual = True
             continue
         if role is Role.NEGATOR and (sense := _find_denial(terms, index)):
-            opinions.append(Opinion(index, {None: sense}))
+            opinions.append(Opinion(index, term.phrase, {None: sense}))
         elif role is Role.NEGATOR:
             is_void = _is_cancelled(terms, index) or _is_double_negation(
                 terms, negator_index, index
@@ -76,6 +81,7 @@ def find_opinions(clause: Clause) -> list[Opinion]:
             is_counterfactual = True
         elif role is Role.HEDGE:
             is_hedged = True
+            is_counterfactual |= _is_unreal_condition(terms, index)
         elif role in (Role.ATTRIBUTION, Role.INTENTION):
             break
         elif _is_opinion(terms, index):
@@ -91,6 +97,14 @@ def find_opinions(clause: Clause) -> list[Opinion]:
             if None in term.entry.senses and next_role not in (Role.ALTERNATIVE, Role.OPINION):
                 negator_index = None
     return opinions
+
+
+def _is_unreal_condition(terms: list[Term], index: int) -> bool:
+    """Return whether "if" at `index` takes a past tense: "if the service was better"."""
+    return terms[index].phrase == "if" and any(
+        term.phrase.split()[0] in ("was", "were", "had")
+        for term in terms[index + 1 : index + 1 + _MAX_CONDITION_TERMS]
+    )
 
 
 def _is_opinion(terms: list[Term], index: int) -> bool:
@@ -115,9 +129,12 @@ def _build_opinion(clause: Clause, index: int) -> Opinion:
         senses = {None: _PROBABLE_COMPLAINT}
     return Opinion(
         index,
+        term.phrase,
         senses={None: _IMPLIED_COMPLAINT} | senses if is_excessive else senses,
         weight=_WEIGHTS.get(previous_role, 1.0),
-        is_diminished=previous_role is Role.DIMINISHER or clause.opener is Role.CONCESSION,
+        is_diminished=previous_role is Role.DIMINISHER
+        or clause.opener is Role.CONCESSION
+        or term.phrase.startswith(_UNDERSTATEMENT_PREFIXES),
         is_excessive=is_excessive,
         is_counterfactual=has_scare_quotes,
     )
@@ -139,10 +156,22 @@ def _is_negated(terms: list[Term], negator_index: int | None, opinion: Opinion) 
     if negator_index is None:
         return False
     distance = opinion.index - negator_index
+    if _spans_clause(terms[negator_index : opinion.index]):
+        return False
     if any(sense.score >= 0 for sense in opinion.senses.values()):
         return distance <= _NEGATION_SCOPE_TERMS
     is_partial = terms[negator_index].phrase in load_lexicon().word_lists["partial_negators"]
     return distance <= _COMPLAINT_NEGATION_SCOPE_TERMS and not (is_partial and distance == 1)
+
+
+def _spans_clause(scope: list[Term]) -> bool:
+    """Return whether a subject and its copula end the negator's `scope`: "no lie the pizza is"."""
+    roles = [term.role for term in scope]
+    return (
+        scope[0].phrase in ("no", "without")
+        and Role.DETERMINER in roles
+        and Role.COPULA in roles[3:]
+    )
 
 
 def _is_double_negation(terms: list[Term], first_index: int | None, index: int) -> bool:
@@ -179,5 +208,5 @@ def _implies_complaint(terms: list[Term], index: int) -> bool:
     next_role = get_role(terms, index + 1)
     if terms[index].role is Role.EXCESS:
         return next_role in (Role.NEUTRAL, Role.NOUN, Role.MODIFIER)
-    is_predicate = index > 0 and terms[index - 1].role is Role.COPULA
+    is_predicate = 0 < index == len(terms) - 2 and terms[index - 1].role is Role.COPULA
     return is_predicate and terms[index].phrase.startswith("a ") and next_role is Role.NEUTRAL

@@ -11,6 +11,7 @@ _NOUN_DECIDES = frozenset(
     {
         (Topic.FOOD, Topic.DRINKS),
         (Topic.FOOD, Topic.ATMOSPHERE),
+        (Topic.PORTIONS, Topic.ATMOSPHERE),
         (Topic.SERVICE, Topic.ATMOSPHERE),
         (Topic.SERVICE, Topic.DELIVERY),
         (Topic.SERVICE, Topic.BOOKING),
@@ -55,8 +56,10 @@ def select_implicit_sense(
     return None
 
 
-def select_topics(sense: Sense, target: Term | None) -> list[Topic]:
+def select_topics(sense: Sense, target: Term | None, phrase: str) -> list[Topic]:
     noun_topic = target.topic if target else None
+    if sense.topic is Topic.SERVICE and noun_topic is Topic.ATMOSPHERE and " " in phrase:
+        return [Topic.SERVICE]  # A room can be "friendly", but only staff "gave us attitude".
     if sense.topic is None or (sense.topic, noun_topic) in _NOUN_DECIDES:
         return [noun_topic] if noun_topic else []
     if sense.topic is Topic.WAIT_TIME and target and target.phrase == "service":

@@ -65,7 +65,8 @@ def _match_phrases(text: str) -> list[Term]:
     for index, token in enumerate(tokens):
         if index < next_index:
             continue
-        phrase, (start, end) = words[index], token.span()
+        phrase = words[index]
+        start, end = token.span()
         entry = None
         if node := first_words.get(phrase):
             entry, next_word = node.entry, words[index + 1]

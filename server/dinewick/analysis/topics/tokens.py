@@ -6,7 +6,8 @@ from collections.abc import Mapping
 
 TOKEN_PATTERN = re.compile(
     r"""
-    [A-Za-z]+(?=[ ,])                               # the common case of a word, for speed
+    (?![ ])(?:                                      # a space fails at once, for speed
+    [A-Za-z]+(?=[ ,]) | ,                           # the common cases, for speed
     | \b(?i:st|mrs?|dr|ave|approx|esp|o\.k)\.       # an abbreviation
     | [^\W\d_]+(?:['’‘`´][^\W\d_]+)*                  # a word, with its contraction
     | <[a-z_]+>                                     # a number class, in a data file
@@ -15,6 +16,7 @@ TOKEN_PATTERN = re.compile(
     | \.{2,} | -{2,} | \n
     | (?<!\w)- | -(?!\w)                            # a dash, but no hyphen
     | [^\w\s'’‘`´*\-\ufe0f\U0001f3fb-\U0001f3ff]    # punctuation or an emoji
+    )
     """,
     re.VERBOSE,
 )

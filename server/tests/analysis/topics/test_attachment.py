@@ -41,3 +41,36 @@ def test_preposition_gives_an_opinion_a_noun_of_its_own():
         ("food", "praise"),
         ("wait_time", "improve"),
     }
+
+
+def test_fronted_phrase_does_not_join_the_subject():
+    assert extract_subjects("Unlike the decor, the service was awful.") == [("service", "improve")]
+
+
+def test_object_of_an_earlier_clause_does_not_join_the_subject():
+    text = "We did not have a reservation and the food was great."
+
+    assert extract_pairs(text) == {("food", "praise")}
+
+
+def test_verdict_attaches_to_its_reason():
+    assert extract_pairs("I would not come back for the food.") == {("food", "improve")}
+
+
+@pytest.mark.parametrize("link", ["unlike", "not"])
+def test_excluded_noun_takes_the_opposite_opinion(link):
+    text = f"The food was great, {link} the service."
+
+    assert extract_pairs(text) == {("food", "praise"), ("service", "improve")}
+
+
+def test_negator_does_not_reach_past_a_new_subject():
+    assert extract_pairs("No lie the pizza is amazing.") == {("food", "praise")}
+
+
+def test_fault_inside_praise_of_the_same_noun_is_a_description():
+    assert extract_pairs("Wonderful greasy burgers.", stars=3) == {("food", "praise")}
+
+
+def test_phrase_about_staff_keeps_its_topic_beside_a_room():
+    assert extract_pairs("The people on the patio gave us attitude.") == {("service", "improve")}
