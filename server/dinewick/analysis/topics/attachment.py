@@ -137,7 +137,7 @@ def find_reason(terms: list[Term], index: int, groups: list[NounGroup]) -> NounG
 def _has_dummy_subject(terms: list[Term]) -> bool:
     """Return whether "it" refers to nothing: "it was nice to sit outside"."""
     return any(
-        term.role is Role.OPINION and next_term.phrase.split()[0] in ("to", "that")
+        term.role is Role.OPINION and next_term.phrase.partition(" ")[0] in ("to", "that")
         for term, next_term in pairwise(terms)
     )
 

@@ -10,6 +10,7 @@ from dinewick.analysis.topics.terms import Term, get_role
 
 # A fault in these topics can be what the guest likes: "great greasy food", "a fun, loud crowd".
 _DESCRIPTIVE_TOPICS = (Topic.FOOD, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
+_MODIFYING_PREPOSITIONS = frozenset({"of", "to", "from", "like", "as", "about", "on", "at", "into"})
 _EMPHASIS_ROLES = frozenset({Role.COPULA, Role.INTENSIFIER, Role.NEGATOR, Role.EXCESS})
 
 
@@ -20,6 +21,8 @@ def remove_descriptions(clause: Clause, attachments: dict[Opinion, Attachment]) 
         elif praise := _find_enclosing_praise(clause, opinion, attachments):
             del attachments[opinion]
             praise.is_hedged = True  # "Loved the cold fries" can be ironic.
+        elif len(attachments) > 1 and _modifies_complaint(clause, opinion, attachments):
+            del attachments[opinion]
 
 
 def _names_order(clause: Clause, opinion: Opinion, noun: Term) -> bool:
@@ -51,3 +54,19 @@ def _find_enclosing_praise(
         if is_praise and attachment.nouns is attachments[opinion].nouns:
             return other
     return None
+
+
+def _modifies_complaint(
+    clause: Clause, opinion: Opinion, attachments: dict[Opinion, Attachment]
+) -> bool:
+    """Return whether `opinion` is "good" in "a poor imitation of a good pizza"."""
+    first = next(iter(attachments))
+    if first.index >= opinion.index or None not in first.senses or opinion.is_negated:
+        return False
+    gap = clause.terms[first.index + 1 : opinion.index]
+    return (
+        first.compute_score(first.senses[None]) < -1
+        and all(sense.score > 0 for sense in opinion.senses.values())
+        and any(term.phrase in _MODIFYING_PREPOSITIONS for term in gap)
+        and all(term.role is not Role.COPULA for term in gap)
+    )

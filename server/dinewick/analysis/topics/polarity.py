@@ -70,7 +70,19 @@ def find_opinions(clause: Clause) -> list[Opinion]:
             if is_exception and role is Role.COPULA:
                 is_counterfactual = True
             continue
-        if role is Role.NEGATOR and (sense := _find_denial(terms, index)):
+        if _is_opinion(terms, index):
+            opinion = _build_opinion(clause, index)
+            opinion.is_negated = _is_negated(terms, negator_index, opinion)
+            opinion.is_counterfactual |= is_counterfactual
+            opinion.is_hedged = is_hedged
+            opinions.append(opinion)
+            next_role = get_role(terms, index + 1)
+            if opinion.is_excessive and next_role and terms[index + 1].phrase == "to":
+                break  # "Too loud to be romantic".
+            # An opinion consumes the negation, except in a list: "not fresh or tasty".
+            if None in term.entry.senses and next_role not in (Role.ALTERNATIVE, Role.OPINION):
+                negator_index = None
+        elif role is Role.NEGATOR and (sense := _find_denial(terms, index)):
             opinions.append(Opinion(index, term.phrase, {None: sense}))
         elif role is Role.NEGATOR:
             is_void = _is_cancelled(terms, index) or _is_double_negation(
@@ -84,25 +96,13 @@ def find_opinions(clause: Clause) -> list[Opinion]:
             is_counterfactual |= _is_unreal_condition(terms, index)
         elif role in (Role.ATTRIBUTION, Role.INTENTION):
             break
-        elif _is_opinion(terms, index):
-            opinion = _build_opinion(clause, index)
-            opinion.is_negated = _is_negated(terms, negator_index, opinion)
-            opinion.is_counterfactual |= is_counterfactual
-            opinion.is_hedged = is_hedged
-            opinions.append(opinion)
-            next_role = get_role(terms, index + 1)
-            if opinion.is_excessive and next_role and terms[index + 1].phrase == "to":
-                break  # "Too loud to be romantic".
-            # An opinion consumes the negation, except in a list: "not fresh or tasty".
-            if None in term.entry.senses and next_role not in (Role.ALTERNATIVE, Role.OPINION):
-                negator_index = None
     return opinions
 
 
 def _is_unreal_condition(terms: list[Term], index: int) -> bool:
     """Return whether "if" at `index` takes a past tense: "if the service was better"."""
     return terms[index].phrase == "if" and any(
-        term.phrase.split()[0] in ("was", "were", "had")
+        term.phrase.partition(" ")[0] in ("was", "were", "had")
         for term in terms[index + 1 : index + 1 + _MAX_CONDITION_TERMS]
     )
 
@@ -132,7 +132,7 @@ def _build_opinion(clause: Clause, index: int) -> Opinion:
         term.phrase,
         senses={None: _IMPLIED_COMPLAINT} | senses if is_excessive else senses,
         weight=_WEIGHTS.get(previous_role, 1.0),
-        is_diminished=previous_role is Role.DIMINISHER
+        is_diminished=Role.DIMINISHER in clause.roles
         or clause.opener is Role.CONCESSION
         or term.phrase.startswith(_UNDERSTATEMENT_PREFIXES),
         is_excessive=is_excessive,

@@ -58,7 +58,7 @@ def select_implicit_sense(
 
 def select_topics(sense: Sense, target: Term | None, phrase: str) -> list[Topic]:
     noun_topic = target.topic if target else None
-    if sense.topic is Topic.SERVICE and noun_topic is Topic.ATMOSPHERE and " " in phrase:
+    if " " in phrase and sense.topic is Topic.SERVICE and noun_topic is Topic.ATMOSPHERE:
         return [Topic.SERVICE]  # A room can be "friendly", but only staff "gave us attitude".
     if sense.topic is None or (sense.topic, noun_topic) in _NOUN_DECIDES:
         return [noun_topic] if noun_topic else []

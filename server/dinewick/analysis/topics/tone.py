@@ -74,7 +74,7 @@ def _count_cues(result: SentenceEvidence, phrases: set[str]) -> int:
 def _sum_adjectives(terms: list[Term]) -> defaultdict[str | None, float]:
     scores: defaultdict[str | None, float] = defaultdict(float)
     for term in terms:
-        if term.role is Role.OPINION and None not in term.entry.senses:
+        if term.entry.senses and None not in term.entry.senses and term.role is Role.OPINION:
             for class_name, sense in term.entry.senses.items():
                 scores[class_name] += sense.score
     return scores

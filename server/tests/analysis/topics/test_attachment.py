@@ -74,3 +74,13 @@ def test_fault_inside_praise_of_the_same_noun_is_a_description():
 
 def test_phrase_about_staff_keeps_its_topic_beside_a_room():
     assert extract_pairs("The people on the patio gave us attitude.") == {("service", "improve")}
+
+
+def test_praise_inside_a_complaint_is_a_description():
+    assert ("food", "praise") not in extract_pairs("An awful attempt at a good lasagne.")
+
+
+def test_endured_noun_is_a_complaint():
+    text = "Once you get past the decor, the food is great."
+
+    assert extract_pairs(text) == {("food", "praise"), ("atmosphere", "improve")}

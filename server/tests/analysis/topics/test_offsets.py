@@ -6,6 +6,7 @@ MILD_COMPLAINTS = [
     "The soup was okay, nothing special.",
     "The soup was not bad, but not great.",
     "The lamb was superb and the portion a bit small.",
+    "The soup was tasty but sometimes very greasy.",
 ]
 
 

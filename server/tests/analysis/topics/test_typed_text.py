@@ -49,3 +49,8 @@ def test_every_quotation_is_a_part_of_the_text(text, stars):
     quotations = [mention.quotation for mention in extract_topics(text, stars)]
 
     assert all(quotation and quotation in text for quotation in quotations)
+
+
+@pytest.mark.parametrize("text", ["Soup, if \u0301 it comes.", "Soup, it was nice \u0301 there."])
+def test_isolated_combining_mark_raises_no_error(text):
+    assert ("food", "improve") not in extract_pairs(text)
