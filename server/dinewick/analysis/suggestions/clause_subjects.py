@@ -77,4 +77,4 @@ def _find_head(terms: Sequence[Term]) -> Term | None:
 def _can_precede_head(term: Term) -> bool:
     # A phrase can hold a subject and a verb of its own: "did not know what".
     is_phrase = " " in term.phrase and term.role in (Role.NEUTRAL, Role.OPINION)
-    return term.role in _LEADING_ROLES and not is_phrase
+    return term.phrase == "that" or (term.role in _LEADING_ROLES and not is_phrase)

@@ -10,6 +10,7 @@ from dinewick.analysis.suggestions.cues import (
     locate_mention,
     normalise_text,
 )
+from dinewick.analysis.suggestions.dishes import find_dishes
 from dinewick.analysis.suggestions.high_ratings import confirm_complaints
 from dinewick.analysis.suggestions.menu_complaints import select_menu_complaints
 from dinewick.analysis.suggestions.points import (
@@ -70,9 +71,8 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
 
 def is_glowing(text: str) -> bool:
     """Return whether normalised `text` is plainly happy, whatever its rating."""
-    return has_cue("delight", text) and not any(
-        has_cue(name, text) for name in ("sarcasm", "contrast", "criticism", "hostility")
-    )
+    doubts = ("sarcasm", "contrast", "criticism", "hostility", "critical_lead")
+    return has_cue("delight", text) and not any(has_cue(name, text) for name in doubts)
 
 
 def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
@@ -81,6 +81,8 @@ def _infer_complaints(text: str, criticisms: Sequence[Mention]) -> list[Point]:
     if match := load_cue("en", "troubled_feature").search(text):
         subjects.insert(0, f"the {match['feature']}")
     is_short = len(text.split()) <= _MAX_INFERENCE_WORD_COUNT
+    if has_cue("sarcasm", text):
+        subjects += [dish.name for dish in find_dishes(text)[:1]]
     return [
         *(
             Point("trouble", subjects=(subject,))

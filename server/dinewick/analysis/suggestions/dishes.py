@@ -31,7 +31,7 @@ class Dish:
     """True after another dish and "with" or "in": the sauce in "prawns in garlic sauce"."""
 
 
-@lru_cache(maxsize=1)
+@lru_cache(maxsize=4)
 def find_dishes(text: str) -> tuple[Dish, ...]:
     """Return the dishes and drinks of normalised English `text`, in reading order."""
     terms = _merge_compounds(text, find_terms(f"{text}."))
@@ -84,7 +84,7 @@ def _merge_compounds(text: str, terms: list[Term]) -> list[Term]:
 
 
 def _is_compound(text: str, parts: Sequence[Term]) -> bool:
-    first, *_, last = parts
+    first, *gap, last = parts
     words = text[first.start : last.end].split(" ")
     return (
         all(term.role is Role.NOUN and term.topic in MENU_TOPICS for term in (first, last))
@@ -92,7 +92,8 @@ def _is_compound(text: str, parts: Sequence[Term]) -> bool:
         and all(term.subject and name_menu_item(term.subject, "") for term in (first, last))
         and len(words) <= _MAX_COMPOUND_WORD_COUNT
         and all(word.isalpha() for word in words)
-        and not any(_INFLECTED_WORD.fullmatch(term.phrase.split()[-1]) for term in parts[:-1])
+        and (not first.phrase.endswith("s") or last.phrase.startswith("al "))
+        and not any(_INFLECTED_WORD.fullmatch(term.phrase) for term in gap)
     )
 
 

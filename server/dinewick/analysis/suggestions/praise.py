@@ -13,6 +13,7 @@ from dinewick.analysis.suggestions.cues import (
     locate_mention,
     normalise_text,
 )
+from dinewick.analysis.suggestions.dishes import find_dishes
 from dinewick.analysis.suggestions.menu_praise import IMPLIED_KEY, select_menu_praise
 from dinewick.analysis.suggestions.points import Point, find_cue_points, get_diet_slot
 from dinewick.analysis.suggestions.subjects import (
@@ -28,7 +29,7 @@ _MAX_STRAY_CRITICISM_COUNT = 2
 # Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
 # With five stars, a statement about one of these is praise whatever its wording.
-_IMPLIED_TOPICS = (Topic.SERVICE, Topic.PORTIONS)
+_IMPLIED_TOPICS = (Topic.SERVICE, Topic.PORTIONS, Topic.ATMOSPHERE)
 _PERSONAL_TOPICS = (Topic.SERVICE, Topic.DELIVERY)
 # These complaints about the service contradict praise of a delivery.
 _ORDER_KEYS = ("missing_item", "wrong_order", "ignored_request")
@@ -189,7 +190,8 @@ def _is_criticised(text: str, mention: Mention, criticisms: Sequence[Mention], s
         if is_same_subject(subject, other_subject):
             return True
         # "The pizza was tasty but cold": the criticism has no subject of its own.
-        if other.subject in (None, "food") and normalise_text(other.quotation) in sentence:
+        quotation = normalise_text(other.quotation)
+        if other.subject in (None, "food") and quotation in sentence and not find_dishes(quotation):
             return True
     return False
 

@@ -123,14 +123,21 @@ def _is_reservation(text: str, clause: Clause, stars: int) -> bool:
         return not clause.is_conceded
     preceding_text = sentence.partition(clause.text)[0]
     is_accepted = stars >= 4 and (not is_terse(text) or has_cue("accepted_cost", sentence))
-    return clause.is_contrasted and has_cue("approval", preceding_text) and not is_accepted
+    is_conceded = has_cue("approval", preceding_text) or has_cue("faint_praise", preceding_text)
+    return clause.is_contrasted and is_conceded and not is_accepted
 
 
 def _is_critical_statement(text: str, clause: Clause, subject: Subject, stars: int) -> bool:
     """Return whether a statement in `clause` that is not praise counts as criticism."""
     if subject.name == STAFF_SUBJECT:
         # What the staff did is told as often in their favour: "the manager took it off the bill".
-        return is_short(text) and clause.is_contrasted and stars == 3
+        is_reservation = clause.is_contrasted or has_cue("approval", text[: clause.start])
+        return (
+            stars == 3
+            and is_short(text)
+            and is_reservation
+            and not has_cue("approval", clause.text)
+        )
     if not is_short(text):
         return stars <= 3 and clause.is_contrasted
     if clause.is_contrasted or has_cue("critical_predicate", clause.text):
