@@ -7,15 +7,18 @@ from enum import StrEnum
 from dinewick.analysis.language import SUPPORTED_LANGUAGES
 from dinewick.analysis.mentions import MentionKind, Topic
 from dinewick.analysis.names import get_greeting_names
-from dinewick.analysis.suggestions.complaints import is_glowing, select_complaints
-from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
-from dinewick.analysis.suggestions.incidents import find_incident, select_unrelated_complaints
+from dinewick.analysis.suggestions.complaints.implied_criticism import has_unexplained_contrast
+from dinewick.analysis.suggestions.complaints.incidents import (
+    find_incident,
+    select_unrelated_complaints,
+)
+from dinewick.analysis.suggestions.complaints.selection import is_glowing, select_complaints
 from dinewick.analysis.suggestions.phrasebook import join_items
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
-from dinewick.analysis.suggestions.praise import get_praise_tags, select_praise
-from dinewick.analysis.suggestions.qualities import apply_retractions
-from dinewick.analysis.suggestions.remarks import has_unexplained_contrast
-from dinewick.analysis.suggestions.staff import find_staff_names
+from dinewick.analysis.suggestions.praise.selection import get_praise_tags, select_praise
+from dinewick.analysis.suggestions.praise.staff import find_staff_names
+from dinewick.analysis.suggestions.text.cues import has_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.text.qualities import apply_retractions
 from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 
 _MAX_BRIEF_WORD_COUNT = 12

@@ -5,8 +5,9 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.cues import load_cue_group, load_cue_tables, locate_mention
-from dinewick.analysis.suggestions.subjects import GENERIC_SUBJECTS, MENU_TOPICS, describe_subject
+from dinewick.analysis.suggestions.text.cues import load_cue_group, load_cue_tables, locate_mention
+from dinewick.analysis.suggestions.text.subjects import GENERIC_SUBJECTS, describe_subject
+from dinewick.analysis.topics.entries import MENU_TOPICS
 
 _PREFERENCE_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.NOISE, Topic.ATMOSPHERE)
 

@@ -8,7 +8,8 @@ from dataclasses import dataclass
 from dinewick.analysis.suggestions.outline import Outline
 from dinewick.analysis.suggestions.phrasebook import Phrase, Phrasebook
 from dinewick.analysis.suggestions.points import Point
-from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_plural
+from dinewick.analysis.suggestions.text.subjects import is_plural
+from dinewick.analysis.topics.entries import MENU_TOPICS
 
 
 @dataclass(frozen=True, slots=True)

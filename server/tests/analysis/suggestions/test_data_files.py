@@ -3,9 +3,9 @@ import re
 import pytest
 
 from dinewick.analysis import SUPPORTED_LANGUAGES, Tone, Topic
-from dinewick.analysis.suggestions.cues import load_cue_group, load_cue_tables
 from dinewick.analysis.suggestions.data_files import load_file
 from dinewick.analysis.suggestions.phrasebook import load_phrasebook
+from dinewick.analysis.suggestions.text.cues import load_cue_group, load_cue_tables
 
 
 def find_english_templates(pattern):

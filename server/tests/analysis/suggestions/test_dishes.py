@@ -1,7 +1,7 @@
 import pytest
 
-from dinewick.analysis.suggestions.dishes import find_dishes, find_unlisted_dish
-from dinewick.analysis.suggestions.subjects import is_plural
+from dinewick.analysis.suggestions.text.dishes import find_dishes, find_unlisted_dish
+from dinewick.analysis.suggestions.text.subjects import is_plural
 
 
 def get_names(text):
@@ -67,3 +67,17 @@ def test_known_word_is_no_unlisted_dish():
 @pytest.mark.parametrize(("subject", "expected"), [("the menus", True), ("the hummus", False)])
 def test_noun_that_ends_in_us_has_its_number(subject, expected):
     assert is_plural([subject]) is expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("the shrimp po boy", "the shrimp po’ boy"),
+        ("the rib of beef", "the rib of beef"),
+        ("the pork belly bao", "the pork belly bao"),
+        ("the tea leaf salad", "the tea leaf salad"),
+        ("a pint of guinness", "the Guinness"),
+    ],
+)
+def test_name_is_never_a_fragment(text, expected):
+    assert get_names(text) == [expected]

@@ -141,3 +141,23 @@ def test_serious_reply_takes_note_of_an_unrelated_complaint():
     [reply, *_] = create_replies(1, "We waited an hour. Then we got food poisoning.")
 
     assert "the wait" in reply
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Lovely, a bonus hair with my soup.", "hygiene"),
+        ("A chunk of green plastic baked into the pie.", "hygiene"),
+        ("The waiter altered my tip.", "fraud"),
+        ("The chicken was pink inside, been on the toilet since.", "illness"),
+        ("All of us sick after the carvery.", "illness"),
+        ("Boiling tea was tipped on my daughter's leg.", "injury"),
+    ],
+)
+def test_report_in_a_terse_review_is_an_incident(text, expected):
+    assert create_outline(1, text).tags[0] == expected
+
+
+@pytest.mark.parametrize("text", ["The soup was a hair too salty.", "I changed my tip to nothing."])
+def test_word_of_a_report_in_another_sense_is_no_incident(text):
+    assert create_outline(2, text).situation != "incident"

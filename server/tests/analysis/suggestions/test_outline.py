@@ -1,8 +1,8 @@
 import pytest
 
 from dinewick.analysis import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.praise import select_praise
-from dinewick.analysis.suggestions.subjects import describe_subject
+from dinewick.analysis.suggestions.praise.selection import select_praise
+from dinewick.analysis.suggestions.text.subjects import describe_subject
 from tests.analysis.suggestions.replies import create_outline
 
 
@@ -126,3 +126,7 @@ def test_only_a_birthday_that_took_place_is_an_occasion(text, expected):
 )
 def test_subject_becomes_a_neutral_noun_phrase(subject, expected):
     assert describe_subject(Mention(Topic.FOOD, MentionKind.PRAISE, subject, "", True)) == expected
+
+
+def test_first_visit_since_an_event_is_no_first_visit():
+    assert "first_visit" not in create_outline(5, "First visit since the move. Superb.").tags

@@ -1,6 +1,6 @@
 import pytest
 
-from dinewick.analysis.suggestions.staff import find_staff_names
+from dinewick.analysis.suggestions.praise.staff import find_staff_names
 
 
 @pytest.mark.parametrize(

@@ -5,8 +5,9 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.suggestions.clauses import is_terse
-from dinewick.analysis.suggestions.cues import (
+from dinewick.analysis.suggestions.points import LocatedPoint, Point
+from dinewick.analysis.suggestions.text.clauses import is_terse
+from dinewick.analysis.suggestions.text.cues import (
     get_following_text,
     get_sentence,
     get_sentence_start,
@@ -14,8 +15,8 @@ from dinewick.analysis.suggestions.cues import (
     load_cue_group,
     load_cue_tables,
 )
-from dinewick.analysis.suggestions.points import LocatedPoint, Point
-from dinewick.analysis.suggestions.subjects import MENU_TOPICS, is_generic_subject
+from dinewick.analysis.suggestions.text.subjects import is_generic_subject
+from dinewick.analysis.topics.entries import MENU_TOPICS
 
 _DELAY_WORDS = re.compile(r"wait|before|late|to (?:arrive|come|get|be)")
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)

@@ -5,34 +5,30 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.clauses import find_clause, is_terse
-from dinewick.analysis.suggestions.criticisms import has_verdict, is_general_criticism
-from dinewick.analysis.suggestions.cues import (
+from dinewick.analysis.suggestions.complaints.criticisms import has_verdict, is_general_criticism
+from dinewick.analysis.suggestions.points import LocatedPoint, Point, contains_cue
+from dinewick.analysis.suggestions.text.clauses import find_clause, is_terse
+from dinewick.analysis.suggestions.text.cues import (
     follows_cue,
     has_cue,
     load_cue,
     load_cue_group,
     locate_mention,
     normalise_text,
+    starts_with_cue,
 )
-from dinewick.analysis.suggestions.dishes import find_dishes, name_unlisted_dish
-from dinewick.analysis.suggestions.points import (
-    LocatedPoint,
-    Point,
-    contains_cue,
-)
-from dinewick.analysis.suggestions.qualities import find_quality
-from dinewick.analysis.suggestions.subjects import (
+from dinewick.analysis.suggestions.text.dishes import find_dishes, name_unlisted_dish
+from dinewick.analysis.suggestions.text.qualities import find_quality
+from dinewick.analysis.suggestions.text.subjects import (
     GENERIC_SUBJECTS,
-    MENU_TOPICS,
+    MOST_FOOD,
+    SOME_FOOD,
     describe_subject,
     is_generic_subject,
     is_same_subject,
     merge_subjects,
 )
-
-MOST_FOOD = "so much of the food"
-SOME_FOOD = "some of the food"
+from dinewick.analysis.topics.entries import MENU_TOPICS
 
 _MAX_SUBJECT_COUNT = 2
 _MAX_QUALITY_COUNT = 2
@@ -68,7 +64,7 @@ def _find_sweeping_complaint(text: str, criticisms: Sequence[Mention]) -> Locate
 def _select_dish_complaints(
     text: str, criticisms: Sequence[Mention], stated: Sequence[LocatedPoint], stars: int
 ) -> list[LocatedPoint]:
-    described: list[LocatedPoint] = []
+    described = _find_unlisted_dish_fault(text) if stars <= 4 else []
     undescribed: list[Mention] = []
     for mention in criticisms:
         if mention.topic not in MENU_TOPICS:
@@ -82,8 +78,6 @@ def _select_dish_complaints(
         elif mention.is_certain and not _is_about_something_else(text, mention, stated):
             undescribed.append(mention)
 
-    if stars <= 4 and not described:
-        described += _find_unlisted_dish_fault(text)
     is_cold_described = any(
         cold in point.slots["quality"] for _, point in described for cold in _COLD_QUALITIES
     )
@@ -160,13 +154,15 @@ def _is_supported(mention: Mention, stars: int) -> bool:
         return _BACK_REFERENCE.match(quotation) is not None
     return (
         len(f"{before} {after}".split()) < _MAX_TERSE_WORD_COUNT
-        or load_cue("en", "predicate").pattern.match(after.lstrip(" ,:-")) is not None
+        or starts_with_cue("predicate", after.lstrip(" ,:-"))
         or follows_cue("attribute", quotation, len(before))
     )
 
 
 def _is_food_verdict(mention: Mention) -> bool:
-    return mention.topic is Topic.FOOD and has_verdict(mention)
+    predicate = normalise_text(mention.quotation).partition(f"{mention.subject} ")[2]
+    is_judged = has_verdict(mention) or starts_with_cue("bad_predicate", predicate)
+    return mention.topic is Topic.FOOD and is_judged
 
 
 def _has_cue(name: str, mention: Mention) -> bool:

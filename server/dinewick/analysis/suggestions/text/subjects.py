@@ -5,13 +5,15 @@ from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, Topic
 from dinewick.analysis.suggestions.data_files import load_file
+from dinewick.analysis.topics.entries import MENU_TOPICS
 
-MENU_TOPICS = (Topic.FOOD, Topic.DRINKS)
 GENERIC_SUBJECTS = {
     Topic.FOOD: "the food",
     Topic.DRINKS: "the drinks",
     Topic.ATMOSPHERE: "the atmosphere",
 }
+MOST_FOOD = "so much of the food"
+SOME_FOOD = "some of the food"
 
 _LISTS = load_file("subjects.toml")
 NAME_TERMINATORS = frozenset(_LISTS["name_terminators"].split())

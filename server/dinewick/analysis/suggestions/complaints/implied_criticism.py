@@ -1,60 +1,26 @@
-"""Complaints whose subject is known but whose nature is not: "the salsa could use more kick"."""
+"""Criticism that a clause implies by its wording, its position or the rating."""
 
 from collections.abc import Sequence
 
-from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.clause_subjects import (
+from dinewick.analysis.mentions import Mention, MentionKind
+from dinewick.analysis.suggestions.text.clause_subjects import (
     STAFF_SUBJECT,
     Subject,
     find_object,
     find_subject,
 )
-from dinewick.analysis.suggestions.clauses import Clause, is_short, is_terse, split_clauses
-from dinewick.analysis.suggestions.cues import (
+from dinewick.analysis.suggestions.text.clauses import Clause, is_short, is_terse, split_clauses
+from dinewick.analysis.suggestions.text.cues import (
     get_sentence,
     has_cue,
     load_cue,
     normalise_text,
     starts_with_cue,
 )
-from dinewick.analysis.suggestions.menu_complaints import MOST_FOOD, SOME_FOOD
-from dinewick.analysis.suggestions.points import LocatedPoint, Point
-from dinewick.analysis.suggestions.subjects import (
-    GENERIC_SUBJECTS,
-    MENU_TOPICS,
-    is_generic_subject,
-    is_same_subject,
-)
+from dinewick.analysis.suggestions.text.subjects import is_generic_subject, is_same_subject
 from dinewick.analysis.topics.extraction import extract_topics
 
 _MIN_CONTRAST_WORD_COUNT = 3
-_MAX_REMARK_COUNT = 2
-_COLLECTIVE_SUBJECTS = (*GENERIC_SUBJECTS.values(), MOST_FOOD, SOME_FOOD)
-# The phrases of these topics state no nature either, and read better than a named subject.
-_UNNAMED_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.WAIT_TIME)
-# An amount of money beside one of these is no remark on the prices.
-_PAYMENT_KEYS = ("bill", "order_not_received", "missing_item", "cancelled_order")
-
-
-def find_remarks(
-    text: str, mentions: Sequence[Mention], located: Sequence[LocatedPoint], stars: int
-) -> list[LocatedPoint]:
-    """Return the criticised subjects of normalised `text` that `located` does not answer."""
-    remarks: list[LocatedPoint] = []
-    follows_complaint = False
-    for clause in split_clauses(text):
-        is_complaint = any(clause.start <= index < clause.end for index, _ in located)
-        subject = (
-            None
-            if is_complaint
-            else _find_criticised_subject(text, clause, mentions, stars, follows_complaint)
-        )
-        if subject and not _is_answered(subject, [*located, *remarks]):
-            remarks.append((clause.end - 1, _create_remark(subject, stars)))
-        if len(remarks) == _MAX_REMARK_COUNT:
-            break
-        follows_complaint = is_complaint or subject is not None
-    return remarks
 
 
 def has_unexplained_contrast(text: str) -> bool:
@@ -62,32 +28,14 @@ def has_unexplained_contrast(text: str) -> bool:
     contrasted = [clause.text for clause in split_clauses(text) if clause.is_contrasted]
     return is_terse(text) and any(
         len(clause.split()) >= _MIN_CONTRAST_WORD_COUNT
-        and not has_cue("doubt_retraction", clause)
+        and not has_cue("approving_clause", clause)
         and not has_cue("accepted_cost", clause)
         and not _has_praise(clause)
         for clause in contrasted[:1]
     )
 
 
-def find_comment(text: str, mentions: Sequence[Mention]) -> Point | None:
-    """Return a subject that terse `text` describes after its praise, in unknown polarity."""
-    if not is_terse(text) or has_cue("reservation", text) or has_cue("accepted_cost", text):
-        return None
-    for clause in split_clauses(text)[1:]:
-        subject = find_subject(text, clause)
-        if (
-            subject
-            and subject.name not in (*_COLLECTIVE_SUBJECTS, STAFF_SUBJECT, "the menu")
-            and not clause.is_coordinated
-            and _is_statement(subject)
-            and not _is_approved(subject, clause, mentions)
-            and not _has_praise(clause.text)
-        ):
-            return Point("comment", subject.topic, (subject.name,), is_preference=True)
-    return None
-
-
-def _find_criticised_subject(
+def find_criticised_subject(
     text: str, clause: Clause, mentions: Sequence[Mention], stars: int, follows_complaint: bool
 ) -> Subject | None:
     """Return the subject of `clause` if its wording, its position or `stars` implies criticism."""
@@ -104,8 +52,8 @@ def _find_criticised_subject(
         return None
     # Position outweighs mild praise: "rude staff, and the risotto was crunchy".
     is_continuation = follows_complaint and clause.is_coordinated and _is_statement(subject)
-    is_placed = is_reservation or (is_continuation and is_short(text))
-    if is_placed and stars <= 3 and not has_cue("approval", clause.text):
+    has_critical_position = is_reservation or (is_continuation and is_short(text))
+    if has_critical_position and stars <= 3 and not has_cue("approval", clause.text):
         return subject
     is_critical = (
         is_reservation
@@ -114,6 +62,15 @@ def _find_criticised_subject(
         or (_is_statement(subject) and _is_critical_statement(text, clause, subject, stars))
     )
     return subject if is_critical and not _has_praise(clause.text) else None
+
+
+def is_unpraised_statement(subject: Subject, clause: Clause, mentions: Sequence[Mention]) -> bool:
+    """Return whether `clause` judges `subject` in words that are not known as praise."""
+    return (
+        _is_statement(subject)
+        and not _is_approved(subject, clause, mentions)
+        and not _has_praise(clause.text)
+    )
 
 
 def _is_reservation(text: str, clause: Clause, stars: int) -> bool:
@@ -155,7 +112,7 @@ def _is_statement(subject: Subject) -> bool:
 
 def _is_approved(subject: Subject, clause: Clause, mentions: Sequence[Mention]) -> bool:
     """Return whether `clause` has a word of approval, or another clause praises `subject`."""
-    return has_cue("doubt_retraction", clause.text) or any(
+    return has_cue("approving_clause", clause.text) or any(
         mention.kind is MentionKind.PRAISE
         and mention.is_certain
         and is_same_subject(subject.name, mention.subject or "")
@@ -167,30 +124,3 @@ def _is_approved(subject: Subject, clause: Clause, mentions: Sequence[Mention]) 
 def _has_praise(clause: str) -> bool:
     """Return whether `clause` reads as praise even with the prior of a low rating."""
     return any(mention.kind is MentionKind.PRAISE for mention in extract_topics(clause, 2))
-
-
-def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
-    rivals = [other for _, other in located if other.topic is subject.topic]
-    if subject.topic is Topic.VALUE_FOR_MONEY:
-        rivals += [other for _, other in located if other.key in _PAYMENT_KEYS]
-    if subject.topic not in MENU_TOPICS or is_generic_subject(subject.name):
-        return bool(rivals)
-    return any(
-        not other.subjects
-        or any(
-            name in _COLLECTIVE_SUBJECTS or is_same_subject(subject.name, name)
-            for name in other.subjects
-        )
-        for other in rivals
-    )
-
-
-def _create_remark(subject: Subject, stars: int) -> Point:
-    if subject.topic in _UNNAMED_TOPICS:
-        return Point(subject.topic.value, subject.topic, is_preference=True)
-    if subject.topic is Topic.SERVICE:
-        return Point(subject.topic.value, subject.topic, is_preference=stars >= 4)
-    if stars >= 3:
-        return Point("remark", subject.topic, (subject.name,), is_preference=stars >= 4)
-    key = subject.topic.value if subject.topic in MENU_TOPICS else "feature"
-    return Point(key, subject.topic, (subject.name,))

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.points import Point
-from dinewick.analysis.suggestions.subjects import is_generic_subject
+from dinewick.analysis.suggestions.text.subjects import is_generic_subject
 
 _MAX_COMPLAINT_COUNT = 6
 _MAX_COUNT_PER_TOPIC = 2

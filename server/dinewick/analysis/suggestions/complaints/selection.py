@@ -3,16 +3,19 @@
 from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.criticisms import is_general_criticism, select_criticisms
-from dinewick.analysis.suggestions.cues import (
-    has_cue,
-    load_cue,
-    locate_mention,
-    normalise_text,
+from dinewick.analysis.suggestions.complaints.criticisms import (
+    is_general_criticism,
+    select_criticisms,
 )
-from dinewick.analysis.suggestions.dishes import find_dishes
-from dinewick.analysis.suggestions.high_ratings import confirm_complaints
-from dinewick.analysis.suggestions.menu_complaints import select_menu_complaints
+from dinewick.analysis.suggestions.complaints.high_ratings import confirm_complaints
+from dinewick.analysis.suggestions.complaints.menu import select_menu_complaints
+from dinewick.analysis.suggestions.complaints.redundancy import limit_complaints
+from dinewick.analysis.suggestions.complaints.remarks import find_comment, find_remarks
+from dinewick.analysis.suggestions.complaints.stated import (
+    TIMING_TOPICS,
+    create_refined_point,
+    find_stated_complaints,
+)
 from dinewick.analysis.suggestions.points import (
     LocatedPoint,
     Point,
@@ -20,19 +23,19 @@ from dinewick.analysis.suggestions.points import (
     create_topic_point,
     find_cue_points,
 )
-from dinewick.analysis.suggestions.redundancy import limit_complaints
-from dinewick.analysis.suggestions.remarks import find_comment, find_remarks
-from dinewick.analysis.suggestions.stated_complaints import (
-    TIMING_TOPICS,
-    create_refined_point,
-    find_stated_complaints,
+from dinewick.analysis.suggestions.text.cues import (
+    has_cue,
+    load_cue,
+    locate_mention,
+    normalise_text,
 )
-from dinewick.analysis.suggestions.subjects import (
+from dinewick.analysis.suggestions.text.dishes import find_dishes
+from dinewick.analysis.suggestions.text.subjects import (
     GENERIC_SUBJECTS,
-    MENU_TOPICS,
     describe_subject,
     is_generic_subject,
 )
+from dinewick.analysis.topics.entries import MENU_TOPICS
 
 # In a longer text, the first dish or feature that is named is rarely the subject.
 _MAX_INFERENCE_WORD_COUNT = 15

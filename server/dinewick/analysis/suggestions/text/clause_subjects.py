@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import takewhile
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.suggestions.clauses import Clause
-from dinewick.analysis.suggestions.cues import load_cue_group
-from dinewick.analysis.suggestions.dishes import find_dishes
-from dinewick.analysis.suggestions.subjects import is_generic_subject
+from dinewick.analysis.suggestions.text.clauses import Clause
+from dinewick.analysis.suggestions.text.cues import load_cue_group
+from dinewick.analysis.suggestions.text.dishes import find_dishes
+from dinewick.analysis.suggestions.text.subjects import is_generic_subject
 from dinewick.analysis.topics.entries import Role
 from dinewick.analysis.topics.terms import Term
 
@@ -23,6 +24,7 @@ _LEADING_ROLES = (
     Role.NEUTRAL,
 )
 _MAX_LEADING_TERM_COUNT = 4
+_REFERENCE_WORDS = ("before", "after", "than", "like", "unlike")
 _QUANTITY_NOUNS = ("slice", "slices", "pieces", "bits")
 
 
@@ -43,7 +45,9 @@ def find_subject(text: str, clause: Clause, start: int = 0) -> Subject | None:
 
 def find_object(text: str, clause: Clause) -> Subject | None:
     """Return the first dish or topic anywhere in `clause`: "I have seen bigger portions"."""
-    nouns = (term for term in clause.terms if term.role is Role.NOUN)
+    # A noun after "before" or "than" is only a point of reference.
+    terms = takewhile(lambda term: term.phrase not in _REFERENCE_WORDS, clause.terms)
+    nouns = (term for term in terms if term.role is Role.NOUN)
     subjects = (_create_subject(text, clause, noun) for noun in nouns)
     return next((item for item in subjects if item and not is_generic_subject(item.name)), None)
 

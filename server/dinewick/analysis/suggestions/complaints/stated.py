@@ -6,12 +6,6 @@ from dataclasses import replace
 from itertools import filterfalse
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import (
-    get_sentence,
-    has_cue,
-    load_cue_group,
-    normalise_text,
-)
 from dinewick.analysis.suggestions.points import (
     LocatedPoint,
     Point,
@@ -19,6 +13,13 @@ from dinewick.analysis.suggestions.points import (
     find_cue_points,
     get_captured_text,
     get_diet_slot,
+)
+from dinewick.analysis.suggestions.text.clauses import find_clause, is_terse
+from dinewick.analysis.suggestions.text.cues import (
+    get_sentence,
+    has_cue,
+    load_cue_group,
+    normalise_text,
 )
 
 TIMING_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
@@ -57,8 +58,11 @@ def find_stated_complaints(
             _is_same_complaint(point, other) or get_sentence(text, index) == sentence
             for index, other in stated
         )
+        is_reservation = (
+            stars == 3 and is_terse(text) and find_clause(text, match.start()).is_contrasted
+        )
         if (
-            (explains_rating or _is_criticised(sentence, match[0], stars))
+            (explains_rating or is_reservation or _is_criticised(sentence, match[0], stars))
             and not is_praised
             and not is_repeated
         ):

@@ -6,13 +6,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind
-from dinewick.analysis.suggestions.cues import (
+from dinewick.analysis.suggestions.text.cues import (
     load_cue,
     load_cue_group,
     locate_mention,
     normalise_text,
 )
-from dinewick.analysis.suggestions.subjects import MENU_TOPICS
+from dinewick.analysis.topics.entries import MENU_TOPICS
 
 _RETRACTION_RADIUS = 60
 _FAULT_LINK = re.compile(r"(?:,| and| &|, and)(?: very| so| really| completely)? |/")

@@ -5,12 +5,9 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.cues import has_cue, load_cue_group, normalise_text
-from dinewick.analysis.suggestions.subjects import (
-    GENERIC_SUBJECTS,
-    MENU_TOPICS,
-    describe_subject,
-)
+from dinewick.analysis.suggestions.text.cues import has_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.text.subjects import GENERIC_SUBJECTS, describe_subject
+from dinewick.analysis.topics.entries import MENU_TOPICS
 from dinewick.analysis.topics.extraction import extract_topics
 
 _FAULTED_TOPICS = (Topic.SERVICE, Topic.VALUE_FOR_MONEY, Topic.PORTIONS)

@@ -4,8 +4,8 @@ import re
 from collections.abc import Sequence
 
 from dinewick.analysis.names import NON_STAFF_WORDS, is_given_name
-from dinewick.analysis.suggestions.cues import load_cue_tables
-from dinewick.analysis.suggestions.subjects import MENU_TOPICS
+from dinewick.analysis.suggestions.text.cues import load_cue_tables
+from dinewick.analysis.topics.entries import MENU_TOPICS
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, find_terms
 
 _MAX_NAME_COUNT = 3

@@ -5,14 +5,14 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.suggestions.cues import (
+from dinewick.analysis.suggestions.points import Point
+from dinewick.analysis.suggestions.text.cues import (
     follows_cue,
     get_sentence,
     load_cue,
     load_cue_group,
     load_cue_tables,
 )
-from dinewick.analysis.suggestions.points import Point
 
 _REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"}
 _DEFAULT_CONCERN = "what you describe"

@@ -7,15 +7,16 @@ from functools import lru_cache
 from itertools import pairwise
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.suggestions.cues import load_cue
-from dinewick.analysis.suggestions.subjects import MENU_TOPICS, NAME_TERMINATORS, name_menu_item
-from dinewick.analysis.topics.entries import Role
+from dinewick.analysis.suggestions.text.cues import load_cue
+from dinewick.analysis.suggestions.text.subjects import NAME_TERMINATORS, name_menu_item
+from dinewick.analysis.topics.entries import MENU_TOPICS, Role
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
 
 _CONTEXT_RADIUS = 40
 _SERVING_WORDS = ("meal", "dish", "dishes", "dinner", "lunch")
 _MAX_COMPOUND_WORD_COUNT = 3
 _INFLECTED_WORD = re.compile(r"\w+(?:ed|ly|ing|s)|\w{1,2}")
+_VERB_WITH_OBJECT = re.compile(r"\w+s (?:the|an?|my|your|me|you|us|all|every\w*|any\w*)\b")
 _MEASURES = ("pint", "pints", "shot", "shots")
 _PARTICIPLE_OR_ADVERB = re.compile(r"\w+(?:ed|ly)")
 
@@ -116,6 +117,8 @@ def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:
     if text[term.end : next_term.start] not in (" ", "-") or next_term.phrase in NAME_TERMINATORS:
         return False
     if next_term.entry is UNKNOWN_ENTRY:
+        if _VERB_WITH_OBJECT.match(text, next_term.start):
+            return False
         is_word = next_term.phrase.isalpha() and not _PARTICIPLE_OR_ADVERB.fullmatch(
             next_term.phrase
         )

@@ -1,0 +1,1 @@
+"""The complaints and serious reports that a reply answers."""

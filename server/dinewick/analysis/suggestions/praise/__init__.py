@@ -1,0 +1,1 @@
+"""The praise that a reply answers."""

@@ -1,0 +1,1 @@
+"""Reading of review text: cues, clauses, dish names and their faults."""
