@@ -37,16 +37,15 @@ def _mark_conceded_complaints(result: SentenceEvidence) -> None:
 
 
 def _mark_contradictions(result: SentenceEvidence) -> None:
-    """Mark a weak, mild or subjectless opinion against an explicit opposite in a related topic."""
+    """Mark a weak opinion, or a complaint without a subject, against an explicit opposite."""
     items = result.items.values()
-    explicit_kinds = {
-        (get_parent_topic(item.topic), item.score > 0) for item in items if item.is_explicit
-    }
+    explicit_kinds = {(item.topic, item.score > 0) for item in items if item.is_explicit}
+    related_kinds = {(get_parent_topic(topic), is_praise) for topic, is_praise in explicit_kinds}
     for item in items:
-        topic = get_parent_topic(item.topic)
-        if (topic, item.score < 0) in explicit_kinds:
-            has_own_noun = item.noun is not None and item.noun.topic in (item.topic, topic)
-            item.is_offset |= item.is_mild or not has_own_noun or not item.is_explicit
+        if not item.is_explicit:
+            item.is_offset |= (get_parent_topic(item.topic), item.score < 0) in related_kinds
+        elif item.score < 0 and (item.topic, True) in explicit_kinds:
+            item.is_offset |= item.noun is None or item.noun.topic is not item.topic
 
 
 def _mark_weak_praise(result: SentenceEvidence) -> None:

@@ -5,7 +5,6 @@ from tests.analysis.topics.helpers import extract_pairs
 MILD_COMPLAINTS = [
     "The soup was okay, nothing special.",
     "The soup was not bad, but not great.",
-    "The lamb was superb and the portion a bit small.",
     "The soup was tasty but sometimes very greasy.",
 ]
 
@@ -38,3 +37,7 @@ def test_praise_is_not_inferred_against_a_complaint_in_a_related_topic():
     text = "Great pizza, great music, we waited an hour for the waiter."
 
     assert ("service", "praise") not in extract_pairs(text)
+
+
+def test_praise_of_the_food_does_not_offset_a_complaint_without_a_subject():
+    assert ("portions", "improve") in extract_pairs("Great food but I left hungry.", stars=5)

@@ -185,3 +185,18 @@ def test_not_caring_for_a_dish_is_about_the_food():
 
 def test_guest_who_does_not_know_makes_no_complaint_about_the_staff():
     assert extract_pairs("I don't know what they put in it.") == set()
+
+
+@pytest.mark.parametrize("stars", [None, 5])
+def test_mild_complaint_about_another_dish_survives_praise(stars):
+    assert extract_pairs("The pizza was great but the pasta was not good.", stars) == {
+        ("food", "praise"),
+        ("food", "improve"),
+    }
+
+
+def test_praise_without_a_subject_survives_a_related_complaint():
+    assert extract_pairs("Delicious but tiny portions.") == {
+        ("food", "praise"),
+        ("portions", "improve"),
+    }
