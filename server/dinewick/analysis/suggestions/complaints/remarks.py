@@ -32,6 +32,8 @@ def find_remarks(
     text: str, mentions: Sequence[Mention], located: Sequence[LocatedPoint], stars: int
 ) -> list[LocatedPoint]:
     """Return the criticised subjects of normalised `text` that `located` does not answer."""
+    # A remark replaces the general complaint that nothing stood out.
+    located = [item for item in located if item[1].key != "ordinary"]
     remarks: list[LocatedPoint] = []
     follows_complaint = False
     for clause in split_clauses(text):

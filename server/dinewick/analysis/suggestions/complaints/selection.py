@@ -26,6 +26,7 @@ from dinewick.analysis.suggestions.points import (
 from dinewick.analysis.suggestions.text.cues import (
     has_cue,
     load_cue,
+    load_cue_group,
     locate_mention,
     normalise_text,
 )
@@ -75,6 +76,8 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
 def is_glowing(text: str) -> bool:
     """Return whether normalised `text` is plainly happy, whatever its rating."""
     doubts = ("sarcasm", "contrast", "criticism", "hostility", "critical_lead")
+    if any(cue.search(text) for cue in load_cue_group("en", "quality").values()):
+        return False
     return has_cue("delight", text) and not any(has_cue(name, text) for name in doubts)
 
 

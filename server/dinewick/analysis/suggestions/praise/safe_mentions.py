@@ -95,7 +95,8 @@ def _has_approval(mention: Mention) -> bool:
 
 def _names_topic(mention: Mention) -> bool:
     """Return False if the topic has a `[topic_word.*]` cue that the quotation lacks."""
-    if mention.topic is Topic.FOOD and mention.subject:
+    is_named = not is_generic_subject(describe_subject(mention) or "")
+    if mention.topic is Topic.FOOD and mention.subject and (is_named or mention.is_certain):
         return True
     cue = load_cue_group("en", "topic_word", "possible").get(mention.topic)
     return cue is None or bool(cue.search(normalise_text(mention.quotation)))
