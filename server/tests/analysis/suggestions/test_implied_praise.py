@@ -78,3 +78,9 @@ def test_delivery_with_a_missing_item_is_not_praised():
 
 def test_clean_pan_is_no_praise_of_the_cleanliness():
     assert "cleanliness" not in get_keys(5, "The chef cooked mine in a clean pan.")
+
+
+def test_doubt_before_but_leaves_the_praise_after_it():
+    text = "It took longer than expected but the food was great."
+
+    assert get_subjects(4, text) == ["the food"]

@@ -130,3 +130,7 @@ def test_subject_becomes_a_neutral_noun_phrase(subject, expected):
 
 def test_first_visit_since_an_event_is_no_first_visit():
     assert "first_visit" not in create_outline(5, "First visit since the move. Superb.").tags
+
+
+def test_low_rating_with_a_fault_is_not_taken_for_delight():
+    assert create_outline(1, "Wonderful, soggy chips again.").situation == "negative"

@@ -67,3 +67,11 @@ def test_adjective_in_a_list_of_praise_is_no_fault():
 
 def test_dish_that_is_cold_inside_is_no_cold_room():
     assert get_keys(2, "The panini was cold inside.") == ["cold_food"]
+
+
+def test_general_dislike_is_no_remark():
+    assert get_keys(4, "Hate coffee. But I love this room.") == []
+
+
+def test_salsa_that_could_be_hotter_is_no_cold_food():
+    assert get_keys(4, "Solid tacos, salsa could be hotter") == ["remark"]

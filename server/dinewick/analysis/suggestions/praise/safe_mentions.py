@@ -109,7 +109,10 @@ def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
     if mention.topic is Topic.FOOD and has_cue("incidental_food", quotation):
         return True
     sentence = get_sentence(text, locate_mention(text, mention))
-    return stars < 5 and has_cue("doubtful_praise", sentence)
+    # With four stars, a doubt before "but" does not extend to the praise after it.
+    concession, _, rest = sentence.partition(" but ")
+    scope = rest if stars == 4 and quotation in rest and quotation not in concession else sentence
+    return stars < 5 and has_cue("doubtful_praise", scope)
 
 
 def _is_contradicted(mention: Mention, complaints: Sequence[Point]) -> bool:
