@@ -84,3 +84,7 @@ def test_doubt_before_but_leaves_the_praise_after_it():
     text = "It took longer than expected but the food was great."
 
     assert get_subjects(4, text) == ["the food"]
+
+
+def test_setting_as_a_verb_is_no_praise_of_the_atmosphere():
+    assert "atmosphere" not in get_keys(5, "The brioche is worth setting an alarm for.")

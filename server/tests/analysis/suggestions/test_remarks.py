@@ -75,3 +75,11 @@ def test_general_dislike_is_no_remark():
 
 def test_salsa_that_could_be_hotter_is_no_cold_food():
     assert get_keys(4, "Solid tacos, salsa could be hotter") == ["remark"]
+
+
+def test_dish_that_is_just_ok_is_a_remark():
+    assert get_subjects(4, "Great tea, scones are just ok") == ["the scones"]
+
+
+def test_dish_is_named_beside_a_summary_of_the_visit():
+    assert get_subjects(3, "Hit and miss, naan was great, dal was like custard") == ["the dal"]

@@ -24,6 +24,8 @@ _MAX_REMARK_COUNT = 2
 _COLLECTIVE_SUBJECTS = (*GENERIC_SUBJECTS.values(), MOST_FOOD, SOME_FOOD)
 # The phrases of these topics state no nature either, and read better than a named subject.
 _UNNAMED_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.WAIT_TIME)
+# These sum up a visit, and answer no remark on a particular subject.
+_SUMMARY_KEYS = ("ordinary", "inconsistent")
 # An amount of money beside one of these is no remark on the prices.
 _PAYMENT_KEYS = ("bill", "order_not_received", "missing_item", "cancelled_order")
 
@@ -32,8 +34,7 @@ def find_remarks(
     text: str, mentions: Sequence[Mention], located: Sequence[LocatedPoint], stars: int
 ) -> list[LocatedPoint]:
     """Return the criticised subjects of normalised `text` that `located` does not answer."""
-    # A remark replaces the general complaint that nothing stood out.
-    located = [item for item in located if item[1].key != "ordinary"]
+    located = [item for item in located if item[1].key not in _SUMMARY_KEYS]
     remarks: list[LocatedPoint] = []
     follows_complaint = False
     for clause in split_clauses(text):

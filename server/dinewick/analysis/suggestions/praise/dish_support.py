@@ -69,7 +69,8 @@ def assess_dish(review: ReviewEvidence, dish: Dish) -> Support | None:
         return Support.PRAISED
     support = _infer_support(review, dish) if review.stars >= 4 else None
     if is_minor_subject(dish.name):
-        return support if support is Support.DESCRIBED and not review.praise else None
+        is_sole_praise = support is not Support.NAMED and not review.praise and is_short(text)
+        return support if is_sole_praise else None
     return support
 
 
