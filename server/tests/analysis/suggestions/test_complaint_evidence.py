@@ -49,6 +49,9 @@ def test_misleading_wording_states_no_complaint(stars, text, unexpected):
         ("The ceiling was dripping.", "leak"),
         ("The food was mediocre.", "ordinary_food"),
         ("Service: poor", "service"),
+        ("They got both orders wrong.", "wrong_order"),
+        ("Could be cleaner.", "cleanliness"),
+        ("Tiny scoops.", "small_portions"),
     ],
 )
 def test_complaint_is_answered_on_its_nature(text, expected):
