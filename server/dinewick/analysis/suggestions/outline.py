@@ -10,9 +10,12 @@ from dinewick.analysis.names import get_greeting_names
 from dinewick.analysis.suggestions.complaints.implied_criticism import has_unexplained_contrast
 from dinewick.analysis.suggestions.complaints.incidents import (
     find_incident,
+    get_incident_tags,
     select_unrelated_complaints,
 )
+from dinewick.analysis.suggestions.complaints.redundancy import limit_complaints
 from dinewick.analysis.suggestions.complaints.selection import is_glowing, select_complaints
+from dinewick.analysis.suggestions.misread_praise import drop_misread_praise
 from dinewick.analysis.suggestions.phrasebook import join_items
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
 from dinewick.analysis.suggestions.praise.selection import get_praise_tags, select_praise
@@ -24,6 +27,9 @@ from dinewick.analysis.suggestions.types import ReviewAnalysis, ReviewContent
 _MAX_BRIEF_WORD_COUNT = 12
 _MIN_EXPLAINED_WORD_COUNT = 7
 _MIN_DETAILED_WORD_COUNT = 50
+_MAX_SHORT_COMPLAINT_COUNT = 2
+# The complaints with phrases of their own in every language. Others use those of their topic.
+_TRANSLATED_KEYS = ("cramped", "ventilation", "ordinary_food")
 _WAIT_KEYS = ("stated_wait", "slow_service", "wait_time")
 _STAFF_PRAISE_KEYS = ("service", "friendly_service", "extra_care")
 
@@ -78,9 +84,10 @@ def build_outline(
         if incident := find_incident(code, text, review.stars):
             complaints = select_complaints(english_text, analysis.mentions, review.stars)
             others = select_unrelated_complaints(incident, complaints)
-            return Outline(Situation.INCIDENT, [incident.kind, *tags], (), others, incident.slots)
+            tags = get_incident_tags(incident, english_text, complaints) + tags
+            return Outline(Situation.INCIDENT, tags, (), others, incident.slots)
 
-    mentions = apply_retractions(english_text, analysis.mentions)
+    mentions = drop_misread_praise(apply_retractions(english_text, analysis.mentions))
     complaints = select_complaints(english_text, mentions, review.stars)
     if len(complaints) > 1 and any(point.key == "decline" for point in complaints):
         # The step `history` answers a decline, after the complaints that make it up.
@@ -109,6 +116,8 @@ def build_outline(
     # A detailed account holds more than its identified complaints, so its pools come first.
     leading_tags = [tag for tag in tags if tag == "detailed_complaint"]
     tags = leading_tags + _get_point_tags(review.stars, praise, complaints) + tags
+    if not complaints:
+        tags.append("without_complaint")
     return Outline(situation, tags, praise, complaints, slots)
 
 
@@ -224,26 +233,30 @@ def _find_native_points(language: str, text: str, stars: int) -> tuple[list[Poin
     criticised_topics = {point.topic for point in complaints}
     return (
         [point for point in praise if stars >= 3 and point.topic not in criticised_topics],
-        complaints if stars <= 4 else [],
+        limit_complaints(complaints) if stars <= 4 else [],
     )
 
 
 def _outline_short_reply(
     stars: int, praise: Sequence[Point], complaints: Sequence[Point], tags: Sequence[str]
 ) -> Outline:
-    """Return an outline with the main praised topic and the main criticised topic only."""
-    main_complaint = [
-        Point(str(point.topic), point.topic) for point in complaints[:1] if point.topic
-    ]
+    """Return an outline with the main praised topic and up to two criticised topics."""
+    topics_by_key = {
+        point.key if point.key in _TRANSLATED_KEYS else str(point.topic): point.topic
+        for point in complaints
+        if point.topic
+    }
+    main_complaints = [Point(key, topic) for key, topic in topics_by_key.items()]
+    del main_complaints[_MAX_SHORT_COMPLAINT_COUNT:]
     main_praise = [
         Point(str(point.topic), point.topic)
         for point in praise
-        if point.topic not in {other.topic for other in main_complaint}
+        if point.topic not in {other.topic for other in main_complaints}
     ][:1]
     if stars <= 2:
-        return Outline(Situation.NEGATIVE, tags, complaints=main_complaint or [GENERAL_POINT])
-    if main_complaint:
-        return Outline(Situation.MIXED, tags, main_praise, main_complaint)
+        return Outline(Situation.NEGATIVE, tags, complaints=main_complaints or [GENERAL_POINT])
+    if main_complaints:
+        return Outline(Situation.MIXED, tags, main_praise, main_complaints)
     if stars == 3:
         return Outline(Situation.NEUTRAL, tags, main_praise)
     return Outline(Situation.POSITIVE, tags, main_praise or [GENERAL_POINT])

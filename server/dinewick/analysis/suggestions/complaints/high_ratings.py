@@ -15,7 +15,7 @@ from dinewick.analysis.suggestions.text.cues import (
     load_cue_group,
     load_cue_tables,
 )
-from dinewick.analysis.suggestions.text.subjects import is_generic_subject
+from dinewick.analysis.suggestions.text.subjects import SOME_FOOD, is_generic_subject
 from dinewick.analysis.topics.entries import MENU_TOPICS
 
 _DELAY_WORDS = re.compile(r"wait|before|late|to (?:arrive|come|get|be)")
@@ -53,7 +53,8 @@ def _is_confirmed(text: str, index: int, point: Point, stars: int) -> bool:
         return True
     has_lead_in = has_cue("lead_in", get_sentence_start(text, index))
     if stars == 5:
-        is_vague = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
+        is_unnamed = point.key in _VAGUE_KEYS and all(map(is_generic_subject, point.subjects))
+        is_vague = is_unnamed or (point.key == "food_quality" and point.subjects == (SOME_FOOD,))
         if is_terse(text):
             return not is_vague and (has_lead_in or has_cue("softener", sentence))
         return not is_vague and has_lead_in and not point.is_preference

@@ -9,6 +9,7 @@ from dinewick.analysis.suggestions.points import Point
 from dinewick.analysis.suggestions.text.cues import (
     follows_cue,
     get_sentence,
+    has_cue,
     load_cue,
     load_cue_group,
     load_cue_tables,
@@ -18,6 +19,7 @@ _REVIEWER_SLOTS = {"guest": "you", "guest_pronoun": "you", "guest_object": "you"
 _DEFAULT_CONCERN = "what you describe"
 _CONCERN_RADIUS = 20
 _FOOD_KINDS = ("illness", "hygiene")
+_MEDICAL_KINDS = ("illness", "allergy", "injury")
 _UNRELATED_TOPICS = (Topic.WAIT_TIME, Topic.SERVICE, Topic.VALUE_FOR_MONEY)
 _MAX_UNRELATED_COUNT = 2
 _AMBIGUOUS_GROUPS = ("possible_incident", "implied_incident")
@@ -47,7 +49,18 @@ def find_incident(language: str, text: str, stars: int) -> Incident | None:
 def select_unrelated_complaints(incident: Incident, complaints: Sequence[Point]) -> list[Point]:
     """Return the complaints that a serious reply can name without touching on its subject."""
     topics = _UNRELATED_TOPICS if incident.kind in _FOOD_KINDS else (Topic.WAIT_TIME,)
-    return [point for point in complaints if point.topic in topics][:_MAX_UNRELATED_COUNT]
+    # The tag `unanswered` already selects an apology for the complaint `no_reply`.
+    others = [point for point in complaints if point.topic in topics and point.key != "no_reply"]
+    return others[:_MAX_UNRELATED_COUNT]
+
+
+def get_incident_tags(incident: Incident, text: str, complaints: Sequence[Point]) -> list[str]:
+    """Return the tags of `incident` in normalised English `text`, in order of precedence."""
+    conditions = {
+        "unanswered": any(point.key == "no_reply" for point in complaints),
+        "emergency": incident.kind in _MEDICAL_KINDS and has_cue("emergency_care", text),
+    }
+    return [*(tag for tag, holds in conditions.items() if holds), incident.kind]
 
 
 def _find_matches(language: str, kind: str, text: str, stars: int) -> Iterator[re.Match[str]]:

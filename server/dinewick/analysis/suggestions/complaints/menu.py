@@ -71,6 +71,8 @@ def _select_dish_complaints(
             continue
         quality = find_quality(mention)
         subject = _describe_faulty_subject(mention)
+        if is_generic_subject(subject) and _has_named_duplicate(mention, criticisms):
+            continue
         if quality and not _is_dish_covered(subject, mention.topic, described):
             key = "cold_food" if quality in _COLD_QUALITIES else "food_quality"
             point = Point(key, mention.topic, (subject,), {"quality": quality})
@@ -100,6 +102,17 @@ def _select_dish_complaints(
     if stars >= 3 and not is_food_named:
         return [(index, _limit_generic_subject(point)) for index, point in described]
     return described
+
+
+def _has_named_duplicate(mention: Mention, criticisms: Sequence[Mention]) -> bool:
+    """Return whether one of `criticisms` states the fault of `mention` for a named dish."""
+    return any(
+        other.topic is mention.topic
+        and normalise_text(other.quotation) in normalise_text(mention.quotation)
+        and not is_generic_subject(describe_subject(other) or "")
+        and find_quality(other) is not None
+        for other in criticisms
+    )
 
 
 def _limit_generic_subject(point: Point) -> Point:
@@ -181,6 +194,9 @@ def _is_about_something_else(text: str, mention: Mention, stated: Sequence[Locat
 
 def _find_unattached_quality(text: str) -> list[LocatedPoint]:
     """Return the first fault that can only be the food's: "too much salt in everything"."""
+    if unnamed := load_cue("en", "unnamed_faulty_dish").search(text):
+        point = Point("food_quality", Topic.FOOD, ("your dish",), {"quality": unnamed["quality"]})
+        return [(unnamed.start(), point)]
     return [
         (match.start(), Point("food_quality", Topic.FOOD, ("the food",), {"quality": quality}))
         for quality in _FOOD_ONLY_QUALITIES

@@ -11,13 +11,21 @@ _MAX_COMPLAINT_COUNT = 6
 _MAX_COUNT_PER_TOPIC = 2
 _MAX_SERVICE_COUNT = 3
 # These are about the menu, and do not count towards the limit for the cooking.
-_MENU_RANGE_KEYS = ("decline", "limited_choice", "dietary_choice", "removed_dish", "sold_out")
+_MENU_RANGE_KEYS = (
+    "decline",
+    "limited_choice",
+    "limited_drinks",
+    "dietary_choice",
+    "removed_dish",
+    "sold_out",
+)
 # A complaint is dropped beside one of the others, which says the same or more.
 _SUPERSEDING_KEYS = {
     "ordinary_food": ("food", "food_quality", "cold_food", "ordinary_dish", "not_fresh"),
     "food": ("not_fresh", "doneness", "food_smell", "not_as_described"),
     "delivery": ("driver",),
     "wait_time": ("late_delivery", "cancelled_order"),
+    "time_limit": ("rushed",),
     "not_hot": ("cold_food",),
     "small_portions": ("skimpy_filling",),
     "wrong_order": ("ignored_request", "doneness", "dietary_request"),
@@ -25,7 +33,7 @@ _SUPERSEDING_KEYS = {
     "unreachable": ("no_reply",),
     "disorganised": ("understaffed",),
     "cleanliness": ("unclean_item",),
-    "inflexible": ("tap_water", "repayment", "offer_refused", "unresolved"),
+    "inflexible": ("tap_water", "repayment", "offer_refused", "gift_card", "unresolved"),
 }
 
 

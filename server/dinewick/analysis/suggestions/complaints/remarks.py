@@ -76,6 +76,7 @@ def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
         return bool(rivals)
     return any(
         not other.subjects
+        or other.key == "not_fresh"
         or any(
             name in _COLLECTIVE_SUBJECTS or is_same_subject(subject.name, name)
             for name in other.subjects

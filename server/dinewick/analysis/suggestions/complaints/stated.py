@@ -18,9 +18,12 @@ from dinewick.analysis.suggestions.text.clauses import find_clause, is_terse
 from dinewick.analysis.suggestions.text.cues import (
     get_sentence,
     has_cue,
+    load_cue,
     load_cue_group,
     normalise_text,
 )
+from dinewick.analysis.suggestions.text.dishes import find_dishes
+from dinewick.analysis.suggestions.text.subjects import GENERIC_SUBJECTS, SOME_FOOD
 
 TIMING_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME)
 
@@ -40,7 +43,7 @@ def find_stated_complaints(
         # Two cues whose matches share a start or an end describe one complaint.
         if not any(start == match.start() or end == match.end() for start, end in spans):
             spans.append(match.span())
-            stated.append((match.start(), _fill_slots(point, match)))
+            stated.append((match.start(), _fill_slots(point, match, stars)))
 
     certain = [mention for mention in mentions if mention.is_certain]
     has_criticism = any(mention.kind is MentionKind.IMPROVE for mention in certain)
@@ -92,7 +95,7 @@ def _is_same_complaint(possible: Point, stated: Point) -> bool:
     return stated.key == possible.key or stated.topic == possible.key
 
 
-def _fill_slots(point: Point, match: re.Match[str]) -> Point:
+def _fill_slots(point: Point, match: re.Match[str], stars: int) -> Point:
     if point.key in ("stated_wait", "stated_late_delivery"):
         matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
         durations = [_format_duration(get_captured_text(other)) for other in matches]
@@ -101,13 +104,30 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
         return replace(point, slots=get_diet_slot(match))
     if point.key == "skimpy_filling":
         return replace(point, slots={"ingredient": get_captured_text(match)})
-    if point.key == "feature":
+    if point.key == "not_fresh":
+        return replace(point, subjects=(_find_faulted_dish(match, stars),))
+    if point.key in ("feature", "limited_drinks"):
         return replace(point, subjects=(f"the {get_captured_text(match)}",))
     if point.key == "unclean_item":
         matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
         items = dict.fromkeys(f"the {get_captured_text(other)}" for other in matches)
         return replace(point, subjects=tuple(items)[:_MAX_SUBJECT_COUNT])
     return point
+
+
+def _find_faulted_dish(match: re.Match[str], stars: int) -> str:
+    """Return the dish that the cue `match` describes, or a generic subject if that is ambiguous."""
+    text = match.string
+    clause = find_clause(text, match.start())
+    sentence = get_sentence(text, match.start())
+    if part := load_cue("en", "unfresh_part").search(sentence):
+        return f"the {get_captured_text(part)}"
+    if nearby := [dish for dish in find_dishes(text) if clause.start <= dish.start < clause.end]:
+        return min(nearby, key=lambda dish: abs(dish.start - match.end())).name
+    dishes = [dish for dish in find_dishes(text) if get_sentence(text, dish.start) == sentence]
+    if len(dishes) == 1 and not has_cue("approving_clause", sentence):
+        return dishes[0].name
+    return SOME_FOOD if stars >= 3 else GENERIC_SUBJECTS[Topic.FOOD]
 
 
 def _format_duration(duration: str) -> str:
