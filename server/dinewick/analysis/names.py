@@ -23,9 +23,8 @@ _LATIN_NAME = re.compile(r"(?=.*[aeiouy])[a-z][a-z'’-]{1,14}")
 _COMMON_NOUN_SUFFIX = re.compile(
     r"(?:\w{3}ing|tions?|ics|(?<!q[uv])ists?|ness|ment|ous|ful|less|['’]s)$"
 )
-_KOREAN_GIVEN_NAME = re.compile(
-    r"(?:(?:min|jun|joon|ji|jin|su|soo|hyun|seo|young|sung|eun|hye|woo|ho|hee|jae|yeon|dong)-?){2}"
-)
+_KOREAN_SYLLABLE = f"(?:{'|'.join(_DOCUMENT['korean_syllables'].split())})"
+_KOREAN_GIVEN_NAME = re.compile(f"{_KOREAN_SYLLABLE}-?{_KOREAN_SYLLABLE}")
 _CONJUNCTIONS = frozenset({"&", "and", "und", "et", "y"})
 
 

@@ -22,6 +22,7 @@ from dinewick.analysis.names import get_greeting_names
         ("Wang David", "David"),
         ("Li Wen", "Li Wen"),
         ("Kim Min-jun", "Kim Min-jun"),
+        ("Lee Bo-ra", "Lee Bo-ra"),
         ("Kim Foster", "Kim"),
     ],
 )

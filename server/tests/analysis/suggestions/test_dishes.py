@@ -81,3 +81,24 @@ def test_noun_that_ends_in_us_has_its_number(subject, expected):
 )
 def test_name_is_never_a_fragment(text, expected):
     assert get_names(text) == [expected]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "the pho (beef soup)",
+        "the curry with blue swimmer crab",
+        "the curry with crab, a joy, with very fresh crab",
+    ],
+)
+def test_translation_or_ingredient_is_no_second_dish(text):
+    assert [dish.is_accompaniment for dish in find_dishes(text)].count(False) == 1
+
+
+def test_ampersand_without_spaces_joins_one_name():
+    assert get_names("the chicken&kale") == ["the chicken and kale"]
+
+
+@pytest.mark.parametrize("text", ["a great sushi experience", "the sushi wos very nice"])
+def test_following_word_that_continues_no_name_leaves_the_dish(text):
+    assert get_names(text) == ["the sushi"]

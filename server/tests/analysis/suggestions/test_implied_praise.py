@@ -88,3 +88,23 @@ def test_doubt_before_but_leaves_the_praise_after_it():
 
 def test_setting_as_a_verb_is_no_praise_of_the_atmosphere():
     assert "atmosphere" not in get_keys(5, "The brioche is worth setting an alarm for.")
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Very good staff helped us crack the lobster.", "Coke", "We had Hite. (beer) Best vibe."],
+)
+def test_item_that_is_only_mentioned_is_not_praised(text):
+    assert set(get_subjects(5, text)) <= {"the atmosphere"}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Get the thin crust.", "the thin crust"),
+        ("One pepperoni slice, thank me later.", "the pepperoni slice"),
+        ("Clean tables and a mighty fine apple pie.", "the apple pie"),
+    ],
+)
+def test_informally_praised_dish_is_named(text, expected):
+    assert get_subjects(5, text) == [expected]

@@ -87,3 +87,15 @@ def test_criticised_staff_member_is_not_named():
 
 def test_guest_signature_is_not_a_staff_member():
     assert find_staff_names("Lovely meal. Thanks, Maya", guest_names=("Maya",)) == []
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Zorvan really nice, helpful and quick!",
+        "Zorvan a good person.",
+        "Zorvan - great service from zorvan.",
+    ],
+)
+def test_unlisted_name_that_is_the_subject_of_the_review_is_found(text):
+    assert find_staff_names(text, guest_names=()) == ["Zorvan"]

@@ -25,6 +25,7 @@ from dinewick.analysis.topics.entries import MENU_TOPICS
 
 _NEIGHBOUR_RADIUS = 40
 _SENTENCE_RADIUS = 250
+_DETACHED_PARENTHESIS = re.compile(r"[.!?] ?\($")
 
 
 class Support(IntEnum):
@@ -70,7 +71,8 @@ def assess_dish(review: ReviewEvidence, dish: Dish) -> Support | None:
     support = _infer_support(review, dish) if review.stars >= 4 else None
     if is_minor_subject(dish.name):
         is_sole_praise = support is not Support.NAMED and not review.praise and is_short(text)
-        return support if is_sole_praise else None
+        has_statement = text.strip(" .!") != text[dish.start : dish.end]
+        return support if is_sole_praise and has_statement else None
     return support
 
 
@@ -143,7 +145,14 @@ def _is_dismissed(text: str, dish: Dish) -> bool:
     """Return whether the words next to `dish` rule it out: "without rice", "rice was just ok"."""
     preceding_text = text[max(0, dish.start - _NEIGHBOUR_RADIUS) : dish.start].rstrip()
     following_text = text[dish.end : dish.end + _NEIGHBOUR_RADIUS].lstrip(" =:-")
-    return has_cue("excluded_dish", preceding_text) or has_cue("lukewarm_verdict", following_text)
+    # A note between two sentences belongs to neither: "We drank Jinro. (soju) Food was great."
+    if _DETACHED_PARENTHESIS.search(preceding_text) and following_text.startswith(")"):
+        return True
+    return (
+        has_cue("excluded_dish", preceding_text)
+        or has_cue("assisted_dish", preceding_text)
+        or has_cue("lukewarm_verdict", following_text)
+    )
 
 
 def _get_sentence_after_contrast(text: str, dish: Dish) -> str:

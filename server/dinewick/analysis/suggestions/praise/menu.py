@@ -6,8 +6,13 @@ from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.points import Point
 from dinewick.analysis.suggestions.praise.dish_support import ReviewEvidence, Support, assess_dish
 from dinewick.analysis.suggestions.text.clauses import is_short
-from dinewick.analysis.suggestions.text.cues import has_cue, normalise_text
-from dinewick.analysis.suggestions.text.dishes import Dish, find_dishes, find_unlisted_dish
+from dinewick.analysis.suggestions.text.cues import has_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.text.dishes import (
+    Dish,
+    find_dishes,
+    find_informal_dishes,
+    find_unlisted_dish,
+)
 from dinewick.analysis.suggestions.text.qualities import find_quality
 from dinewick.analysis.suggestions.text.subjects import GENERIC_SUBJECTS, is_minor_subject
 from dinewick.analysis.topics.entries import MENU_TOPICS
@@ -34,7 +39,7 @@ def select_menu_praise(
     review = ReviewEvidence(text, stars, praise, criticisms, complaints)
     supports = {
         dish: support
-        for dish in find_dishes(text)[:_MAX_ASSESSED_COUNT]
+        for dish in (find_dishes(text) or find_informal_dishes(text))[:_MAX_ASSESSED_COUNT]
         if (support := assess_dish(review, dish)) is not None
     }
     items = [(dish.topic, dish.name) for dish in _choose_dishes(supports)]
@@ -53,8 +58,11 @@ def select_menu_praise(
 
 
 def _is_credible_criticism(text: str, mention: Mention, stars: int) -> bool:
-    """Return False for praise, and for hyperbole with five stars: "it ruined other soups"."""
+    """Return False for praise, an accepted wait, and hyperbole: "it ruined other soups"."""
     if mention.kind is not MentionKind.IMPROVE:
+        return False
+    is_wait = mention.topic is Topic.WAIT_TIME
+    if is_wait and stars >= 4 and load_cue_group("en", "praise")["worth_the_wait"].search(text):
         return False
     if stars < 5 or not is_short(text) or has_cue("contrast", text):
         return True

@@ -11,6 +11,7 @@ from dinewick.analysis.suggestions.text.clauses import (
     split_clauses,
 )
 from dinewick.analysis.suggestions.text.cues import (
+    follows_cue,
     get_sentence,
     has_cue,
     load_cue_group,
@@ -73,6 +74,8 @@ def _is_inference_confirmed(text: str, mention: Mention, stars: int) -> bool:
     if mention.subject is None:
         return False
     index = locate_mention(text, mention)
+    if follows_cue("assisted_dish", text, max(index, text.find(mention.subject.lower(), index))):
+        return False
     if not is_short(text):
         has_caveat = has_cue("caveat", get_sentence(text, index))
         return stars >= 4 and _has_approval(mention) and not has_caveat
@@ -134,7 +137,7 @@ def _is_criticised(text: str, mention: Mention, criticisms: Sequence[Mention], s
         # A high rating supports praise of a whole topic against a stray criticism.
         return sum(other.is_certain for other in rivals) > _MAX_STRAY_CRITICISM_COUNT
     if mention.topic not in MENU_TOPICS:
-        return any(other.is_certain for other in rivals)
+        return any(other.is_certain or not mention.is_certain for other in rivals)
     sentence = get_sentence(text, locate_mention(text, mention))
     for other in rivals:
         other_subject = describe_subject(other) or ""

@@ -4,8 +4,13 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from dinewick.analysis.mentions import Mention, Topic
-from dinewick.analysis.suggestions.points import Point, find_cue_points, get_diet_slot
+from dinewick.analysis.mentions import Mention, MentionKind, Topic
+from dinewick.analysis.suggestions.points import (
+    Point,
+    find_cue_points,
+    get_captured_text,
+    get_diet_slot,
+)
 from dinewick.analysis.suggestions.praise.menu import IMPLIED_KEY, select_menu_praise
 from dinewick.analysis.suggestions.praise.safe_mentions import select_safe_mentions
 from dinewick.analysis.suggestions.text.cues import follows_cue, has_cue
@@ -22,7 +27,20 @@ _FILLER_KEYS = (
     "new_opening",
     "healthy",
     "venue",
+    "easy_parking",
 )
+# These points say what was good about the service, and replace its general praise.
+_SERVICE_DETAIL_KEYS = (
+    "friendly_service",
+    "extra_care",
+    "solo",
+    "special_guest",
+    "personal_note",
+    "helping_hand",
+    "catering",
+    "gesture",
+)
+_MIN_SERVICE_CRITICISM_COUNT = 2
 # A service point, and the point that combines it with praise of the speed.
 _QUICK_SERVICE_KEYS = {"service": "quick_service", "friendly_service": "quick_friendly_service"}
 _SERVICE_KEYS = (*_QUICK_SERVICE_KEYS, *_QUICK_SERVICE_KEYS.values(), "extra_care")
@@ -41,6 +59,11 @@ def select_praise(
     points = [menu_point] if menu_point else []
     points += _create_topic_points(praise, stated)
     points += [point for point in stated if not _is_redundant(point, points)]
+    if stars < 5 and _is_service_criticised(text, mentions):
+        points = [point for point in points if point.key not in _SERVICE_KEYS]
+    if len(points) > 2 or complaints:
+        # These replies list their praise as nouns, and an accepted wait is nothing to like.
+        points = [point for point in points if point.key != "worth_the_wait"]
     ranked = sorted(_merge_service_points(points), key=_get_rank)[: _MAX_PRAISE_COUNTS[stars]]
     main_points = [point for point in ranked if point.key not in _FILLER_KEYS]
     # A reply to a complaint lists its praise as nouns, which reads badly with these points.
@@ -68,6 +91,17 @@ def _is_praise_credible(text: str, stars: int) -> bool:
     return stars == 3 or has_cue("contrast", text)
 
 
+def _is_service_criticised(text: str, mentions: Sequence[Mention]) -> bool:
+    """Return whether the service is criticised repeatedly, or is the reason for the rating."""
+    criticism_count = sum(
+        mention.topic is Topic.SERVICE
+        and mention.kind is MentionKind.IMPROVE
+        and mention.is_certain
+        for mention in mentions
+    )
+    return criticism_count >= _MIN_SERVICE_CRITICISM_COUNT or has_cue("blamed_service", text)
+
+
 def _create_topic_points(praise: Sequence[Mention], stated: Sequence[Point]) -> list[Point]:
     """Return a point for each praised topic other than food and drinks."""
     groups: dict[Topic, list[Mention]] = {}
@@ -76,7 +110,7 @@ def _create_topic_points(praise: Sequence[Mention], stated: Sequence[Point]) -> 
             groups.setdefault(mention.topic, []).append(mention)
     # "Quick service" and "friendly staff" are answered by their more specific points.
     speed_quotations = {mention.quotation for mention in groups.get(Topic.WAIT_TIME, ())}
-    if any(point.key in ("friendly_service", "extra_care") for point in stated) or all(
+    if any(point.key in _SERVICE_DETAIL_KEYS for point in stated) or all(
         mention.quotation in speed_quotations for mention in groups.get(Topic.SERVICE, ())
     ):
         groups.pop(Topic.SERVICE, None)
@@ -99,6 +133,8 @@ def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]
 def _fill_slots(point: Point, match: re.Match[str]) -> Point:
     if point.key == "dietary_options":
         return replace(point, slots=get_diet_slot(match))
+    if point.key == "special_guest":
+        return replace(point, slots={"guest": get_captured_text(match)})
     if point.key == "entertainment":
         return replace(point, slots={"event": match["event"].replace("'", "’")})
     return point

@@ -51,11 +51,16 @@ def _capitalise_names(text: str) -> str:
     for kind, pattern in _LOWER_CASE_NAMES.items():
         for match in pattern.finditer(text):
             word = match["name"]
-            if word.islower() and (kind == "certain" or is_given_name(word)) and _is_unknown(word):
+            is_name = kind == "certain" or is_given_name(word) or _occurs_capitalised(text, word)
+            if word.islower() and is_name and _is_unknown(word):
                 # This also capitalises the title "mr". The patterns for context ignore case.
                 lead = text[match.start() : match.start("name")].capitalize()
                 text = text[: match.start()] + lead + word.title() + text[match.end() :]
     return text
+
+
+def _occurs_capitalised(text: str, word: str) -> bool:
+    return re.search(rf"\b{word.title()}\b", text) is not None
 
 
 def _find_name_lists(text: str) -> list[list[re.Match[str]]]:

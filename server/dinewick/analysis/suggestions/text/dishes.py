@@ -17,6 +17,8 @@ _SERVING_WORDS = ("meal", "dish", "dishes", "dinner", "lunch")
 _MAX_COMPOUND_WORD_COUNT = 3
 _INFLECTED_WORD = re.compile(r"\w+(?:ed|ly|ing|s)|\w{1,2}")
 _VERB_WITH_OBJECT = re.compile(r"\w+s (?:the|an?|my|your|me|you|us|all|every\w*|any\w*)\b")
+_MISSPELLED_VERB = re.compile(r"\w{2,4} (?:very|really|so) ")
+_OPENING_WITH = re.compile(r"\bwith (?:\w+ ){0,2}$")
 _MEASURES = ("pint", "pints", "shot", "shots")
 _PARTICIPLE_OR_ADVERB = re.compile(r"\w+(?:ed|ly)")
 
@@ -29,7 +31,7 @@ class Dish:
     start: int
     end: int
     is_accompaniment: bool
-    """True after another dish and "with" or "in": the sauce in "prawns in garlic sauce"."""
+    """True for a part or a translation of another dish: the sauce in "prawns in garlic sauce"."""
 
 
 @lru_cache(maxsize=4)
@@ -44,8 +46,8 @@ def find_dishes(text: str) -> tuple[Dish, ...]:
         name = _get_name(text, term)
         if name and not _is_name_incomplete(text, term, next_term):
             link = text[previous_term.end : term.start] if previous_term else ""
-            is_accompaniment = bool(load_cue("en", "accompaniment").pattern.fullmatch(link.strip()))
-            dish = Dish(f"the {name}", term.topic, term.start, term.end, is_accompaniment)
+            dish = Dish(f"the {name}", term.topic, term.start, term.end, is_accompaniment=False)
+            dish = replace(dish, is_accompaniment=_is_accompaniment(text, dishes, link, dish))
             if previous_term and _is_one_name(text, dishes, previous_term, dish):
                 first = dishes.pop()
                 link = " of " if link == " of " else " and "
@@ -53,6 +55,14 @@ def find_dishes(text: str) -> tuple[Dish, ...]:
             dishes.append(dish)
         previous_term = term
     return tuple(dishes)
+
+
+def find_informal_dishes(text: str) -> tuple[Dish, ...]:
+    """Return the dishes that are named without a dish noun: "the deep dish", "a corner slice"."""
+    return tuple(
+        Dish(f"the {match[0]}", Topic.FOOD, match.start(), match.end(), is_accompaniment=False)
+        for match in load_cue("en", "informal_dish").find_matches(text)
+    )
 
 
 def find_unlisted_dish(text: str) -> str | None:
@@ -67,6 +77,19 @@ def name_unlisted_dish(words: str) -> str | None:
         return None
     name = name_menu_item(words, "")
     return f"the {name}" if name else None
+
+
+def _is_accompaniment(text: str, dishes: Sequence[Dish], link: str, dish: Dish) -> bool:
+    """Return whether `dish` belongs to one of `dishes`. `link` is the text since the last one."""
+    if load_cue("en", "accompaniment").pattern.fullmatch(link.strip()):
+        return True
+    if not dishes:
+        return False
+    # "Tom yum (spicy prawn soup)" is one dish and its translation.
+    if text[dishes[-1].end : dish.start].strip() == "(" and text.startswith(")", dish.end):
+        return True
+    is_repeated = dishes[-1].is_accompaniment and dishes[-1].name == dish.name
+    return is_repeated and bool(_OPENING_WITH.search(link[-_CONTEXT_RADIUS:]))
 
 
 def _merge_compounds(text: str, terms: list[Term]) -> list[Term]:
@@ -117,7 +140,7 @@ def _is_name_incomplete(text: str, term: Term, next_term: Term) -> bool:
     if text[term.end : next_term.start] not in (" ", "-") or next_term.phrase in NAME_TERMINATORS:
         return False
     if next_term.entry is UNKNOWN_ENTRY:
-        if _VERB_WITH_OBJECT.match(text, next_term.start):
+        if any(verb.match(text, next_term.start) for verb in (_VERB_WITH_OBJECT, _MISSPELLED_VERB)):
             return False
         is_word = next_term.phrase.isalpha() and not _PARTICIPLE_OR_ADVERB.fullmatch(
             next_term.phrase
@@ -134,6 +157,6 @@ def _is_one_name(text: str, dishes: list[Dish], previous_term: Term, dish: Dish)
         and dishes[-1].start == previous_term.start
         and dishes[-1].topic is dish.topic
         and previous_term.entry.is_compounding
-        and text[previous_term.end : dish.start] in (" and ", " & ", " of ")
+        and text[previous_term.end : dish.start] in (" and ", " & ", "&", " of ")
         and text[previous_term.start : previous_term.end].isalpha()
     )
