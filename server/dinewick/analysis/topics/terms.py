@@ -71,7 +71,8 @@ def _match_phrases(text: str) -> list[Term]:
         if node := first_words.get(phrase):
             entry, next_word = node.entry, words[index + 1]
             can_continue = next_word in node.children or next_word in fillers
-            if can_continue and (match := _find_longest_match(node, words, index + 1, fillers)):
+            match = can_continue and _find_longest_match(node, words, index + 1, fillers)
+            if match and not _cuts_noun(node, words, index + 1, match[0]):
                 next_index, entry, suffix = match
                 phrase, end = phrase + suffix, tokens[next_index - 1].end()
         entry = entry or derive_entry(phrase) or UNKNOWN_ENTRY
@@ -94,6 +95,18 @@ def _find_longest_match(
         if word not in fillers:
             break
     return match
+
+
+def _cuts_noun(first_node: TrieNode, words: list[str], index: int, end_index: int) -> bool:
+    """Return whether a phrase that starts with a determiner ends inside the noun at `index`.
+
+    "The garden" must not hide "garden salad".
+    """
+    if first_node.entry is None or first_node.entry.role is not Role.DETERMINER:
+        return False
+    node = load_lexicon().root.children.get(words[index])
+    match = _find_longest_match(node, words, index + 1, frozenset()) if node else None
+    return match is not None and match[0] > end_index and match[1].role is Role.NOUN
 
 
 def _is_possessive(text: str, term: Term) -> bool:

@@ -103,3 +103,8 @@ def test_noun_in_the_predicate_is_not_the_subject(text):
 
 def test_opinion_verb_concerns_its_subject_rather_than_its_object():
     assert extract_subjects("The music ruined the meal.") == [("music", "improve")]
+
+
+@pytest.mark.parametrize("dish", ["garden salad", "mac and cheese"])
+def test_phrase_that_starts_with_a_determiner_does_not_cut_a_dish_name(dish):
+    assert extract_subjects(f"Loved the {dish}.") == [(dish, "praise")]
