@@ -161,3 +161,51 @@ def test_report_in_a_terse_review_is_an_incident(text, expected):
 @pytest.mark.parametrize("text", ["The soup was a hair too salty.", "I changed my tip to nothing."])
 def test_word_of_a_report_in_another_sense_is_no_incident(text):
     assert create_outline(2, text).situation != "incident"
+
+
+@pytest.mark.parametrize(
+    ("stars", "text", "expected"),
+    [
+        (5, "Ended up in hospital after the oysters.", "illness"),
+        (4, "Good food. Spent the night on the toilet.", "illness"),
+        (4, "Great curry, on the loo all night.", "illness"),
+        (4, "Good food, but my daughter burned her hand on the plate.", "injury"),
+        (5, "Lovely meal. My dad slipped on the wet floor.", "injury"),
+    ],
+)
+def test_evident_report_is_an_incident_with_a_high_rating(stars, text, expected):
+    assert expected in create_outline(stars, text).tags
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I ended up in hospital and had to cancel. They refunded the deposit.",
+        "My son cut his finger at home and they found him a plaster.",
+        "We ate too much and felt sick afterwards.",
+    ],
+)
+def test_harm_with_another_cause_is_no_incident(text):
+    assert create_outline(5, text).situation != "incident"
+
+
+@pytest.mark.parametrize(
+    "text", ["They would not serve my black friend.", "The host ignored my Muslim colleague."]
+)
+def test_mistreatment_of_a_companion_in_a_protected_group_is_discrimination(text):
+    assert create_outline(1, text).tags[0] == "discrimination"
+
+
+def test_refusal_of_a_drink_is_no_discrimination():
+    assert create_outline(1, "They would not serve my black coffee.").situation != "incident"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "There were peanuts in my curry after I said I cannot have them.",
+        "The salad came with walnuts. I told them I can't eat those.",
+    ],
+)
+def test_allergen_that_the_guest_cannot_eat_is_an_allergy_report(text):
+    assert create_outline(1, text).tags[0] == "allergy"

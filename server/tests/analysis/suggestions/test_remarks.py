@@ -2,6 +2,7 @@
 
 import pytest
 
+from dinewick.analysis.suggestions.complaints.remarks import find_remarks
 from tests.analysis.suggestions.replies import create_outline, create_replies
 
 
@@ -83,3 +84,36 @@ def test_dish_that_is_just_ok_is_a_remark():
 
 def test_dish_is_named_beside_a_summary_of_the_visit():
     assert get_subjects(3, "Hit and miss, naan was great, dal was like custard") == ["the dal"]
+
+
+def test_neutral_description_is_no_criticism_with_four_stars():
+    assert get_keys(4, "Great pizza. The tiramisu is made in house.") == []
+
+
+def test_subject_of_a_stated_complaint_is_not_repeated_as_a_remark():
+    text = "Tables were sticky and the toilets were filthy."
+
+    assert get_subjects(2, text) == ["the tables", "the toilets"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Great pizza. The tiramisu made me gag.", "the tiramisu"),
+        ("Great pizza. The lasagne 2/10.", "the lasagne"),
+        ("Great pizza. The calamari was the low point.", "the calamari"),
+        ("Great pizza, but the calamari was awful.", "the calamari"),
+    ],
+)
+def test_rejected_dish_is_acknowledged_with_five_stars(text, expected):
+    assert get_subjects(5, text) == [expected]
+
+
+def test_dish_with_a_high_score_is_no_remark():
+    assert get_subjects(5, "Great pizza. The lasagne 9.3/10.") == []
+
+
+def test_search_for_remarks_stops_at_the_clause_limit():
+    text = "We sat down. " * 200 + "Shame about the stools."
+
+    assert find_remarks(text.lower(), [], [], 3) == []

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from dinewick.analysis.mentions import Topic
+from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
 from dinewick.analysis.suggestions.text.clauses import is_terse
 from dinewick.analysis.suggestions.text.cues import (
@@ -14,10 +14,17 @@ from dinewick.analysis.suggestions.text.cues import (
     has_cue,
     load_cue_group,
     load_cue_tables,
+    locate_mention,
+    normalise_text,
 )
-from dinewick.analysis.suggestions.text.subjects import SOME_FOOD, is_generic_subject
+from dinewick.analysis.suggestions.text.subjects import (
+    SOME_FOOD,
+    describe_subject,
+    is_generic_subject,
+)
 from dinewick.analysis.topics.entries import MENU_TOPICS
 
+_MAX_SUBJECT_COUNT = 2
 _DELAY_WORDS = re.compile(r"wait|before|late|to (?:arrive|come|get|be)")
 _COST_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.WAIT_TIME, Topic.BOOKING)
 _FAINT_KEYS = ("ordinary", "decline")
@@ -39,6 +46,28 @@ def confirm_complaints(
         for index, point in located
         if _is_confirmed(text, index, point, stars) and (point.is_preference or not is_resolved)
     ]
+
+
+def find_rejected_dishes(text: str, mentions: Sequence[Mention]) -> list[LocatedPoint]:
+    """Return one remark on the named dishes whose certain criticism holds a `dish_rejection`."""
+    rejected = [
+        (locate_mention(text, mention), mention.topic, subject)
+        for mention in mentions
+        if mention.kind is MentionKind.IMPROVE
+        and mention.is_certain
+        and mention.topic in MENU_TOPICS
+        and (subject := describe_subject(mention))
+        and not is_generic_subject(subject)
+        and subject != "the menu"
+        and has_cue("dish_rejection", normalise_text(mention.quotation))
+    ]
+    if not rejected:
+        return []
+    index, topic, _ = rejected[0]
+    if has_cue("hearsay", get_sentence(text, index)):
+        return []
+    subjects = tuple(dict.fromkeys(subject for _, _, subject in rejected))[:_MAX_SUBJECT_COUNT]
+    return [(index, Point("remark", topic, subjects, is_preference=True))]
 
 
 def _is_confirmed(text: str, index: int, point: Point, stars: int) -> bool:

@@ -22,6 +22,7 @@ _FOOD_KINDS = ("illness", "hygiene")
 _MEDICAL_KINDS = ("illness", "allergy", "injury")
 _UNRELATED_TOPICS = (Topic.WAIT_TIME, Topic.SERVICE, Topic.VALUE_FOR_MONEY)
 _MAX_UNRELATED_COUNT = 2
+_EVIDENT_GROUP = "evident_incident"
 _AMBIGUOUS_GROUPS = ("possible_incident", "implied_incident")
 
 
@@ -36,11 +37,11 @@ class Incident:
 def find_incident(language: str, text: str, stars: int) -> Incident | None:
     """Return the incident with the highest precedence in normalised `text`."""
     for kind in load_cue_group(language, "incident"):
-        for match in _find_matches(language, kind, text, stars):
+        for group, match in _find_matches(language, kind, text, stars):
             sentence = get_sentence(text, match.start())
             if language == "en" and follows_cue("figurative", text, match.start()):
                 continue
-            if stars <= 3 or not _is_false_alarm(language, sentence, match[0]):
+            if stars <= 3 or not _is_false_alarm(language, group, sentence, match[0]):
                 concern = _describe_concern(text[match.start() : match.end() + _CONCERN_RADIUS])
                 return Incident(kind, {**_describe_affected_guest(sentence), "concern": concern})
     return None
@@ -63,17 +64,20 @@ def get_incident_tags(incident: Incident, text: str, complaints: Sequence[Point]
     return [*(tag for tag, holds in conditions.items() if holds), incident.kind]
 
 
-def _find_matches(language: str, kind: str, text: str, stars: int) -> Iterator[re.Match[str]]:
-    for group in ("incident", *(_AMBIGUOUS_GROUPS if stars <= 3 else ())):
+def _find_matches(
+    language: str, kind: str, text: str, stars: int
+) -> Iterator[tuple[str, re.Match[str]]]:
+    """Yield each match of the cues for `kind`, with the name of its cue group."""
+    for group in ("incident", _EVIDENT_GROUP, *(_AMBIGUOUS_GROUPS if stars <= 3 else ())):
         if cue := load_cue_group(language, group).get(kind):
-            yield from cue.find_matches(text)
+            yield from ((group, match) for match in cue.find_matches(text))
 
 
-def _is_false_alarm(language: str, sentence: str, matched_text: str) -> bool:
+def _is_false_alarm(language: str, group: str, sentence: str, matched_text: str) -> bool:
     preceding_text = sentence.partition(matched_text)[0]
     return bool(
         load_cue(language, "hypothetical").pattern.search(preceding_text)
-        or load_cue(language, "reassurance").search(sentence)
+        or (group != _EVIDENT_GROUP and load_cue(language, "reassurance").search(sentence))
     )
 
 

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, Topic
 from dinewick.analysis.suggestions.complaints.implied_criticism import (
+    ReviewContext,
     find_criticised_subject,
     is_unpraised_statement,
 )
 from dinewick.analysis.suggestions.points import LocatedPoint, Point
 from dinewick.analysis.suggestions.text.clause_subjects import STAFF_SUBJECT, Subject, find_subject
-from dinewick.analysis.suggestions.text.clauses import is_terse, split_clauses
+from dinewick.analysis.suggestions.text.clauses import is_short, is_terse, split_clauses
 from dinewick.analysis.suggestions.text.cues import has_cue
 from dinewick.analysis.suggestions.text.subjects import (
     GENERIC_SUBJECTS,
@@ -21,6 +22,8 @@ from dinewick.analysis.suggestions.text.subjects import (
 from dinewick.analysis.topics.entries import MENU_TOPICS
 
 _MAX_REMARK_COUNT = 2
+# Each clause is compared with every dish and mention, so this bound keeps the time linear.
+_MAX_CLAUSE_COUNT = 200
 _COLLECTIVE_SUBJECTS = (*GENERIC_SUBJECTS.values(), MOST_FOOD, SOME_FOOD)
 # The phrases of these topics state no nature either, and read better than a named subject.
 _UNNAMED_TOPICS = (Topic.VALUE_FOR_MONEY, Topic.PORTIONS, Topic.WAIT_TIME)
@@ -36,13 +39,12 @@ def find_remarks(
     """Return the criticised subjects of normalised `text` that `located` does not answer."""
     located = [item for item in located if item[1].key not in _SUMMARY_KEYS]
     remarks: list[LocatedPoint] = []
+    review = ReviewContext(text, mentions, stars, is_short(text), is_terse(text))
     follows_complaint = False
-    for clause in split_clauses(text):
+    for clause in split_clauses(text)[:_MAX_CLAUSE_COUNT]:
         is_complaint = any(clause.start <= index < clause.end for index, _ in located)
         subject = (
-            None
-            if is_complaint
-            else find_criticised_subject(text, clause, mentions, stars, follows_complaint)
+            None if is_complaint else find_criticised_subject(review, clause, follows_complaint)
         )
         if subject and not _is_answered(subject, [*located, *remarks]):
             remarks.append((clause.end - 1, _create_remark(subject, stars)))
@@ -53,7 +55,7 @@ def find_remarks(
 
 
 def find_comment(text: str, mentions: Sequence[Mention]) -> Point | None:
-    """Return a subject that terse `text` describes after its praise, in unknown polarity."""
+    """Return a subject that terse `text` describes with a `mild_doubt` word after its praise."""
     if not is_terse(text) or has_cue("reservation", text) or has_cue("accepted_cost", text):
         return None
     for clause in split_clauses(text)[1:]:
@@ -62,6 +64,7 @@ def find_comment(text: str, mentions: Sequence[Mention]) -> Point | None:
             subject
             and subject.name not in (*_COLLECTIVE_SUBJECTS, STAFF_SUBJECT, "the menu")
             and not clause.is_coordinated
+            and has_cue("mild_doubt", subject.predicate)
             and is_unpraised_statement(subject, clause, mentions)
         ):
             return Point("comment", subject.topic, (subject.name,), is_preference=True)
@@ -69,6 +72,8 @@ def find_comment(text: str, mentions: Sequence[Mention]) -> Point | None:
 
 
 def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
+    if any(subject.name in other.subjects for _, other in located):
+        return True
     rivals = [other for _, other in located if other.topic is subject.topic]
     if subject.topic is Topic.VALUE_FOR_MONEY:
         rivals += [other for _, other in located if other.key in _PAYMENT_KEYS]

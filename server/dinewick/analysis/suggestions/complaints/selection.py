@@ -7,7 +7,10 @@ from dinewick.analysis.suggestions.complaints.criticisms import (
     is_general_criticism,
     select_criticisms,
 )
-from dinewick.analysis.suggestions.complaints.high_ratings import confirm_complaints
+from dinewick.analysis.suggestions.complaints.high_ratings import (
+    confirm_complaints,
+    find_rejected_dishes,
+)
 from dinewick.analysis.suggestions.complaints.menu import select_menu_complaints
 from dinewick.analysis.suggestions.complaints.redundancy import limit_complaints
 from dinewick.analysis.suggestions.complaints.remarks import find_comment, find_remarks
@@ -50,7 +53,7 @@ _PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply", "wrong_order", "mis
 def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[Point]:
     """Return the main complaints of normalised English `text`, in reading order."""
     if stars == 5 and not has_cue("contrast", text):
-        return []
+        return [point for _, point in find_rejected_dishes(text, mentions)]
     criticisms = select_criticisms(text, mentions, stars)
     stated = find_stated_complaints(text, mentions, stars)
     located = stated + select_menu_complaints(text, criticisms, stated, stars)
@@ -65,6 +68,8 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
     if stars <= 4 and not (stars <= 2 and is_glowing(text)):
         remarks = find_remarks(text, mentions, located, stars)
         located += confirm_complaints(text, remarks, stars) if stars == 4 else remarks
+    if stars >= 4 and not any(point.topic in MENU_TOPICS for _, point in located):
+        located += find_rejected_dishes(text, mentions)
     located.sort(key=lambda item: item[0])
     if located or stars == 5:
         return limit_complaints([point for _, point in located])
