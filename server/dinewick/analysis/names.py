@@ -25,6 +25,7 @@ _COMMON_NOUN_SUFFIX = re.compile(
 )
 _KOREAN_SYLLABLE = f"(?:{'|'.join(_DOCUMENT['korean_syllables'].split())})"
 _KOREAN_GIVEN_NAME = re.compile(f"{_KOREAN_SYLLABLE}-?{_KOREAN_SYLLABLE}")
+_INSULT = re.compile("|".join(_DOCUMENT["insults"].split()))
 _CONJUNCTIONS = frozenset({"&", "and", "und", "et", "y"})
 
 
@@ -35,7 +36,7 @@ def get_greeting_names(display_name: str | None) -> tuple[str, ...]:
     if _HANDLE.search(text) or not 0 < len(words) <= _MAX_WORD_COUNT:
         return ()
     keys = [_fold(word) for word in words]
-    if _BUSINESS_WORDS.intersection(keys):
+    if _BUSINESS_WORDS.intersection(keys) or any(map(is_insult, words)):
         return ()
     if keys[0] in _TITLES:
         # A single word after a title is a family name: "Mrs Grace".
@@ -52,6 +53,10 @@ def get_greeting_names(display_name: str | None) -> tuple[str, ...]:
 
 def is_given_name(word: str) -> bool:
     return _fold(word).split("-")[0] in _GIVEN_NAMES
+
+
+def is_insult(word: str) -> bool:
+    return not is_given_name(word) and _INSULT.fullmatch(_fold(word).replace("-", "")) is not None
 
 
 def _select_given_name(words: list[str], keys: list[str]) -> str | None:

@@ -1,6 +1,6 @@
 import pytest
 
-from dinewick.analysis.suggestions.text.clauses import split_clauses
+from dinewick.analysis.suggestions.text.clauses import is_short, is_terse, split_clauses
 
 
 @pytest.mark.parametrize(
@@ -23,3 +23,19 @@ def test_clause_before_a_contrast_is_conceded():
     clauses = split_clauses("good pie but the tea was weak")
 
     assert [clause.is_conceded for clause in clauses] == [True, False]
+
+
+def test_length_checks_split_a_text_once():
+    class CountingText(str):
+        split_count = 0
+
+        def split(self):
+            self.split_count += 1
+            return super().split()
+
+    text = CountingText("a text whose words are counted once")
+
+    is_short(text)
+    is_terse(text)
+
+    assert text.split_count == 1

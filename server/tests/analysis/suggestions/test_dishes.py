@@ -102,3 +102,15 @@ def test_ampersand_without_spaces_joins_one_name():
 @pytest.mark.parametrize("text", ["a great sushi experience", "the sushi wos very nice"])
 def test_following_word_that_continues_no_name_leaves_the_dish(text):
     assert get_names(text) == ["the sushi"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("the lamb, duck and tiramisu were delicious", ["the lamb", "the duck", "the tiramisu"]),
+        ("the pizza, pasta and salad were delicious", ["the pizza", "the pasta", "the salad"]),
+        ("we had soup, fish and chips", ["the soup", "the fish and chips"]),
+    ],
+)
+def test_last_two_dishes_of_a_list_are_joined_only_as_a_known_name(text, expected):
+    assert get_names(text) == expected

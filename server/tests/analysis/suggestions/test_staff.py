@@ -16,7 +16,7 @@ from dinewick.analysis.suggestions.praise.staff import find_staff_names
     ],
 )
 def test_listed_given_name_is_found_beside_praise(text, expected):
-    assert find_staff_names(text, guest_names=()) == expected
+    assert find_staff_names(text, excluded_names=()) == expected
 
 
 @pytest.mark.parametrize(
@@ -32,7 +32,7 @@ def test_listed_given_name_is_found_beside_praise(text, expected):
     ],
 )
 def test_unlisted_name_is_found_where_the_context_implies_a_person(text):
-    assert find_staff_names(text, guest_names=()) == ["Thandi"]
+    assert find_staff_names(text, excluded_names=()) == ["Thandi"]
 
 
 @pytest.mark.parametrize(
@@ -45,13 +45,13 @@ def test_unlisted_name_is_found_where_the_context_implies_a_person(text):
     ],
 )
 def test_lower_case_word_needs_more_evidence_to_be_a_name(text, expected):
-    assert find_staff_names(text, guest_names=()) == expected
+    assert find_staff_names(text, excluded_names=()) == expected
 
 
 def test_enumeration_gives_every_name():
     text = "Tom, Thandi and Lisa looked after us."
 
-    assert find_staff_names(text, guest_names=()) == ["Tom", "Thandi", "Lisa"]
+    assert find_staff_names(text, excluded_names=()) == ["Tom", "Thandi", "Lisa"]
 
 
 @pytest.mark.parametrize(
@@ -59,7 +59,7 @@ def test_enumeration_gives_every_name():
     [("Chef Anne-Laure cooked for us.", "Chef Anne-Laure"), ("Thanks to Mr. Okoro.", "Mr Okoro")],
 )
 def test_name_keeps_its_title(text, expected):
-    assert find_staff_names(text, guest_names=()) == [expected]
+    assert find_staff_names(text, excluded_names=()) == [expected]
 
 
 @pytest.mark.parametrize(
@@ -78,15 +78,15 @@ def test_name_keeps_its_title(text, expected):
     ],
 )
 def test_other_capitalised_word_is_no_staff_name(text):
-    assert find_staff_names(text, guest_names=()) == []
+    assert find_staff_names(text, excluded_names=()) == []
 
 
 def test_criticised_staff_member_is_not_named():
-    assert find_staff_names("Our waiter Tom was a bit slow.", guest_names=()) == []
+    assert find_staff_names("Our waiter Tom was a bit slow.", excluded_names=()) == []
 
 
 def test_guest_signature_is_not_a_staff_member():
-    assert find_staff_names("Lovely meal. Thanks, Maya", guest_names=("Maya",)) == []
+    assert find_staff_names("Lovely meal. Thanks, Maya", excluded_names=("Maya",)) == []
 
 
 @pytest.mark.parametrize(
@@ -98,4 +98,14 @@ def test_guest_signature_is_not_a_staff_member():
     ],
 )
 def test_unlisted_name_that_is_the_subject_of_the_review_is_found(text):
-    assert find_staff_names(text, guest_names=()) == ["Zorvan"]
+    assert find_staff_names(text, excluded_names=()) == ["Zorvan"]
+
+
+@pytest.mark.parametrize("insult", ["Dickhead", "Fuckface", "Mr Dumbass", "Bellend", "Ratface"])
+def test_insult_is_no_staff_name(insult):
+    assert find_staff_names(f"Thanks to {insult} for the great service.", excluded_names=()) == []
+
+
+@pytest.mark.parametrize("name", ["Harshit", "Dickson", "Boniface"])
+def test_name_that_contains_a_rude_word_is_found(name):
+    assert find_staff_names(f"Our waiter {name} was great.", excluded_names=()) == [name]

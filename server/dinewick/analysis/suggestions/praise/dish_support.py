@@ -5,23 +5,31 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import IntEnum
 
-from dinewick.analysis.mentions import Mention, Topic
+from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.points import Point
+from dinewick.analysis.suggestions.praise.dish_statements import (
+    Statement,
+    find_statement,
+    has_aversion,
+    is_approved,
+    is_bare,
+)
 from dinewick.analysis.suggestions.text.clause_subjects import find_subject
-from dinewick.analysis.suggestions.text.clauses import find_clause, is_short
+from dinewick.analysis.suggestions.text.clauses import find_clause, is_short, split_clauses
 from dinewick.analysis.suggestions.text.cues import (
     get_sentence,
     has_cue,
     locate_mention,
     normalise_text,
 )
-from dinewick.analysis.suggestions.text.dishes import Dish
+from dinewick.analysis.suggestions.text.dishes import Dish, find_dishes
 from dinewick.analysis.suggestions.text.subjects import (
     describe_subject,
     is_minor_subject,
     is_same_subject,
 )
 from dinewick.analysis.topics.entries import MENU_TOPICS
+from dinewick.analysis.topics.extraction import extract_topics
 
 _NEIGHBOUR_RADIUS = 40
 _SENTENCE_RADIUS = 250
@@ -32,7 +40,8 @@ class Support(IntEnum):
     """How surely the guest liked a dish, from most to least."""
 
     PRAISED = 0
-    IN_PRAISED_SENTENCE = 1
+    APPROVED = 1
+    """Without a praise mention, but with a word of approval that applies to it."""
     DESCRIBED = 2
     """The subject of a clause that is not known as praise or as criticism."""
     NAMED = 3
@@ -67,7 +76,7 @@ def assess_dish(review: ReviewEvidence, dish: Dish) -> Support | None:
     if has_cue("not_eaten", scope):
         return None
     if is_praised:
-        return Support.PRAISED
+        return None if has_aversion(find_statement(text, dish).predicate) else Support.PRAISED
     support = _infer_support(review, dish) if review.stars >= 4 else None
     if is_minor_subject(dish.name):
         is_sole_praise = support is not Support.NAMED and not review.praise and is_short(text)
@@ -77,19 +86,20 @@ def assess_dish(review: ReviewEvidence, dish: Dish) -> Support | None:
 
 
 def _infer_support(review: ReviewEvidence, dish: Dish) -> Support | None:
-    """Judge a dish without a mention of its own by its sentence and the one that follows."""
+    """Judge a dish without a mention of its own. It needs positive evidence."""
     text = review.text
+    statement = find_statement(text, dish)
     scope = (
         _get_sentence_after_contrast(text, dish)
         if review.stars == 5
         else get_sentence(text, dish.start)
     )
-    next_sentence = _get_next_sentence(text, dish.end)
     has_caveat = has_cue("caveat", scope) or _quotes_any(scope, review.criticisms)
-    if not has_caveat and (
-        has_cue("dish_approval", scope) or has_cue("approval_of_previous", next_sentence)
-    ):
-        return Support.IN_PRAISED_SENTENCE
+    has_approval = is_approved(statement, dish)
+    if has_approval and not has_caveat:
+        return Support.APPROVED
+    if not (has_approval or is_bare(statement) or _is_sole_subject(review, statement)):
+        return None
     if is_short(text):
         if not _is_praise_implied(review, dish):
             return None
@@ -98,11 +108,33 @@ def _infer_support(review: ReviewEvidence, dish: Dish) -> Support | None:
             return Support.DESCRIBED
     elif (
         has_caveat
-        or has_cue("caveat", next_sentence)
+        or has_cue("caveat", _get_next_sentence(text, dish.end))
         or any(other.topic in MENU_TOPICS for other in review.criticisms)
     ):
         return None
     return Support.NAMED if _is_reason_for_rating(review, dish, scope) else None
+
+
+def _is_sole_subject(review: ReviewEvidence, statement: Statement) -> bool:
+    """Return whether only the dishes of `statement` can explain a five-star rating."""
+    text = review.text
+    if review.stars < 5 or not is_short(text) or has_aversion(text):
+        return False
+    if any(
+        dish not in statement.dishes and not is_minor_subject(dish.name)
+        for dish in find_dishes(text)
+    ):
+        return False
+    clause = find_clause(text, statement.dishes[0].start)
+    preceding_clauses = (other for other in split_clauses(text) if other.end <= clause.start)
+    if any(has_cue("approving_note", other.text) for other in preceding_clauses):
+        return False
+    # Without the rating, topic analysis reports only what the wording states.
+    return not any(
+        mention.kind is MentionKind.IMPROVE
+        or (mention.is_certain and normalise_text(mention.quotation) not in clause.text)
+        for mention in extract_topics(text, None)
+    )
 
 
 def _is_reason_for_rating(review: ReviewEvidence, dish: Dish, sentence: str) -> bool:

@@ -42,7 +42,8 @@ def select_menu_praise(
         for dish in (find_dishes(text) or find_informal_dishes(text))[:_MAX_ASSESSED_COUNT]
         if (support := assess_dish(review, dish)) is not None
     }
-    items = [(dish.topic, dish.name) for dish in _choose_dishes(supports)]
+    candidates = _select_candidates(supports)
+    items = [(dish.topic, dish.name) for dish in _choose_dishes(candidates, supports)]
     if not items and stars >= 4 and (name := find_unlisted_dish(text)):
         items = [(Topic.FOOD, name)]
     items = _add_generic_subjects(items, praise)
@@ -51,7 +52,7 @@ def select_menu_praise(
     topics = {topic for topic, _ in items}
     topic = Topic.FOOD if Topic.FOOD in topics else Topic.DRINKS
     subjects = tuple(name for _, name in items)
-    if not is_menu_praised and supports and min(supports.values()) >= Support.DESCRIBED:
+    if candidates and min(candidates.values()) >= Support.DESCRIBED:
         return Point(IMPLIED_KEY, topic, subjects)
     # The phrases for drinks suit any list, because none of them credits the kitchen.
     return Point((Topic.DRINKS if Topic.DRINKS in topics else Topic.FOOD).value, topic, subjects)
@@ -69,14 +70,16 @@ def _is_credible_criticism(text: str, mention: Mention, stars: int) -> bool:
     return bool(find_quality(mention)) or has_cue("disapproval", normalise_text(mention.quotation))
 
 
-def _choose_dishes(supports: dict[Dish, Support]) -> list[Dish]:
-    """Return the best-supported dishes in reading order. A side or sauce is a last resort."""
+def _select_candidates(supports: dict[Dish, Support]) -> dict[Dish, Support]:
+    """Return stated or implied praise, never both. A side or sauce is a last resort."""
     main_dishes = {dish: supports[dish] for dish in supports if not is_minor_subject(dish.name)}
     candidates = main_dishes or supports
-    if any(support < Support.DESCRIBED for support in candidates.values()):
-        candidates = {
-            dish: support for dish, support in candidates.items() if support is not Support.NAMED
-        }
+    stated = {dish: support for dish, support in candidates.items() if support < Support.DESCRIBED}
+    return stated or candidates
+
+
+def _choose_dishes(candidates: dict[Dish, Support], supports: dict[Dish, Support]) -> list[Dish]:
+    """Return the best `candidates` in reading order, each by its fullest name in `supports`."""
     chosen: list[Dish] = []
     for dish in sorted(candidates, key=candidates.__getitem__):
         # "We had the Mongolian beef. The beef was tasty" praises the Mongolian beef.

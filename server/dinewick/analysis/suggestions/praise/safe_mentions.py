@@ -29,7 +29,7 @@ from dinewick.analysis.topics.entries import MENU_TOPICS
 _MAX_STRAY_CRITICISM_COUNT = 2
 # Below four stars, praise of these is too minor to repeat, and often contradicts a complaint.
 _LOGISTICS_TOPICS = (Topic.DELIVERY, Topic.BOOKING, Topic.WAIT_TIME, Topic.NOISE)
-# With five stars, a statement about one of these is praise whatever its wording.
+# With five stars, a statement about one of these is praise without a word of approval.
 _IMPLIED_TOPICS = (Topic.SERVICE, Topic.PORTIONS, Topic.ATMOSPHERE)
 _RETRACTABLE_TOPICS = (Topic.SERVICE, Topic.DELIVERY)
 # These complaints about the service contradict praise of a delivery.
@@ -84,6 +84,8 @@ def _is_inference_confirmed(text: str, mention: Mention, stars: int) -> bool:
         # In "the waiter was nice but vanished", the reservation is about the same subject.
         is_retracted = clause.is_conceded and stars < 5 and mention.topic in _RETRACTABLE_TOPICS
         return not has_cue("caveat", clause.text) and not is_retracted
+    if mention.topic is Topic.SERVICE and not has_cue("helpfulness", clause.text):
+        return False
     return stars == 5 and mention.topic in _IMPLIED_TOPICS and not has_cue("contrast", text)
 
 

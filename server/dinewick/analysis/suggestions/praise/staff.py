@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from dinewick.analysis.names import NON_STAFF_WORDS, is_given_name
+from dinewick.analysis.names import NON_STAFF_WORDS, is_given_name, is_insult
 from dinewick.analysis.suggestions.text.cues import load_cue_tables
 from dinewick.analysis.topics.entries import MENU_TOPICS
 from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, find_terms
@@ -31,19 +31,19 @@ _LOWER_CASE_NAMES = _compile_contexts("before_lower_case", r"\b(?:{})[ ,]+(?P<na
 _FOLLOWING = _compile_contexts("after", r"[ ,()\"”-]*(?:{})\b")
 
 
-def find_staff_names(text: str, guest_names: Sequence[str]) -> list[str]:
+def find_staff_names(text: str, excluded_names: Sequence[str]) -> list[str]:
     """Return the given names of staff members in English `text`, which keeps its original case."""
     text = _capitalise_names(text)
     labels: dict[str, str] = {}
-    excluded_names = {name.lower() for name in guest_names}
+    excluded_keys = {name.lower() for name in excluded_names}
     for people in _find_name_lists(text):
         kinds = _classify_context(text, people[0].start(), people[-1].end())
         if "companion" in kinds:
-            excluded_names.update(person["name"].lower() for person in people)
+            excluded_keys.update(person["name"].lower() for person in people)
         elif "other" not in kinds and any(_is_staff_member(person, kinds) for person in people):
             for person in people:
                 labels.setdefault(person["name"].lower(), _get_label(person))
-    return [label for name, label in labels.items() if name not in excluded_names][:_MAX_NAME_COUNT]
+    return [label for name, label in labels.items() if name not in excluded_keys][:_MAX_NAME_COUNT]
 
 
 def _capitalise_names(text: str) -> str:
@@ -72,7 +72,7 @@ def _find_name_lists(text: str) -> list[list[re.Match[str]]]:
         if not _can_be_name(person["name"]) or _precedes_given_name(person):
             continue
         index = person.end()
-        if _is_menu_item(person[0]):
+        if _is_menu_item(person[0]) or any(map(is_insult, person[0].split())):
             continue
         if lists and _SEPARATOR.fullmatch(text, lists[-1][-1].end(), person.start()):
             lists[-1].append(person)

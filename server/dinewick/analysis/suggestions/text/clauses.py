@@ -43,11 +43,16 @@ def find_clause(text: str, index: int) -> Clause:
 
 
 def is_terse(text: str) -> bool:
-    return len(text.split()) <= _MAX_TERSE_WORD_COUNT
+    return _count_words(text) <= _MAX_TERSE_WORD_COUNT
 
 
 def is_short(text: str) -> bool:
-    return len(text.split()) <= _MAX_SHORT_WORD_COUNT
+    return _count_words(text) <= _MAX_SHORT_WORD_COUNT
+
+
+@lru_cache(maxsize=4)
+def _count_words(text: str) -> int:
+    return len(text.split())
 
 
 def _iterate_clauses(text: str) -> Iterator[Clause]:

@@ -19,6 +19,7 @@ _INFLECTED_WORD = re.compile(r"\w+(?:ed|ly|ing|s)|\w{1,2}")
 _VERB_WITH_OBJECT = re.compile(r"\w+s (?:the|an?|my|your|me|you|us|all|every\w*|any\w*)\b")
 _MISSPELLED_VERB = re.compile(r"\w{2,4} (?:very|really|so) ")
 _OPENING_WITH = re.compile(r"\bwith (?:\w+ ){0,2}$")
+_LIST_CONTINUATION = re.compile(r" (?:and|&) (?!we|i\b|it|they|all|every)")
 _MEASURES = ("pint", "pints", "shot", "shots")
 _PARTICIPLE_OR_ADVERB = re.compile(r"\w+(?:ed|ly)")
 
@@ -159,4 +160,14 @@ def _is_one_name(text: str, dishes: list[Dish], previous_term: Term, dish: Dish)
         and previous_term.entry.is_compounding
         and text[previous_term.end : dish.start] in (" and ", " & ", "&", " of ")
         and text[previous_term.start : previous_term.end].isalpha()
+        and not _ends_enumeration(text, dishes, dish)
     )
+
+
+def _ends_enumeration(text: str, dishes: Sequence[Dish], dish: Dish) -> bool:
+    """Return whether "and" adds `dish` as the last item of a list: "lamb, duck and tiramisu"."""
+    if len(dishes) < 2 or text[dishes[-1].end : dish.start] == " of ":
+        return False
+    # In "soup, steak and kidney pie and tart", the list continues after the compound name.
+    is_continued = _LIST_CONTINUATION.match(text, dish.end)
+    return text[dishes[-2].end : dishes[-1].start] == ", " and not is_continued
