@@ -28,6 +28,7 @@ _MAX_BRIEF_WORD_COUNT = 12
 _MIN_EXPLAINED_WORD_COUNT = 7
 _MIN_DETAILED_WORD_COUNT = 50
 _MAX_SHORT_COMPLAINT_COUNT = 2
+_MAX_SHORT_PRAISE_COUNT = 2
 # The complaints with phrases of their own in every language. Others use those of their topic.
 _TRANSLATED_KEYS = ("cramped", "ventilation", "ordinary_food")
 _WAIT_KEYS = ("stated_wait", "slow_service", "wait_time")
@@ -240,7 +241,7 @@ def _find_native_points(language: str, text: str, stars: int) -> tuple[list[Poin
 def _outline_short_reply(
     stars: int, praise: Sequence[Point], complaints: Sequence[Point], tags: Sequence[str]
 ) -> Outline:
-    """Return an outline with the main praised topic and up to two criticised topics."""
+    """Return an outline with up to two praised topics (one if mixed) and two criticised ones."""
     topics_by_key = {
         point.key if point.key in _TRANSLATED_KEYS else str(point.topic): point.topic
         for point in complaints
@@ -249,14 +250,14 @@ def _outline_short_reply(
     main_complaints = [Point(key, topic) for key, topic in topics_by_key.items()]
     del main_complaints[_MAX_SHORT_COMPLAINT_COUNT:]
     main_praise = [
-        Point(str(point.topic), point.topic)
-        for point in praise
-        if point.topic not in {other.topic for other in main_complaints}
-    ][:1]
+        Point(str(topic), topic)
+        for topic in dict.fromkeys(point.topic for point in praise)
+        if topic not in {other.topic for other in main_complaints}
+    ][:_MAX_SHORT_PRAISE_COUNT]
     if stars <= 2:
         return Outline(Situation.NEGATIVE, tags, complaints=main_complaints or [GENERAL_POINT])
     if main_complaints:
-        return Outline(Situation.MIXED, tags, main_praise, main_complaints)
+        return Outline(Situation.MIXED, tags, main_praise[:1], main_complaints)
     if stars == 3:
-        return Outline(Situation.NEUTRAL, tags, main_praise)
+        return Outline(Situation.NEUTRAL, tags, main_praise[:1])
     return Outline(Situation.POSITIVE, tags, main_praise or [GENERAL_POINT])

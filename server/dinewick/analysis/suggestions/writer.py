@@ -25,6 +25,7 @@ class _PointSlot:
 
 _POINT_SLOTS = {
     "praise": _PointSlot("praise_point", "clause", 1),
+    "praise_clauses": _PointSlot("praise_point", "clause", 2),
     "remark": _PointSlot("praise_point", "remark", 1),
     "praise_nouns": _PointSlot("praise_point", "noun", 4),
     "complaints": _PointSlot("complaint_point", "clause", 2),

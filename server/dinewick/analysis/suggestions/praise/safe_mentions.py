@@ -113,6 +113,8 @@ def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
         return True
     if mention.topic is Topic.FOOD and has_cue("incidental_food", quotation):
         return True
+    if mention.topic is Topic.SERVICE and has_cue("mockery", quotation):
+        return True
     sentence = get_sentence(text, locate_mention(text, mention))
     # With four stars, a doubt before "but" does not extend to the praise after it.
     concession, _, rest = sentence.partition(" but ")

@@ -39,12 +39,13 @@ _SERVICE_DETAIL_KEYS = (
     "helping_hand",
     "catering",
     "gesture",
+    "driver",
 )
 _MIN_SERVICE_CRITICISM_COUNT = 2
 # A service point, and the point that combines it with praise of the speed.
 _QUICK_SERVICE_KEYS = {"service": "quick_service", "friendly_service": "quick_friendly_service"}
 _SERVICE_KEYS = (*_QUICK_SERVICE_KEYS, *_QUICK_SERVICE_KEYS.values(), "extra_care")
-_COMMON_KEYS = (*Topic, IMPLIED_KEY, *_SERVICE_KEYS, "happy_hour")
+_COMMON_KEYS = (*Topic, IMPLIED_KEY, *_SERVICE_KEYS, "happy_hour", "good_evening")
 
 
 def select_praise(
@@ -75,6 +76,10 @@ def get_praise_tags(praise: Sequence[Point]) -> list[str]:
     is_common = all(point.key in _COMMON_KEYS and len(point.subjects) < 2 for point in praise)
     conditions = {
         "praise_list": len(praise) > 2 and is_common,
+        # A specific act reads better as a clause than as a noun.
+        "specific_praise_points": len(praise) > 2
+        and all(point.key not in _COMMON_KEYS for point in praise[1:3])
+        and all(point.key == Topic.SERVICE for point in praise[3:]),
         "three_praise_points": len(praise) > 2,
         "several_praise_points": len(praise) > 1,
         "kitchen": [point.key for point in praise] == [Topic.FOOD],
@@ -124,7 +129,8 @@ def _select_stated_praise(text: str, complaints: Sequence[Point]) -> list[Point]
     return [
         _fill_slots(point, match)
         for point, match in find_cue_points("en", "praise", text)
-        if point.topic not in criticised_topics
+        # A verdict on the whole evening holds despite a complaint about its topic.
+        if (point.topic not in criticised_topics or point.key == "good_evening")
         and not follows_cue("request", text, match.start())
         and all(point.key != other.key for other in complaints)
     ]
@@ -142,7 +148,7 @@ def _fill_slots(point: Point, match: re.Match[str]) -> Point:
 
 def _is_redundant(stated: Point, points: Sequence[Point]) -> bool:
     """Return whether `points` already cover the topic, event or diet of `stated`."""
-    if stated.key in ("venue", "accurate_order"):
+    if stated.key in ("venue", "accurate_order", "good_evening"):
         return any(point.topic is stated.topic for point in points)
     names = [subject.removeprefix("the ") for point in points for subject in point.subjects]
     return any(value in name or name in value for value in stated.slots.values() for name in names)

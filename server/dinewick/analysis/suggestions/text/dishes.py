@@ -20,6 +20,7 @@ _VERB_WITH_OBJECT = re.compile(r"\w+s (?:the|an?|my|your|me|you|us|all|every\w*|
 _MISSPELLED_VERB = re.compile(r"\w{2,4} (?:very|really|so) ")
 _OPENING_WITH = re.compile(r"\bwith (?:\w+ ){0,2}$")
 _LIST_CONTINUATION = re.compile(r" (?:and|&) (?!we|i\b|it|they|all|every)")
+_TOPPING_LINK = re.compile(r",? (?:(?:with|add|plus|\+) )?(?:the )?")
 _MEASURES = ("pint", "pints", "shot", "shots")
 _PARTICIPLE_OR_ADVERB = re.compile(r"\w+(?:ed|ly)")
 
@@ -60,10 +61,15 @@ def find_dishes(text: str) -> tuple[Dish, ...]:
 
 def find_informal_dishes(text: str) -> tuple[Dish, ...]:
     """Return the dishes that are named without a dish noun: "the deep dish", "a corner slice"."""
-    return tuple(
-        Dish(f"the {match[0]}", Topic.FOOD, match.start(), match.end(), is_accompaniment=False)
-        for match in load_cue("en", "informal_dish").find_matches(text)
-    )
+    dishes: list[Dish] = []
+    for match in load_cue("en", "informal_dish").find_matches(text):
+        start, end = match.span()
+        if match["topping"] and dishes and _TOPPING_LINK.fullmatch(text, dishes[-1].end, start):
+            # In "corner slice, hot honey", the topping is a part of the preceding dish.
+            dishes[-1] = replace(dishes[-1], end=end)
+        else:
+            dishes.append(Dish(f"the {match[0]}", Topic.FOOD, start, end, is_accompaniment=False))
+    return tuple(dishes)
 
 
 def find_unlisted_dish(text: str) -> str | None:
