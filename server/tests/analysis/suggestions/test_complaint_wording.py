@@ -21,7 +21,7 @@ from tests.analysis.suggestions.replies import create_outline, create_replies, c
         (2, "You serve yourself and the tablet prompts you for a tip.", "the request for a tip"),
         (3, "You need a torch in there.", "the lighting"),
         (1, "They would not accept my gift certificate.", "your gift card"),
-        (2, "The wraps have half the beef they used to.", "more beef"),
+        (2, "The wraps have half the beef they used to.", "serving of beef"),
         (2, "One plate, a gap of 40 minutes, then the rest.", "the timing of your dishes"),
         (2, "When my son complained he was told to eat it.", "at the time"),
         (2, "The bill for two came to nearly two hundred.", "the bill felt high"),

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 
 from dinewick.analysis.mentions import Topic
-from dinewick.analysis.suggestions.points import Point
+from dinewick.analysis.suggestions.points import Point, get_captured_text
 from dinewick.analysis.suggestions.text.cues import (
     follows_cue,
     get_sentence,
@@ -43,7 +43,13 @@ def find_incident(language: str, text: str, stars: int) -> Incident | None:
                 continue
             if stars <= 3 or not _is_false_alarm(language, group, sentence, match[0]):
                 concern = _describe_concern(text[match.start() : match.end() + _CONCERN_RADIUS])
-                return Incident(kind, {**_describe_affected_guest(sentence), "concern": concern})
+                slots = {
+                    **_describe_affected_guest(sentence),
+                    "concern": concern.format(meal=_describe_meal(sentence)),
+                }
+                if kind == "illness" and slots["guest"] == _REVIEWER_SLOTS["guest"]:
+                    slots["guest"] = _describe_ill_guests(text)
+                return Incident(kind, slots)
     return None
 
 
@@ -94,3 +100,15 @@ def _describe_affected_guest(sentence: str) -> Mapping[str, str]:
             guest = load_cue_tables("en")["affected"][key]["guest"]
             return {"guest": guest, "guest_pronoun": "they", "guest_object": "them"}
     return _REVIEWER_SLOTS
+
+
+def _describe_ill_guests(text: str) -> str:
+    """Return the slot {guest} for an ill reviewer, with the companion that `text` reports ill."""
+    match = load_cue("en", "ill_companion").search(text)
+    return f"you and your {get_captured_text(match)}" if match else _REVIEWER_SLOTS["guest"]
+
+
+def _describe_meal(sentence: str) -> str:
+    """Return the slot {meal} of a concern, with the owner that `sentence` names."""
+    match = load_cue("en", "meal_owner").search(sentence)
+    return f"your {match['owner']}’s food" if match else "your food"

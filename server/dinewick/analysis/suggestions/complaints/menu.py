@@ -87,7 +87,7 @@ def _select_dish_complaints(
         _add_cold_food(described, match.start())
 
     if not described and not undescribed and stars <= 3:
-        described += _find_unattached_quality(text)
+        described += _find_cooking_error(text) or _find_unattached_quality(text)
 
     for topic in MENU_TOPICS:
         of_topic = [
@@ -190,6 +190,17 @@ def _is_about_something_else(text: str, mention: Mention, stated: Sequence[Locat
         or _has_cue("price_or_size", mention)
         or (contains_cue(text, mention, stated) and not _is_food_verdict(mention))
     )
+
+
+def _find_cooking_error(text: str) -> list[LocatedPoint]:
+    """Return the first dish that is the object of a `cooking_error` verb: "burning a salad"."""
+    return [
+        (match.start(), Point("food_quality", dish.topic, (dish.name,), {"quality": quality}))
+        for quality, cue in load_cue_group("en", "cooking_error").items()
+        if (match := cue.search(text))
+        for dish in find_dishes(text)
+        if dish.start == match.end() + 1
+    ][:1]
 
 
 def _find_unattached_quality(text: str) -> list[LocatedPoint]:

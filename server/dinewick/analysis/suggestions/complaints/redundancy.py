@@ -18,6 +18,7 @@ _MENU_RANGE_KEYS = (
     "dietary_choice",
     "removed_dish",
     "sold_out",
+    "broken_machine",
 )
 # A complaint is dropped beside one of the others, which says the same or more.
 _SUPERSEDING_KEYS = {
@@ -27,7 +28,8 @@ _SUPERSEDING_KEYS = {
     "wait_time": ("late_delivery", "cancelled_order"),
     "time_limit": ("rushed",),
     "not_hot": ("cold_food",),
-    "small_portions": ("skimpy_filling",),
+    "small_portions": ("skimpy_filling", "reduced_filling"),
+    "closed": ("wasted_trip",),
     "wrong_order": ("ignored_request", "doneness", "dietary_request"),
     "missing_item": ("order_not_received",),
     "unreachable": ("no_reply",),

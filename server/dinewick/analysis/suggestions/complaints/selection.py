@@ -47,7 +47,15 @@ _DELAY_KEYS = ("stated_wait", "stated_late_delivery", "late_delivery")
 _DISTINCT_TOPICS = (Topic.CLEANLINESS, Topic.NOISE, Topic.PORTIONS)
 _BROAD_TOPICS = (Topic.SERVICE, Topic.ATMOSPHERE, Topic.BOOKING)
 # These belong to a topic, but do not answer a criticism of that topic as a whole.
-_PERIPHERAL_KEYS = ("bill", "payment", "closed", "no_reply", "wrong_order", "missing_item")
+_PERIPHERAL_KEYS = (
+    "bill",
+    "payment",
+    "closed",
+    "wasted_trip",
+    "no_reply",
+    "wrong_order",
+    "missing_item",
+)
 
 
 def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> list[Point]:

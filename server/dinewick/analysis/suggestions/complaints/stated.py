@@ -102,11 +102,14 @@ def _fill_slots(point: Point, match: re.Match[str], stars: int) -> Point:
         return replace(point, slots={"duration": max(durations, key=_estimate_minutes)})
     if point.key == "dietary_choice":
         return replace(point, slots=get_diet_slot(match))
-    if point.key == "skimpy_filling":
+    if point.key in ("skimpy_filling", "reduced_filling"):
         return replace(point, slots={"ingredient": get_captured_text(match)})
-    if point.key == "not_fresh":
+    if point.key == "untraditional_ingredient":
+        dish = f"the {match[0].split()[-1]}"
+        return replace(point, subjects=(dish,), slots={"ingredient": get_captured_text(match)})
+    if point.key in ("not_fresh", "old_oil"):
         return replace(point, subjects=(_find_faulted_dish(match, stars),))
-    if point.key in ("feature", "limited_drinks"):
+    if point.key in ("feature", "limited_drinks", "broken_machine"):
         return replace(point, subjects=(f"the {get_captured_text(match)}",))
     if point.key == "unclean_item":
         matches = load_cue_group("en", "complaint")[point.key].find_matches(match.string)
