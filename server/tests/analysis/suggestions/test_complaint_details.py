@@ -41,7 +41,7 @@ def test_praised_ingredient_is_no_complaint():
     assert not create_outline(4, "I loved the chorizo in the paella.").complaints
 
 
-def test_first_variant_of_low_rating_has_no_praise_inside_the_apology():
-    text = "The staff were friendly, but the fish was still frozen inside."
+def test_first_variant_of_two_stars_names_the_conceded_praise():
+    text = "The risotto was great, but the waiter was rude."
 
-    assert "friendly" not in create_suggestion(2, text).text
+    assert "the risotto" in create_suggestion(2, text).text
