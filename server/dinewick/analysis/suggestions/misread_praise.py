@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.text.cues import has_cue, normalise_text
+from dinewick.analysis.suggestions.text.cues import has_quoted_cue
 
 
 def drop_misread_praise(mentions: Sequence[Mention]) -> list[Mention]:
@@ -22,5 +22,4 @@ def drop_misread_praise(mentions: Sequence[Mention]) -> list[Mention]:
 
 
 def _is_clean_produce(mention: Mention) -> bool:
-    quotation = normalise_text(mention.quotation)
-    return mention.topic is Topic.CLEANLINESS and has_cue("clean_produce", quotation)
+    return mention.topic is Topic.CLEANLINESS and has_quoted_cue("clean_produce", mention)

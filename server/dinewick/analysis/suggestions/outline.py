@@ -14,7 +14,10 @@ from dinewick.analysis.suggestions.complaints.incidents import (
     select_unrelated_complaints,
 )
 from dinewick.analysis.suggestions.complaints.redundancy import limit_complaints
-from dinewick.analysis.suggestions.complaints.selection import is_glowing, select_complaints
+from dinewick.analysis.suggestions.complaints.selection import (
+    is_plainly_positive,
+    select_complaints,
+)
 from dinewick.analysis.suggestions.misread_praise import drop_misread_praise
 from dinewick.analysis.suggestions.phrasebook import join_items
 from dinewick.analysis.suggestions.points import GENERAL_POINT, Point, find_cue_points
@@ -190,7 +193,7 @@ def _classify_situation(
     if stars <= 2:
         if complaints:
             return Situation.NEGATIVE
-        return Situation.UNCLEAR if is_glowing(text) else Situation.DISAPPOINTED
+        return Situation.UNCLEAR if is_plainly_positive(text) else Situation.DISAPPOINTED
     if MentionKind.PRAISE not in kinds and has_cue("hostility", text):
         return Situation.UNCLEAR
     if complaints:

@@ -29,7 +29,7 @@ def extract_topics(text: str, stars: int | None = None) -> list[Mention]:
     items = [evidence for sentence in sentences for evidence in sentence.items.values()]
     items += infer_evidence(sentences, stars)
     certain_items = find_certain_evidence(sentences, stars)
-    is_delivery = Role.NOUN in [term.role for term in terms if term.class_name == "delivery"]
+    is_delivery = any(term.class_name == "delivery" and term.role is Role.NOUN for term in terms)
     mentions = [
         Mention(
             topic=_get_topic(evidence, is_delivery),

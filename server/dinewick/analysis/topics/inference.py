@@ -25,7 +25,7 @@ _THRESHOLDS = {
     Topic.VALUE_FOR_MONEY: _Thresholds(praise=2, complaint=-2),
 }
 _MIN_STORY_CUE_COUNT = 2
-_STAFF_TOPICS = frozenset({Topic.SERVICE, Topic.WAIT_TIME, Topic.BOOKING, Topic.DELIVERY})
+_STAFF_TOPICS = frozenset(topic for topic in Topic if get_parent_topic(topic) is Topic.SERVICE)
 
 
 class _Candidate(NamedTuple):
@@ -41,6 +41,7 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
     has_complaint = any(item.score < 0 for result in sentences for item in result.items.values())
     attached_nouns = {noun for result in sentences for noun in result.attached_nouns}
     judged_nouns = {item.noun for result in sentences for item in result.items.values()}
+    allows_complaint = _fits_rating(-1, stars)
     for result in sentences:
         covered_topics = {topic for topic, _ in result.items}
         # An opinion about its price or speed leaves a dish unjudged, and implies nothing more.
@@ -50,7 +51,7 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
             if candidate.noun not in judged_nouns
             and not (candidate.topic in MENU_TOPICS and candidate.noun in attached_nouns)
         ]
-        if not candidates and covered_topics:
+        if not candidates and (covered_topics or not allows_complaint):
             continue
         tone = measure_tone(result)
         judged_kinds = {
@@ -69,7 +70,7 @@ def infer_evidence(sentences: list[SentenceEvidence], stars: int | None) -> Iter
             if is_new and score and _fits_rating(score, stars):
                 covered_topics.add(topic)
                 yield Evidence(topic, noun, clause.terms[0].start, clause.terms[-1].end, score)
-        if covered_topics.isdisjoint(_STAFF_TOPICS) and _fits_rating(-1, stars):
+        if allows_complaint and covered_topics.isdisjoint(_STAFF_TOPICS):
             yield from _infer_service_story(result.sentence.clauses, tone)
 
 

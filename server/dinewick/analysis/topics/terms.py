@@ -51,6 +51,10 @@ def get_role(terms: list[Term], index: int) -> Role | None:
     return terms[index].role if index < len(terms) else None
 
 
+def has_known_term(text: str) -> bool:
+    return any(term.entry is not UNKNOWN_ENTRY for term in find_terms(text))
+
+
 def _match_phrases(text: str) -> list[Term]:
     lexicon = load_lexicon()
     first_words, fillers = lexicon.root.children, lexicon.word_lists["fillers"]

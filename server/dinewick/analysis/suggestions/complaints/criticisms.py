@@ -5,7 +5,12 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from dinewick.analysis.mentions import Mention, MentionKind, Topic
-from dinewick.analysis.suggestions.text.cues import has_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.text.cues import (
+    has_cue,
+    has_quoted_cue,
+    load_cue_group,
+    normalise_text,
+)
 from dinewick.analysis.suggestions.text.subjects import GENERIC_SUBJECTS, describe_subject
 from dinewick.analysis.topics.entries import MENU_TOPICS
 from dinewick.analysis.topics.extraction import extract_topics
@@ -41,11 +46,7 @@ def is_general_criticism(mention: Mention, stars: int) -> bool:
     """Return whether `mention`, which states no nature, holds against its topic as a whole."""
     if has_verdict(mention):
         return True
-    return (
-        stars <= 2
-        and _has_topic_evidence(mention)
-        and has_cue("disapproval", normalise_text(mention.quotation))
-    )
+    return stars <= 2 and _has_topic_evidence(mention) and has_quoted_cue("disapproval", mention)
 
 
 def has_verdict(mention: Mention) -> bool:

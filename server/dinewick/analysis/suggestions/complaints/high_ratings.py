@@ -12,10 +12,10 @@ from dinewick.analysis.suggestions.text.cues import (
     get_sentence,
     get_sentence_start,
     has_cue,
+    has_quoted_cue,
     load_cue_group,
     load_cue_tables,
     locate_mention,
-    normalise_text,
 )
 from dinewick.analysis.suggestions.text.subjects import (
     SOME_FOOD,
@@ -59,7 +59,7 @@ def find_rejected_dishes(text: str, mentions: Sequence[Mention]) -> list[Located
         and (subject := describe_subject(mention))
         and not is_generic_subject(subject)
         and subject != "the menu"
-        and has_cue("dish_rejection", normalise_text(mention.quotation))
+        and has_quoted_cue("dish_rejection", mention)
     ]
     if not rejected:
         return []

@@ -11,6 +11,7 @@ from dinewick.analysis.suggestions.text.clauses import find_clause, is_terse
 from dinewick.analysis.suggestions.text.cues import (
     follows_cue,
     has_cue,
+    has_quoted_cue,
     load_cue,
     load_cue_group,
     locate_mention,
@@ -127,8 +128,8 @@ def _create_undescribed_complaint(
 ) -> LocatedPoint | None:
     """Return one complaint for `mentions` of one topic, which names up to two dishes."""
     supported = [mention for mention in mentions if _is_supported(mention, stars)]
-    strong = [mention for mention in supported if not _has_cue("faint_criticism", mention)]
-    faint = [mention for mention in supported if _has_cue("faint_complaint", mention)]
+    strong = [mention for mention in supported if not has_quoted_cue("faint_criticism", mention)]
+    faint = [mention for mention in supported if has_quoted_cue("faint_complaint", mention)]
     chosen = strong or faint
     if not chosen:
         return None
@@ -161,7 +162,7 @@ def _is_supported(mention: Mention, stars: int) -> bool:
     before, subject, after = quotation.partition(normalise_text(mention.subject or ""))
     if _COPULA.match(after):
         return True
-    if (stars >= 3 or not subject) and not _has_cue("disapproval", mention):
+    if (stars >= 3 or not subject) and not has_quoted_cue("disapproval", mention):
         return False
     if not subject:
         return _BACK_REFERENCE.match(quotation) is not None
@@ -178,16 +179,12 @@ def _is_food_verdict(mention: Mention) -> bool:
     return mention.topic is Topic.FOOD and is_judged
 
 
-def _has_cue(name: str, mention: Mention) -> bool:
-    return has_cue(name, normalise_text(mention.quotation))
-
-
 def _is_about_something_else(text: str, mention: Mention, stated: Sequence[LocatedPoint]) -> bool:
     """Return whether `mention` blames a price or a stated complaint, and not the dish itself."""
     is_whole_meal = (mention.subject or "").lower() in _MEAL_WORDS
     return (
         (is_whole_meal and bool(stated))
-        or _has_cue("price_or_size", mention)
+        or has_quoted_cue("price_or_size", mention)
         or (contains_cue(text, mention, stated) and not _is_food_verdict(mention))
     )
 

@@ -74,11 +74,11 @@ def find_comment(text: str, mentions: Sequence[Mention]) -> Point | None:
 def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
     if any(subject.name in other.subjects for _, other in located):
         return True
-    rivals = [other for _, other in located if other.topic is subject.topic]
+    of_topic = [other for _, other in located if other.topic is subject.topic]
     if subject.topic is Topic.VALUE_FOR_MONEY:
-        rivals += [other for _, other in located if other.key in _PAYMENT_KEYS]
+        of_topic += [other for _, other in located if other.key in _PAYMENT_KEYS]
     if subject.topic not in MENU_TOPICS or is_generic_subject(subject.name):
-        return bool(rivals)
+        return bool(of_topic)
     return any(
         not other.subjects
         or other.key == "not_fresh"
@@ -86,7 +86,7 @@ def _is_answered(subject: Subject, located: Sequence[LocatedPoint]) -> bool:
             name in _COLLECTIVE_SUBJECTS or is_same_subject(subject.name, name)
             for name in other.subjects
         )
-        for other in rivals
+        for other in of_topic
     )
 
 

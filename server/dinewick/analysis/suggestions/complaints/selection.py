@@ -73,7 +73,7 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
                 located.append((locate_mention(text, mention), point))
     if stars >= 4:
         located = confirm_complaints(text, located, stars)
-    if stars <= 4 and not (stars <= 2 and is_glowing(text)):
+    if stars <= 4 and not (stars <= 2 and is_plainly_positive(text)):
         remarks = find_remarks(text, mentions, located, stars)
         located += confirm_complaints(text, remarks, stars) if stars == 4 else remarks
     if stars >= 4 and not any(point.topic in MENU_TOPICS for _, point in located):
@@ -83,10 +83,12 @@ def select_complaints(text: str, mentions: Sequence[Mention], stars: int) -> lis
         return limit_complaints([point for _, point in located])
     if stars == 4:
         return [comment] if (comment := find_comment(text, mentions)) else []
-    return [] if stars == 3 or is_glowing(text) else _infer_complaints(text, criticisms)[:1]
+    return (
+        [] if stars == 3 or is_plainly_positive(text) else _infer_complaints(text, criticisms)[:1]
+    )
 
 
-def is_glowing(text: str) -> bool:
+def is_plainly_positive(text: str) -> bool:
     """Return whether normalised `text` is plainly happy, whatever its rating."""
     doubts = ("sarcasm", "contrast", "criticism", "hostility", "critical_lead")
     if any(cue.search(text) for cue in load_cue_group("en", "quality").values()):

@@ -6,7 +6,11 @@ from dinewick.analysis.mentions import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.points import Point
 from dinewick.analysis.suggestions.praise.dish_support import ReviewEvidence, Support, assess_dish
 from dinewick.analysis.suggestions.text.clauses import is_short
-from dinewick.analysis.suggestions.text.cues import has_cue, load_cue_group, normalise_text
+from dinewick.analysis.suggestions.text.cues import (
+    has_cue,
+    has_quoted_cue,
+    load_cue_group,
+)
 from dinewick.analysis.suggestions.text.dishes import (
     Dish,
     find_dishes,
@@ -67,7 +71,7 @@ def _is_credible_criticism(text: str, mention: Mention, stars: int) -> bool:
         return False
     if stars < 5 or not is_short(text) or has_cue("contrast", text):
         return True
-    return bool(find_quality(mention)) or has_cue("disapproval", normalise_text(mention.quotation))
+    return bool(find_quality(mention)) or has_quoted_cue("disapproval", mention)
 
 
 def _select_candidates(supports: dict[Dish, Support]) -> dict[Dish, Support]:

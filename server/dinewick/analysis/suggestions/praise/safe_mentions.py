@@ -14,6 +14,7 @@ from dinewick.analysis.suggestions.text.cues import (
     follows_cue,
     get_sentence,
     has_cue,
+    has_quoted_cue,
     load_cue_group,
     locate_mention,
     normalise_text,
@@ -95,7 +96,7 @@ def _opens_terse_review(text: str, mention: Mention) -> bool:
 
 
 def _has_approval(mention: Mention) -> bool:
-    return has_cue("approval", normalise_text(mention.quotation))
+    return has_quoted_cue("approval", mention)
 
 
 def _names_topic(mention: Mention) -> bool:
@@ -124,26 +125,26 @@ def _is_doubtful(text: str, mention: Mention, stars: int) -> bool:
 
 def _is_contradicted(mention: Mention, complaints: Sequence[Point]) -> bool:
     """Return whether the reply also answers a complaint about the subject of `mention`."""
-    rivals = [point for point in complaints if point.topic is mention.topic]
+    of_topic = [point for point in complaints if point.topic is mention.topic]
     if mention.topic is Topic.DELIVERY and any(point.key in _ORDER_KEYS for point in complaints):
         return True
     if mention.topic not in MENU_TOPICS:
-        return any(point.key == point.topic or not point.is_preference for point in rivals)
+        return any(point.key == point.topic or not point.is_preference for point in of_topic)
     subject = describe_subject(mention) or ""
-    return any(is_same_subject(subject, other) for point in rivals for other in point.subjects)
+    return any(is_same_subject(subject, other) for point in of_topic for other in point.subjects)
 
 
 def _is_criticised(text: str, mention: Mention, criticisms: Sequence[Mention], stars: int) -> bool:
     """Return whether topic analysis also found criticism of the subject of `mention`."""
     subject = describe_subject(mention) or ""
-    rivals = [other for other in criticisms if other.topic is mention.topic]
+    of_topic = [other for other in criticisms if other.topic is mention.topic]
     if stars >= 4 and (mention.topic not in MENU_TOPICS or is_generic_subject(subject)):
         # A high rating supports praise of a whole topic against a stray criticism.
-        return sum(other.is_certain for other in rivals) > _MAX_STRAY_CRITICISM_COUNT
+        return sum(other.is_certain for other in of_topic) > _MAX_STRAY_CRITICISM_COUNT
     if mention.topic not in MENU_TOPICS:
-        return any(other.is_certain or not mention.is_certain for other in rivals)
+        return any(other.is_certain or not mention.is_certain for other in of_topic)
     sentence = get_sentence(text, locate_mention(text, mention))
-    for other in rivals:
+    for other in of_topic:
         other_subject = describe_subject(other) or ""
         if is_same_subject(subject, other_subject):
             return True

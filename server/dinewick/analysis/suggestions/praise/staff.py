@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dinewick.analysis.names import NON_STAFF_WORDS, is_given_name, is_insult
 from dinewick.analysis.suggestions.text.cues import load_cue_tables
 from dinewick.analysis.topics.entries import MENU_TOPICS
-from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, find_terms
+from dinewick.analysis.topics.terms import find_terms, has_known_term
 
 _MAX_NAME_COUNT = 3
 _CONTEXT_RADIUS = 60
@@ -52,7 +52,7 @@ def _capitalise_names(text: str) -> str:
         for match in pattern.finditer(text):
             word = match["name"]
             is_name = kind == "certain" or is_given_name(word) or _occurs_capitalised(text, word)
-            if word.islower() and is_name and _is_unknown(word):
+            if word.islower() and is_name and not has_known_term(word):
                 # This also capitalises the title "mr". The patterns for context ignore case.
                 lead = text[match.start() : match.start("name")].capitalize()
                 text = text[: match.start()] + lead + word.title() + text[match.end() :]
@@ -86,11 +86,7 @@ def _can_be_name(word: str) -> bool:
         return True
     if word.isupper() or len(word) < 3 or word.lower() in NON_STAFF_WORDS:
         return False
-    return not _INFLECTED_WORD.fullmatch(word) and _is_unknown(word)
-
-
-def _is_unknown(word: str) -> bool:
-    return all(term.entry is UNKNOWN_ENTRY for term in find_terms(word))
+    return not _INFLECTED_WORD.fullmatch(word) and not has_known_term(word)
 
 
 def _precedes_given_name(person: re.Match[str]) -> bool:

@@ -85,6 +85,11 @@ def has_cue(name: str, text: str) -> bool:
     return load_cue("en", name).search(text) is not None
 
 
+def has_quoted_cue(name: str, mention: Mention) -> bool:
+    """Return whether the English cue `name` holds in the quotation of `mention`."""
+    return has_cue(name, normalise_text(mention.quotation))
+
+
 def follows_cue(name: str, text: str, index: int) -> bool:
     """Return whether the English cue `name` ends at the last word before `index` in `text`."""
     preceding_text = text[max(0, index - _NEGATION_RADIUS) : index].rstrip(" ")

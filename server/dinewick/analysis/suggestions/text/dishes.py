@@ -10,7 +10,7 @@ from dinewick.analysis.mentions import Topic
 from dinewick.analysis.suggestions.text.cues import load_cue
 from dinewick.analysis.suggestions.text.subjects import NAME_TERMINATORS, name_menu_item
 from dinewick.analysis.topics.entries import MENU_TOPICS, Role
-from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms
+from dinewick.analysis.topics.terms import UNKNOWN_ENTRY, Term, find_terms, has_known_term
 
 _CONTEXT_RADIUS = 40
 _SERVING_WORDS = ("meal", "dish", "dishes", "dinner", "lunch")
@@ -80,7 +80,7 @@ def find_unlisted_dish(text: str) -> str | None:
 
 def name_unlisted_dish(words: str) -> str | None:
     """Return `words` with an article, or None if the lexicon knows any of them."""
-    if any(term.entry is not UNKNOWN_ENTRY for term in find_terms(words)):
+    if has_known_term(words):
         return None
     name = name_menu_item(words, "")
     return f"the {name}" if name else None
