@@ -14,14 +14,13 @@ MIXED_REVIEW = "The truffle risotto was the best I have had. We did wait 40 minu
 
 @pytest.fixture(scope="module")
 def sample_variants():
-    """The six variants of each sample review; the tones alternate between reviews."""
+    """The six variants of each sample review in each tone."""
     return [
         create_replies(
             review.stars, review.text, translation=review.translated_text, tone=tone, seed=str(seed)
         )
-        for (seed, review), tone in zip(
-            enumerate(load_reviews(DEFAULT_PATH)), itertools.cycle(Tone)
-        )
+        for seed, review in enumerate(load_reviews(DEFAULT_PATH))
+        for tone in Tone
     ]
 
 
