@@ -32,3 +32,15 @@ def create_outline(stars, text):
     review = ReviewContent(None, stars, text, None)
     analysis = analyse_review(review)
     return build_outline(review, analysis, analysis.language or "en")
+
+
+def get_praise_keys(stars, text):
+    return [point.key for point in create_outline(stars, text).praise]
+
+
+def get_praised_subjects(stars, text):
+    return [subject for point in create_outline(stars, text).praise for subject in point.subjects]
+
+
+def get_complaint_keys(stars, text):
+    return [point.key for point in create_outline(stars, text).complaints]

@@ -2,11 +2,7 @@
 
 import pytest
 
-from tests.analysis.suggestions.replies import create_outline
-
-
-def get_complaint_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).complaints]
+from tests.analysis.suggestions.replies import create_outline, get_complaint_keys
 
 
 @pytest.mark.parametrize(

@@ -1,10 +1,6 @@
 import pytest
 
-from tests.analysis.suggestions.replies import create_outline, create_suggestion
-
-
-def get_complaint_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).complaints]
+from tests.analysis.suggestions.replies import create_outline, create_suggestion, get_complaint_keys
 
 
 @pytest.mark.parametrize(

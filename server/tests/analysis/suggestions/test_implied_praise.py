@@ -2,15 +2,7 @@
 
 import pytest
 
-from tests.analysis.suggestions.replies import create_outline
-
-
-def get_subjects(stars, text):
-    return [subject for point in create_outline(stars, text).praise for subject in point.subjects]
-
-
-def get_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).praise]
+from tests.analysis.suggestions.replies import get_praise_keys, get_praised_subjects
 
 
 @pytest.mark.parametrize(
@@ -25,11 +17,11 @@ def get_keys(stars, text):
     ],
 )
 def test_short_good_review_names_its_dish(stars, text, expected):
-    assert get_subjects(stars, text) == [expected]
+    assert get_praised_subjects(stars, text) == [expected]
 
 
 def test_dish_without_stated_praise_gets_the_implied_wording():
-    assert get_keys(5, "Drove an hour for the brisket.") == ["implied_dish"]
+    assert get_praise_keys(5, "Drove an hour for the brisket.") == ["implied_dish"]
 
 
 @pytest.mark.parametrize(
@@ -42,11 +34,11 @@ def test_dish_without_stated_praise_gets_the_implied_wording():
     ],
 )
 def test_dish_word_that_earned_no_stars_is_not_named(text):
-    assert get_subjects(5, text) == []
+    assert get_praised_subjects(5, text) == []
 
 
 def test_dish_after_the_praise_of_a_four_star_review_is_not_praised():
-    assert get_subjects(4, "Loved the tacos. The flan came from a tub.") == ["the tacos"]
+    assert get_praised_subjects(4, "Loved the tacos. The flan came from a tub.") == ["the tacos"]
 
 
 @pytest.mark.parametrize(
@@ -59,35 +51,35 @@ def test_dish_after_the_praise_of_a_four_star_review_is_not_praised():
     ],
 )
 def test_fact_in_a_five_star_review_is_praise_of_its_topic(text, expected):
-    assert expected in get_keys(5, text)
+    assert expected in get_praise_keys(5, text)
 
 
 def test_requested_feature_is_not_praised():
-    assert "children" not in get_keys(4, "Nice spot, just needs a kids menu.")
+    assert "children" not in get_praise_keys(4, "Nice spot, just needs a kids menu.")
 
 
 def test_praised_dish_is_named_beside_an_allergy():
     text = "They were careful with my nut allergy and the risotto was superb."
 
-    assert get_subjects(5, text) == ["the risotto"]
+    assert get_praised_subjects(5, text) == ["the risotto"]
 
 
 def test_delivery_with_a_missing_item_is_not_praised():
-    assert "delivery" not in get_keys(4, "Delivery was quick. They forgot the rice though.")
+    assert "delivery" not in get_praise_keys(4, "Delivery was quick. They forgot the rice though.")
 
 
 def test_clean_pan_is_no_praise_of_the_cleanliness():
-    assert "cleanliness" not in get_keys(5, "The chef cooked mine in a clean pan.")
+    assert "cleanliness" not in get_praise_keys(5, "The chef cooked mine in a clean pan.")
 
 
 def test_doubt_before_but_leaves_the_praise_after_it():
     text = "It took longer than expected but the food was great."
 
-    assert get_subjects(4, text) == ["the food"]
+    assert get_praised_subjects(4, text) == ["the food"]
 
 
 def test_setting_as_a_verb_is_no_praise_of_the_atmosphere():
-    assert "atmosphere" not in get_keys(5, "The brioche is worth setting an alarm for.")
+    assert "atmosphere" not in get_praise_keys(5, "The brioche is worth setting an alarm for.")
 
 
 @pytest.mark.parametrize(
@@ -95,7 +87,7 @@ def test_setting_as_a_verb_is_no_praise_of_the_atmosphere():
     ["Very good staff helped us crack the lobster.", "Coke", "We had Hite. (beer) Best vibe."],
 )
 def test_item_that_is_only_mentioned_is_not_praised(text):
-    assert set(get_subjects(5, text)) <= {"the atmosphere"}
+    assert set(get_praised_subjects(5, text)) <= {"the atmosphere"}
 
 
 @pytest.mark.parametrize(
@@ -107,4 +99,4 @@ def test_item_that_is_only_mentioned_is_not_praised(text):
     ],
 )
 def test_informally_praised_dish_is_named(text, expected):
-    assert get_subjects(5, text) == [expected]
+    assert get_praised_subjects(5, text) == [expected]

@@ -3,11 +3,7 @@ import pytest
 from dinewick.analysis import Mention, MentionKind, Topic
 from dinewick.analysis.suggestions.praise.selection import select_praise
 from dinewick.analysis.suggestions.text.subjects import describe_subject
-from tests.analysis.suggestions.replies import create_outline
-
-
-def get_praised_subjects(stars, text):
-    return [subject for point in create_outline(stars, text).praise for subject in point.subjects]
+from tests.analysis.suggestions.replies import create_outline, get_praised_subjects
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,12 @@ import re
 import pytest
 
 from dinewick.analysis import Tone
-from tests.analysis.suggestions.replies import create_outline, create_replies, create_suggestion
+from tests.analysis.suggestions.replies import (
+    create_outline,
+    create_replies,
+    create_suggestion,
+    get_praise_keys,
+)
 
 
 @pytest.mark.parametrize(
@@ -114,10 +119,6 @@ def test_kitchen_is_not_credited_with_a_drink():
     replies = create_replies(5, "The sole was superb and the wine list is a joy.")
 
     assert not any("kitchen" in reply for reply in replies)
-
-
-def get_praise_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).praise]
 
 
 @pytest.mark.parametrize(

@@ -1,14 +1,11 @@
 import pytest
 
-from tests.analysis.suggestions.replies import create_outline, create_replies
-
-
-def get_praise_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).praise]
-
-
-def get_praised_subjects(stars, text):
-    return [subject for point in create_outline(stars, text).praise for subject in point.subjects]
+from tests.analysis.suggestions.replies import (
+    create_outline,
+    create_replies,
+    get_praise_keys,
+    get_praised_subjects,
+)
 
 
 def test_short_reply_answers_two_praised_topics():

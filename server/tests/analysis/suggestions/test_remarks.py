@@ -3,16 +3,12 @@
 import pytest
 
 from dinewick.analysis.suggestions.complaints.remarks import find_remarks
-from tests.analysis.suggestions.replies import create_outline, create_replies
+from tests.analysis.suggestions.replies import create_outline, create_replies, get_complaint_keys
 
 
 def get_subjects(stars, text):
     complaints = create_outline(stars, text).complaints
     return [subject for point in complaints for subject in point.subjects]
-
-
-def get_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).complaints]
 
 
 @pytest.mark.parametrize(
@@ -35,7 +31,7 @@ def test_unpraised_subject_of_a_mixed_review_is_acknowledged(stars, text, expect
 def test_amount_that_explains_a_missing_star_is_a_remark_on_the_prices():
     text = "Great soup. Taking off a star because $15 a bowl stings."
 
-    assert get_keys(4, text) == ["value_for_money"]
+    assert get_complaint_keys(4, text) == ["value_for_money"]
 
 
 def test_description_of_unknown_polarity_gets_no_apology():
@@ -59,7 +55,9 @@ def test_dish_that_is_a_point_of_reference_is_no_remark():
 
 
 def test_remedy_by_the_staff_is_no_remark():
-    assert get_keys(2, "The soup was cold. The manager took it off the bill.") == ["cold_food"]
+    assert get_complaint_keys(2, "The soup was cold. The manager took it off the bill.") == [
+        "cold_food"
+    ]
 
 
 def test_adjective_in_a_list_of_praise_is_no_fault():
@@ -67,15 +65,15 @@ def test_adjective_in_a_list_of_praise_is_no_fault():
 
 
 def test_dish_that_is_cold_inside_is_no_cold_room():
-    assert get_keys(2, "The panini was cold inside.") == ["cold_food"]
+    assert get_complaint_keys(2, "The panini was cold inside.") == ["cold_food"]
 
 
 def test_general_dislike_is_no_remark():
-    assert get_keys(4, "Hate coffee. But I love this room.") == []
+    assert get_complaint_keys(4, "Hate coffee. But I love this room.") == []
 
 
 def test_salsa_that_could_be_hotter_is_no_cold_food():
-    assert get_keys(4, "Solid tacos, salsa could be hotter") == ["remark"]
+    assert get_complaint_keys(4, "Solid tacos, salsa could be hotter") == ["remark"]
 
 
 def test_dish_that_is_just_ok_is_a_remark():
@@ -87,7 +85,7 @@ def test_dish_is_named_beside_a_summary_of_the_visit():
 
 
 def test_neutral_description_is_no_criticism_with_four_stars():
-    assert get_keys(4, "Great pizza. The tiramisu is made in house.") == []
+    assert get_complaint_keys(4, "Great pizza. The tiramisu is made in house.") == []
 
 
 def test_subject_of_a_stated_complaint_is_not_repeated_as_a_remark():

@@ -2,11 +2,7 @@
 
 import pytest
 
-from tests.analysis.suggestions.replies import create_outline, create_suggestion
-
-
-def get_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).praise]
+from tests.analysis.suggestions.replies import create_suggestion, get_praise_keys
 
 
 @pytest.mark.parametrize(
@@ -25,7 +21,7 @@ def get_keys(stars, text):
     ],
 )
 def test_specific_praise_has_its_own_point(text, expected):
-    assert expected in get_keys(5, text)
+    assert expected in get_praise_keys(5, text)
 
 
 def test_relative_who_was_made_to_feel_special_is_mentioned():
@@ -35,27 +31,27 @@ def test_relative_who_was_made_to_feel_special_is_mentioned():
 
 
 def test_wait_that_was_not_worthwhile_is_not_praised():
-    assert "worth_the_wait" not in get_keys(4, "Nice pie, not really worth the wait.")
+    assert "worth_the_wait" not in get_praise_keys(4, "Nice pie, not really worth the wait.")
 
 
 def test_solo_meal_replaces_general_praise_of_the_service():
-    assert get_keys(5, "Dined alone and never felt rushed.") == ["solo"]
+    assert get_praise_keys(5, "Dined alone and never felt rushed.") == ["solo"]
 
 
 def test_service_that_cost_a_star_is_not_praised():
     text = "Lovely curry. The mints were a nice touch. I took off a star for the service."
 
-    assert get_keys(4, text) == ["food"]
+    assert get_praise_keys(4, text) == ["food"]
 
 
 def test_inferred_praise_of_a_criticised_service_is_dropped():
     text = "How good is the service, very slow. It should be a cafe with better service."
 
-    assert get_keys(3, text) == []
+    assert get_praise_keys(3, text) == []
 
 
 def test_middling_score_is_no_praise():
-    assert get_keys(4, "Taste 6/10\nService 10/10") == ["service"]
+    assert get_praise_keys(4, "Taste 6/10\nService 10/10") == ["service"]
 
 
 @pytest.mark.parametrize(
@@ -67,4 +63,4 @@ def test_middling_score_is_no_praise():
     ],
 )
 def test_idiomatic_praise_in_another_language_has_its_topic(text, expected):
-    assert get_keys(5, text) == [expected]
+    assert get_praise_keys(5, text) == [expected]

@@ -2,15 +2,7 @@
 
 import pytest
 
-from tests.analysis.suggestions.replies import create_outline
-
-
-def get_subjects(stars, text):
-    return [subject for point in create_outline(stars, text).praise for subject in point.subjects]
-
-
-def get_keys(stars, text):
-    return [point.key for point in create_outline(stars, text).praise]
+from tests.analysis.suggestions.replies import get_praise_keys, get_praised_subjects
 
 
 @pytest.mark.parametrize("stars", [4, 5])
@@ -50,7 +42,7 @@ def get_keys(stars, text):
     ],
 )
 def test_disliked_dish_after_a_praised_dish_is_not_praised(stars, remark):
-    assert get_subjects(stars, f"Great pizza. {remark}") == ["the pizza"]
+    assert get_praised_subjects(stars, f"Great pizza. {remark}") == ["the pizza"]
 
 
 @pytest.mark.parametrize("stars", [4, 5])
@@ -84,15 +76,15 @@ def test_disliked_dish_after_a_praised_dish_is_not_praised(stars, remark):
     ],
 )
 def test_disliked_dish_is_not_praised(stars, text, disliked_dish):
-    assert disliked_dish not in get_subjects(stars, text)
+    assert disliked_dish not in get_praised_subjects(stars, text)
 
 
 def test_implied_praise_is_not_merged_with_stated_praise():
-    assert get_subjects(5, "Great pizza. Tiramisu.") == ["the pizza"]
+    assert get_praised_subjects(5, "Great pizza. Tiramisu.") == ["the pizza"]
 
 
 def test_ordered_dish_beside_praise_of_the_food_gets_the_implied_wording():
-    assert get_keys(5, "Great food. We had the lasagne.") == ["implied_dish"]
+    assert get_praise_keys(5, "Great food. We had the lasagne.") == ["implied_dish"]
 
 
 @pytest.mark.parametrize(
@@ -108,11 +100,11 @@ def test_ordered_dish_beside_praise_of_the_food_gets_the_implied_wording():
     ],
 )
 def test_unhelpful_act_is_no_praise_of_the_staff(text):
-    assert get_keys(5, text) == ["general"]
+    assert get_praise_keys(5, text) == ["general"]
 
 
 @pytest.mark.parametrize(
     "text", ["Lovely place. I am allergic to prawns.", "Great pizza. My son has a nut allergy."]
 )
 def test_stated_allergy_alone_is_no_praise(text):
-    assert "dietary_needs" not in get_keys(5, text)
+    assert "dietary_needs" not in get_praise_keys(5, text)
